@@ -28,7 +28,7 @@ export default tseslint.config(
     },
   },
   {
-    files: ['frontend/**'],
+    files: ['frontend/src/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
       'react-hooks/rules-of-hooks': 'error',

@@ -1,5 +1,13 @@
 // Jest loads CommonJS only, so packages that are ES modules, or that call import(), are compiled too.
-const COMPILED = ['@electric-sql', 'p-limit', 'yocto-queue', 'sql-template-tag', 'suncalc', 'temporal-'];
+const COMPILED = [
+  '@electric-sql',
+  'content-disposition',
+  'p-limit',
+  'yocto-queue',
+  'sql-template-tag',
+  'suncalc',
+  'temporal-',
+];
 
 module.exports = {
   transform: { '\\.[cm]?[jt]s$': '@swc/jest' },

@@ -1,1 +1,42 @@
-module.exports = { displayName: 'frontend' };
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { dirname, join } = require('node:path');
+
+// Jest loads CommonJS only, so packages that are ES modules are compiled too.
+const COMPILED = [
+  '@gorhom',
+  '@shopify',
+  'i18n-js',
+  'make-plural',
+  'suncalc',
+  'standard-navigation',
+];
+
+module.exports = {
+  displayName: 'frontend',
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: {
+    '\\.[cm]?[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+      },
+    ],
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${COMPILED.join('|')}|`),
+  ),
+  // Tests call the real API, which only the Node build of axios can do here.
+  moduleNameMapper: {
+    '^axios$': join(
+      dirname(require.resolve('axios/package.json')),
+      'dist/node/axios.cjs',
+    ),
+  },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/../scripts/seed-properties.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phone.ts'],
+};

@@ -15,7 +15,7 @@ export interface OrderShare extends Amounts<Money> {
   photoCount: number;
 }
 
-/** `GET /orders/{id}`. Its own amounts are the whole order's. */
+/** `GET /orders/{id}`. Its own amounts are the whole order's, or their share for someone who has left the event. */
 export interface OrderDetail extends Amounts<Money> {
   id: string;
   eventId: string;
@@ -28,7 +28,7 @@ export interface OrderDetail extends Amounts<Money> {
   /** Taken back so far, as a positive amount. */
   refunded: Money;
   photoIds: string[];
-  /** Empty for someone who has left the event, who also sees only their own share. */
+  /** Empty for someone who has left the event. */
   photos: PhotoLinks[];
   /** True for a top-up without photos: `photos` are then its requests' photos. */
   toReview: boolean;

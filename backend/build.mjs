@@ -1,0 +1,37 @@
+import { transformFile } from '@swc/core';
+import { build } from 'esbuild';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const here = fileURLToPath(new URL('.', import.meta.url));
+const workers = readdirSync(join(here, 'src'), { recursive: true }).filter(
+  (file) => file.endsWith('.worker.ts'),
+);
+
+await build({
+  absWorkingDir: here,
+  entryPoints: ['main.ts', ...workers].map((file) => join('src', file)),
+  entryNames: '[name]',
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  keepNames: true,
+  // The contract is compiled in; every other package is loaded at run time.
+  packages: 'external',
+  alias: { '@event-photo-sales/contract': '../contract/src/index.ts' },
+  plugins: [
+    {
+      // NestJS needs decorator metadata, which esbuild does not emit.
+      name: 'swc',
+      setup(bundler) {
+        bundler.onLoad({ filter: /\.ts$/ }, async ({ path }) => ({
+          contents: (
+            await transformFile(path, { configFile: join(here, '../.swcrc') })
+          ).code,
+        }));
+      },
+    },
+  ],
+});

@@ -1,0 +1,100 @@
+import { type ExecutionContext, Injectable } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { AuthGuard } from '@nestjs/passport';
+import { createHash, timingSafeEqual } from 'node:crypto';
+import sql, { type Sql } from 'sql-template-tag';
+import { ApiError, notFound } from '../common/api-error';
+import { Database } from '../database/database';
+import { Secrets } from '../settings/secrets';
+import {
+  type GuardedRequest,
+  type Membership,
+  type MemberScope,
+  ROUTE_ACCESS,
+  type RouteAccess,
+} from './access.decorator';
+
+const EVENT_OF: Record<MemberScope, (id: string) => Sql> = {
+  event: (id) => sql`${id}`,
+  photo: (id) => sql`(select event_id from photos where id = ${id})`,
+  request: (id) => sql`(select event_id from requests where id = ${id})`,
+};
+
+const digest = (text: string) => createHash('sha256').update(text).digest();
+
+/** The one access check. It runs before any body is read or validated. */
+@Injectable()
+export class AccessGuard extends AuthGuard('jwt') {
+  private readonly websiteKey: Buffer;
+
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly db: Database,
+    secrets: Secrets,
+  ) {
+    super();
+    this.websiteKey = digest(secrets.websiteKey());
+  }
+
+  override async canActivate(context: ExecutionContext): Promise<boolean> {
+    const access = this.reflector.get<RouteAccess | undefined>(
+      ROUTE_ACCESS,
+      context.getHandler(),
+    );
+    const request = context.switchToHttp().getRequest<GuardedRequest>();
+    if (!access)
+      throw new ApiError('forbidden', 'This route is open to nobody');
+    if (access.rule === 'public') return true;
+    if (access.rule === 'website') return this.requireWebsiteKey(request);
+
+    await super.canActivate(context);
+    const viewer = request.user!;
+    if (
+      viewer.isDemo &&
+      !['GET', 'HEAD'].includes(request.method) &&
+      !access.openToDemo
+    ) {
+      throw new ApiError('demo_read_only', 'Not available in demo');
+    }
+    if (access.rule !== 'account')
+      request.membership = await this.membership(
+        access.rule,
+        request.params.id!,
+        viewer.id,
+      );
+    return true;
+  }
+
+  override handleRequest<Viewer>(
+    error: unknown,
+    viewer: Viewer | false,
+  ): Viewer {
+    // A database fault must not look like a 401, which ends the app's session.
+    if (error) throw error;
+    if (!viewer) throw new ApiError('unauthorized', 'Sign in again');
+    return viewer;
+  }
+
+  private requireWebsiteKey({ headers }: GuardedRequest): true {
+    const key = /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+    if (timingSafeEqual(digest(key), this.websiteKey)) return true;
+    throw new ApiError(
+      'unauthorized',
+      'Send the WEBSITE_KEY as a bearer token',
+    );
+  }
+
+  private async membership(
+    scope: MemberScope,
+    id: string,
+    userId: string,
+  ): Promise<Membership> {
+    const membership =
+      !id.includes('\0') &&
+      (await this.db.row<Membership>(sql`
+        select user_id as "userId", event_id as "eventId", role
+        from members where user_id = ${userId} and event_id = ${EVENT_OF[scope](id)}`));
+    if (!membership) throw notFound(scope);
+    return membership;
+  }
+}

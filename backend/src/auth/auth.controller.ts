@@ -1,0 +1,35 @@
+import type { Session } from '@event-photo-sales/contract';
+import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import { Access, CurrentViewer, type Viewer } from '../access/access.decorator';
+import { AuthService } from './auth.service';
+import { LoginDto } from './dto/login.dto';
+import { TokensService } from './tokens.service';
+
+@Controller('auth')
+export class AuthController {
+  constructor(
+    private readonly auth: AuthService,
+    private readonly tokens: TokensService,
+  ) {}
+
+  @Post('login')
+  @HttpCode(200)
+  @Access('public')
+  login(@Body() dto: LoginDto): Promise<Session> {
+    return this.auth.signIn(dto);
+  }
+
+  @Post('demo')
+  @HttpCode(200)
+  @Access('public')
+  demo(): Promise<Session> {
+    return this.auth.enterDemo();
+  }
+
+  @Post('logout')
+  @HttpCode(204)
+  @Access('account', { openToDemo: true })
+  logout(@CurrentViewer() viewer: Viewer): Promise<void> {
+    return this.tokens.revoke(viewer);
+  }
+}

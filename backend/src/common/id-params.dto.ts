@@ -1,0 +1,9 @@
+import { IdField, WebsiteIdField } from './fields';
+
+export class IdParams {
+  @IdField() id!: string;
+}
+
+export class WebsiteIdParams {
+  @WebsiteIdField() id!: string;
+}

@@ -1,0 +1,80 @@
+import { dayBounds } from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { ApiError, requireAll, unknownReference } from '../common/api-error';
+import { requireDistinct } from '../common/require-distinct';
+import { Database } from '../database/database';
+import { LiveLog } from '../live/live-log';
+import { VisionTriggers } from '../vision/vision-triggers';
+import type { PutEventDto } from './dto/put-event.dto';
+import type { RunnerDto } from './dto/put-runners.dto';
+import { EventEntity } from './event.entity';
+
+/** Stores an event, its members and its start list as the website sends them. */
+@Injectable()
+export class EventIntakeService {
+  constructor(
+    private readonly db: Database,
+    private readonly live: LiveLog,
+    private readonly vision: VisionTriggers,
+  ) {}
+
+  async put(id: string, { members, ...fields }: PutEventDto): Promise<void> {
+    if (fields.endDate < fields.startDate)
+      throw new ApiError('invalid', 'endDate is before startDate');
+    const userIds = members.map((member) => member.userId);
+    requireDistinct('members', userIds);
+    const endsAt = new Date(
+      fields.endsAt ?? dayBounds(fields.endDate, fields.timeZone).end,
+    );
+    await this.db.transaction(async () => {
+      requireAll(
+        'members.userId',
+        userIds,
+        await this.db.rows(
+          sql`select id from users where id = any(${userIds})`,
+        ),
+      );
+      await this.db.em.upsert(EventEntity, {
+        ...fields,
+        id,
+        endsAt,
+        faceMatching: fields.faceMatching ?? false,
+      });
+      const changed = await this.db.rows<{ userId: string }>(sql`
+        with gone as (
+          delete from members where event_id = ${id} and user_id <> all(${userIds}) returning user_id
+        ), joined as (
+          insert into members (event_id, user_id, role)
+          select ${id}, * from unnest(${userIds}::text[], ${members.map((member) => member.role)}::text[])
+          on conflict (event_id, user_id) do update set role = excluded.role where members.role <> excluded.role
+          returning user_id
+        )
+        select user_id as "userId" from gone union select user_id from joined`);
+      for (const { userId } of changed)
+        this.live.changed('account', id, userId);
+      this.live.changed('event', id);
+      await this.vision.eventSaved(id);
+    });
+  }
+
+  /** Replaces the whole start list. */
+  async putRunners(eventId: string, runners: RunnerDto[]): Promise<void> {
+    const bibs = runners.map((runner) => runner.bib);
+    requireDistinct('runners.bib', bibs);
+    await this.db.transaction(async () => {
+      const found = await this.db.em.nativeUpdate(EventEntity, eventId, {
+        runnerCount: runners.length,
+      });
+      if (!found) throw unknownReference('event', eventId);
+      await this.db.run(sql`delete from runners where event_id = ${eventId}`);
+      await this.db.run(sql`
+        insert into runners (event_id, bib, email, locale)
+        select ${eventId}, * from unnest(
+          ${bibs}::integer[],
+          ${runners.map((runner) => runner.email)}::text[],
+          ${runners.map((runner) => runner.locale)}::text[])`);
+      this.live.changed('event', eventId);
+    });
+  }
+}

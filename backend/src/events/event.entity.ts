@@ -1,0 +1,16 @@
+import type { Day, Visibility } from '@event-photo-sales/contract';
+import { Entity, PrimaryKey, Property } from '@mikro-orm/core';
+
+@Entity({ tableName: 'events' })
+export class EventEntity {
+  @PrimaryKey({ type: 'text' }) id!: string;
+  @Property({ type: 'text' }) name!: string;
+  @Property({ type: 'date' }) startDate!: Day;
+  @Property({ type: 'date' }) endDate!: Day;
+  @Property({ type: 'text' }) timeZone!: string;
+  @Property({ type: 'datetime' }) endsAt!: Date;
+  @Property({ type: 'text' }) visibility!: Visibility;
+  @Property({ type: 'text' }) galleryUrl!: string;
+  @Property({ type: 'boolean' }) faceMatching!: boolean;
+  @Property({ type: 'integer' }) runnerCount!: number;
+}

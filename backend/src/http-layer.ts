@@ -1,0 +1,76 @@
+import compress from '@fastify/compress';
+import serveStatic from '@fastify/static';
+import {
+  FastifyAdapter,
+  type NestFastifyApplication,
+} from '@nestjs/platform-fastify';
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { existsSync } from 'node:fs';
+import { ErrorFilter } from './common/error.filter';
+import { JsonBodyInterceptor } from './common/json-body.interceptor';
+import { validationPipe } from './common/validation';
+import { WEB_BUILD_DIR } from './paths';
+import type { Settings } from './settings/settings';
+
+export function createAdapter(settings: Settings): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    trustProxy: settings.TRUST_PROXY_HOPS || false,
+    forceCloseConnections: 'idle',
+  });
+  const fastify = adapter.getInstance();
+  // Bodies stay unread until the access check has passed.
+  fastify.removeAllContentTypeParsers();
+  fastify.addContentTypeParser('*', (_request, _body, done) => done(null));
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    reply
+      .header('x-content-type-options', 'nosniff')
+      .header('cache-control', 'no-store');
+    done();
+  });
+  return adapter;
+}
+
+export async function configureHttp(
+  app: NestFastifyApplication,
+): Promise<void> {
+  // Tokens travel in a header, never in a cookie, so any origin may call.
+  app.enableCors({
+    methods: 'GET,HEAD,POST,PUT,PATCH,DELETE',
+    exposedHeaders: 'retry-after',
+    maxAge: 7200,
+  });
+  app.useGlobalFilters(new ErrorFilter());
+  app.useGlobalInterceptors(new JsonBodyInterceptor());
+  app.useGlobalPipes(validationPipe);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  if (existsSync(WEB_BUILD_DIR)) {
+    await app.register(serveStatic, {
+      root: WEB_BUILD_DIR,
+      cacheControl: false,
+      setHeaders: (reply, path) =>
+        reply.header(
+          'cache-control',
+          /[.-][0-9a-f]{32}\./.test(path)
+            ? 'max-age=31536000, immutable'
+            : 'no-cache',
+        ),
+    });
+  }
+  const document = new DocumentBuilder()
+    .setTitle('Event Photo Sales')
+    .addBearerAuth(
+      { type: 'http', description: 'The token from /auth/login or /auth/demo' },
+      'app',
+    )
+    .addBearerAuth(
+      { type: 'http', description: 'WEBSITE_KEY', bearerFormat: 'key' },
+      'website',
+    )
+    .build();
+  SwaggerModule.setup('api', app, () =>
+    SwaggerModule.createDocument(app, document),
+  );
+}

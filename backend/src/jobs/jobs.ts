@@ -1,0 +1,99 @@
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import PgBoss from 'pg-boss';
+import { logFailure } from '../common/log';
+import { Database } from '../database/database';
+import { Settings } from '../settings/settings';
+
+export type QueueOptions = Omit<PgBoss.Queue, 'name'> & {
+  /** Jobs that one process runs at once. */
+  concurrency?: number;
+  /** Also runs on this schedule, in UTC, on one process. */
+  cron?: string;
+};
+
+type Handler<Data> = (
+  data: Data,
+  job: PgBoss.JobWithMetadata<Data>,
+) => Promise<unknown>;
+
+export interface Queue<Data> {
+  /** Stored with the open transaction, which it needs. */
+  send(data: Data, options?: PgBoss.SendOptions): Promise<void>;
+}
+
+/** Background work, on pg-boss. A service defines its queues when it is constructed. */
+@Injectable()
+export class Jobs implements OnModuleDestroy {
+  private readonly boss: PgBoss;
+  private readonly creations: (() => Promise<void>)[] = [];
+  private readonly starts: (() => Promise<void>)[] = [];
+
+  constructor(
+    private readonly db: Database,
+    private readonly settings: Settings,
+  ) {
+    this.boss = new PgBoss({
+      db: { executeSql: (text, values) => db.execute(text, values) },
+      maintenanceIntervalSeconds: 15,
+    });
+    this.boss.on('error', (error) =>
+      logFailure('The job queue failed', error.message),
+    );
+  }
+
+  define<Data extends object>(
+    name: string,
+    { concurrency = 1, cron, ...options }: QueueOptions,
+    handle: Handler<Data>,
+  ): Queue<Data> {
+    const workers: string[] = [];
+    const wake = () => workers.forEach((id) => this.boss.notifyWorker(id));
+    const work = async (batch: PgBoss.JobWithMetadata<Data>[]) => {
+      try {
+        for (const job of batch) await handle(job.data, job);
+      } catch (error) {
+        logFailure(`The ${name} job failed`, error);
+        throw error;
+      } finally {
+        // Otherwise a worker rests for a polling interval after each job.
+        wake();
+      }
+    };
+    this.creations.push(async () => {
+      await this.boss.createQueue(name, { name, ...options });
+      await this.boss.updateQueue(name, { name, ...options });
+      if (cron) await this.boss.schedule(name, cron);
+    });
+    this.starts.push(async () => {
+      while (workers.length < concurrency) {
+        workers.push(
+          await this.boss.work<Data>(
+            name,
+            { includeMetadata: true, pollingIntervalSeconds: 2 },
+            work,
+          ),
+        );
+      }
+    });
+    return {
+      send: async (data, sendOptions = {}) => {
+        this.db.afterCommit(wake);
+        await this.boss.send(name, data, sendOptions);
+      },
+    };
+  }
+
+  /** Creates the queues, so that jobs can be sent. */
+  async open(): Promise<void> {
+    await this.boss.start();
+    for (const create of this.creations) await create();
+  }
+
+  async startWorking(): Promise<void> {
+    if (this.settings.RUN_JOBS) for (const start of this.starts) await start();
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.boss.stop({ timeout: 5_000 });
+  }
+}

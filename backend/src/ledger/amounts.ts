@@ -1,0 +1,39 @@
+import {
+  type Amounts,
+  MINUTE_MS,
+  type Minor,
+  type Money,
+  toMinor,
+  toMoney,
+} from '@event-photo-sales/contract';
+import { ApiError } from '../common/api-error';
+
+export const toWireAmounts = (
+  { gross, commission, fees, net }: Amounts,
+  currency: string,
+): Amounts<Money> => ({
+  gross: toMoney(gross, currency),
+  commission: toMoney(commission, currency),
+  fees: toMoney(fees, currency),
+  net: toMoney(net, currency),
+});
+
+export function readAmount(
+  field: string,
+  amount: Money,
+  currency: string,
+): Minor {
+  try {
+    return toMinor(amount, currency);
+  } catch (error) {
+    throw new ApiError('invalid', `${field}: ${(error as RangeError).message}`);
+  }
+}
+
+/** Any age is welcome, but a clock that runs ahead would put money on a day to come. */
+export function readCreatedAt(instant: string, now: number): Date {
+  const createdAt = new Date(instant);
+  if (createdAt.getTime() > now + 5 * MINUTE_MS)
+    throw new ApiError('invalid', 'createdAt is over five minutes ahead');
+  return createdAt;
+}

@@ -1,0 +1,33 @@
+import type { FeedItem } from '@event-photo-sales/contract';
+import { ApiError } from '../common/api-error';
+
+/** A place in the feed's order. Rows that arrive later cannot shift it. */
+export interface FeedCursor {
+  at: Date;
+  kind: string;
+  id: string;
+}
+
+export const cursorAfter = ({
+  createdAt,
+  kind,
+  id,
+}: Pick<FeedItem, 'createdAt' | 'kind' | 'id'>): string =>
+  `${Date.parse(createdAt)}~${kind}~${id}`;
+
+/** Without a cursor, the place just before `end`. */
+export function readCursor(
+  cursor: string | undefined,
+  end: number,
+): FeedCursor {
+  const first = { at: new Date(end), kind: '', id: '' };
+  if (cursor === undefined) return first;
+  const [, at, kind, id] =
+    /^(\d{1,14})~(sale|refund|bravo)~([\w.-]+)$/.exec(cursor) ?? [];
+  if (!kind || !id)
+    throw new ApiError(
+      'invalid',
+      'cursor must be a nextCursor from an earlier reply',
+    );
+  return Number(at) < end ? { at: new Date(Number(at)), kind, id } : first;
+}

@@ -1,0 +1,5 @@
+import { resolve } from 'node:path';
+
+// This file sits one level under backend/ both as source and in the bundle.
+export const BACKEND_DIR = resolve(__dirname, '..');
+export const WEB_BUILD_DIR = resolve(BACKEND_DIR, '../frontend/dist');

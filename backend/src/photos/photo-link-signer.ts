@@ -1,0 +1,53 @@
+import { DAY_MS, type PhotoLinks } from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import { createHmac, type KeyObject, timingSafeEqual } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { Clock } from '../common/clock';
+import { Secrets } from '../settings/secrets';
+import type { PhotoSize } from './photo-files';
+
+/** Links stay the same for a UTC day, so caches hit, and last one to two days. */
+@Injectable()
+export class PhotoLinkSigner {
+  private readonly key: KeyObject;
+  private readonly signatures = new LRUCache<string, string>({
+    max: 20_000,
+    memoMethod: (text) =>
+      createHmac('sha256', this.key)
+        .update(text)
+        .digest('base64url')
+        .slice(0, 22),
+  });
+
+  constructor(
+    secrets: Secrets,
+    private readonly clock: Clock,
+  ) {
+    this.key = secrets.key('link-secret');
+  }
+
+  links(id: string): PhotoLinks {
+    return {
+      id,
+      url: this.sign(`/photos/${id}/full`),
+      thumbnailUrl: this.sign(`/photos/${id}/thumbnail`),
+    };
+  }
+
+  sign(path: `/${string}/${PhotoSize}`): string {
+    const expires =
+      ((Math.floor(this.clock.now() / DAY_MS) + 2) * DAY_MS) / 1000;
+    return `/files${path}?expires=${expires}&signature=${this.signatures.memo(`${path}:${expires}`)}`;
+  }
+
+  /** How long a link may still be cached: 0 if it is forged or expired. */
+  secondsLeft(path: string, expires: number, signature: string): number {
+    const expected = Buffer.from(this.signatures.memo(`${path}:${expires}`));
+    const given = Buffer.from(signature);
+    const genuine =
+      given.length === expected.length && timingSafeEqual(given, expected);
+    return genuine
+      ? Math.max(0, expires - Math.ceil(this.clock.now() / 1000))
+      : 0;
+  }
+}

@@ -1,0 +1,45 @@
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../database/database';
+import { LiveLog } from '../live/live-log';
+import { VisionTriggers } from '../vision/vision-triggers';
+import { Webhooks } from '../webhooks/webhooks';
+
+export interface HeldPhoto {
+  id: string;
+  eventId: string;
+  photographerId: string;
+  deleted: boolean;
+}
+
+/** Marks photos as sold, inside the transaction of the order or request that sells them. */
+@Injectable()
+export class PhotoSalesService {
+  constructor(
+    private readonly db: Database,
+    private readonly live: LiveLog,
+    private readonly vision: VisionTriggers,
+    private readonly webhooks: Webhooks,
+  ) {}
+
+  /** Locks them against a deletion, in id order so that two callers cannot deadlock. */
+  hold(eventId: string, ids: string[]): Promise<HeldPhoto[]> {
+    return this.db.rows(sql`
+      select id, event_id as "eventId", photographer_id as "photographerId", status = 'deleted' as deleted
+      from photos where id = any(${ids}) and event_id = ${eventId}
+      order by id for no key update`);
+  }
+
+  /** A photo that was deleted while the runner paid comes back. */
+  async markSold(photos: HeldPhoto[]): Promise<void> {
+    await this.db.run(sql`
+      update photos
+      set sold = true, deleted_at = null, status = case status when 'deleted' then 'online' else status end
+      where id = any(${photos.map((photo) => photo.id)}) and not sold`);
+    for (const { id, eventId } of photos.filter((photo) => photo.deleted)) {
+      await this.vision.photoStored(id);
+      await this.webhooks.send('photo.restored', { eventId, photoId: id });
+      this.live.changed('photo', eventId, id);
+    }
+  }
+}

@@ -1,0 +1,78 @@
+import type { HashCheckReply, Photo } from '@event-photo-sales/contract';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  Param,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
+import type { IncomingMessage } from 'node:http';
+import {
+  Access,
+  CurrentMembership,
+  type Membership,
+} from '../access/access.decorator';
+import { IdParams, WebsiteIdParams } from '../common/id-params.dto';
+import {
+  HashCheckDto,
+  UploadQuery,
+  WebsitePhotoQuery,
+} from './dto/photo-queries.dto';
+import { JpegBody } from './jpeg-body.decorator';
+import { PhotoIntakeService } from './photo-intake.service';
+import { PhotoReader } from './photo-reader';
+
+@Controller()
+export class PhotosController {
+  constructor(
+    private readonly intake: PhotoIntakeService,
+    private readonly reader: PhotoReader,
+  ) {}
+
+  @Post('events/:id/photos/check')
+  @HttpCode(200)
+  @Access('event', { openToDemo: true })
+  async check(
+    @Param() { id }: IdParams,
+    @Body() { hashes }: HashCheckDto,
+  ): Promise<HashCheckReply> {
+    return { online: await this.intake.knownHashes(id, hashes) };
+  }
+
+  @Put('events/:id/photos')
+  @Access('event')
+  upload(
+    @Param() { id }: IdParams,
+    @Query() { sha256 }: UploadQuery,
+    @CurrentMembership() { userId }: Membership,
+    @JpegBody() body: IncomingMessage,
+  ): Promise<Photo> {
+    return this.intake.fromApp(
+      { eventId: id, photographerId: userId, sha256 },
+      body,
+    );
+  }
+
+  @Get('photos/:id')
+  @Access('photo')
+  get(@Param() { id }: IdParams): Promise<Photo> {
+    return this.reader.get(id);
+  }
+
+  @Put('website/photos/:id')
+  @Access('website')
+  putFromWebsite(
+    @Param() { id }: WebsiteIdParams,
+    @Query() query: WebsitePhotoQuery,
+    @JpegBody() body: IncomingMessage,
+  ): Promise<Photo> {
+    const bibs =
+      query.bibs === undefined
+        ? undefined
+        : [...new Set(query.bibs.match(/\d+/g)?.map(Number))];
+    return this.intake.fromWebsite({ ...query, id, bibs }, body);
+  }
+}

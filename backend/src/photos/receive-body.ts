@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
+import { join } from 'node:path';
+import { ApiError } from '../common/api-error';
+
+const MAX_MEGABYTES = 60;
+
+async function* limited(body: IncomingMessage): AsyncGenerator<Buffer> {
+  const limit = MAX_MEGABYTES * 2 ** 20;
+  const tooLarge = () =>
+    new ApiError('too_large', `The photo is over ${MAX_MEGABYTES} MB`);
+  if (Number(body.headers['content-length']) > limit) throw tooLarge();
+  let size = 0;
+  // Left open on a refusal, so that the reply can still be sent.
+  for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+    size += chunk.length;
+    if (size > limit) throw tooLarge();
+    yield chunk;
+  }
+}
+
+/** Streams a request's body to a file that lasts as long as `use`. */
+export async function receiveBody<T>(
+  body: IncomingMessage,
+  dataDir: string,
+  use: (path: string) => Promise<T>,
+): Promise<T> {
+  const folder = join(dataDir, 'incoming');
+  const path = join(folder, randomUUID());
+  await mkdir(folder, { recursive: true });
+  try {
+    await writeFile(path, limited(body)).catch((error) => {
+      throw body.readableAborted
+        ? new ApiError('invalid', 'The body was cut off')
+        : error;
+    });
+    return await use(path);
+  } finally {
+    body.resume();
+    await rm(path, { force: true });
+  }
+}

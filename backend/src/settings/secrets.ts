@@ -1,0 +1,53 @@
+import { Injectable } from '@nestjs/common';
+import {
+  createSecretKey,
+  type KeyObject,
+  randomBytes,
+  randomUUID,
+} from 'node:crypto';
+import {
+  existsSync,
+  linkSync,
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { Settings } from './settings';
+
+/** Random values made on first use and kept in DATA_DIR/secrets. */
+@Injectable()
+export class Secrets {
+  constructor(private readonly settings: Settings) {}
+
+  text(name: string): string {
+    const folder = join(this.settings.DATA_DIR, 'secrets');
+    const path = join(folder, name);
+    if (!existsSync(path)) {
+      const draft = `${path}.${randomUUID()}`;
+      mkdirSync(folder, { recursive: true, mode: 0o700 });
+      writeFileSync(draft, randomBytes(32).toString('base64'), {
+        mode: 0o600,
+        flush: true,
+      });
+      try {
+        // Unlike a rename, a link fails if another process got there first.
+        linkSync(draft, path);
+      } catch (error) {
+        if (!existsSync(path)) throw error;
+      } finally {
+        rmSync(draft);
+      }
+    }
+    return readFileSync(path, 'utf8').trim();
+  }
+
+  key(name: string): KeyObject {
+    return createSecretKey(this.text(name), 'utf8');
+  }
+
+  websiteKey(): string {
+    return this.settings.WEBSITE_KEY ?? this.text('website-key');
+  }
+}

@@ -1,0 +1,98 @@
+import {
+  type ApplaudedPhoto,
+  type DayBounds,
+  type FeedPage,
+  type FeedQuery,
+  foldBravos,
+  newestFirst,
+} from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../database/database';
+import type { Books } from '../ledger/books';
+import { cursorAfter, readCursor } from '../ledger/feed-cursor';
+import { FeedReader } from '../ledger/feed-reader';
+import { PhotoLinkSigner } from '../photos/photo-link-signer';
+import type { RaceFigures } from './day-figures';
+
+const PAGE_ROWS = 30;
+/** How far a page that folds looks into a run of applause. */
+const FOLDED_BRAVOS = 150;
+const TOP_PHOTOS = 10;
+
+const applauded = (races: RaceFigures[]) =>
+  races.filter((race) => race.bravos).map((race) => race.eventId);
+
+/** A day's rows and its most applauded photos, read only from the races that have any. */
+@Injectable()
+export class DayFeed {
+  constructor(
+    private readonly db: Database,
+    private readonly reader: FeedReader,
+    private readonly signer: PhotoLinkSigner,
+  ) {}
+
+  async page(
+    books: Books,
+    day: DayBounds,
+    races: RaceFigures[],
+    { filter, cursor, fold }: FeedQuery,
+  ): Promise<FeedPage> {
+    const range = {
+      from: new Date(day.start),
+      before: readCursor(cursor, day.end),
+    };
+    const paid = races
+      .filter((race) => race.sales || race.refundCount)
+      .map((race) => race.eventId);
+    const money = await this.reader.money(books, {
+      ...range,
+      eventIds: filter === 'bravos' ? [] : paid,
+      limit: PAGE_ROWS + 1,
+    });
+    const size = fold ? FOLDED_BRAVOS : PAGE_ROWS;
+    // Bravos older than the last sale read belong to a later page.
+    const oldest = money[PAGE_ROWS];
+    const bravos = await this.reader.bravos(books, {
+      ...range,
+      from: oldest ? new Date(oldest.createdAt) : range.from,
+      eventIds: filter === 'sales' ? [] : applauded(races),
+      limit: size + 1,
+    });
+    const rows = [...money, ...bravos].sort(newestFirst);
+    const items = rows.slice(
+      0,
+      Math.min(size, oldest ? rows.indexOf(oldest) : size),
+    );
+    return {
+      feed: fold ? foldBravos(items) : items,
+      nextCursor:
+        items.length < rows.length ? cursorAfter(items.at(-1)!) : null,
+    };
+  }
+
+  async topPhotos(
+    books: Books,
+    day: DayBounds,
+    races: RaceFigures[],
+  ): Promise<ApplaudedPhoto[]> {
+    const eventIds = applauded(races);
+    if (!eventIds.length) return [];
+    const rows = await this.db.rows<{
+      id: string;
+      number: number;
+      count: number;
+    }>(sql`
+      select p.id, p.number, top.count
+      from (
+        select b.* from ${books.table(eventIds)}, lateral (
+          select photo_id, count(*) from bravos
+          where event_id = book.event_id and book.owner in ('*', photographer_id)
+            and created_at >= ${new Date(day.start)} and created_at < ${new Date(day.end)}
+          group by photo_id) b
+        order by count desc, photo_id
+      ) top, lateral (select id, number from photos where id = top.photo_id and status <> 'deleted' limit 1) p
+      order by top.count desc, top.photo_id limit ${TOP_PHOTOS}`);
+    return rows.map((row) => ({ ...row, ...this.signer.links(row.id) }));
+  }
+}

@@ -1,0 +1,107 @@
+import {
+  type Amounts,
+  type CurvePoint,
+  type DayBounds,
+  HOUR_MS,
+  hourStarts,
+  sum,
+  toInstant,
+  toMoney,
+} from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../database/database';
+import type { Books } from '../ledger/books';
+
+export interface RaceFigures extends Amounts {
+  eventId: string;
+  name: string;
+  sales: number;
+  refundCount: number;
+  photos: number;
+  bravos: number;
+  ownNet: number;
+  /** Other people have a share in it. */
+  team: boolean;
+}
+
+interface QuarterNet {
+  at: Date;
+  net: number;
+}
+
+const within = ({ start, end }: DayBounds) =>
+  sql`at >= ${new Date(start)} and at < ${new Date(end)}`;
+
+/** A day's sums, read from the ledger's quarter hours. */
+@Injectable()
+export class DayFigures {
+  constructor(private readonly db: Database) {}
+
+  async races(books: Books, day: DayBounds): Promise<RaceFigures[]> {
+    const races = await this.db.rows<RaceFigures>(sql`
+      select race.*, coalesce(own.net, 0) as "ownNet",
+        (race.sales, race.net) <> (coalesce(own.sales, 0), coalesce(own.net, 0)) as team,
+        (select name from events where id = race."eventId")
+      from (
+        select event_id as "eventId", sum(sales) as sales, sum(refund_count) as "refundCount", sum(photos) as photos,
+          sum(bravos) as bravos, sum(gross) as gross, sum(commission) as commission, sum(fees) as fees, sum(net) as net
+        from ${books.rowsOf('ledger_quarters')} q where ${within(day)} group by event_id
+      ) race, lateral (
+        select sum(net) as net, sum(sales) as sales from ledger_quarters
+        where event_id = race."eventId" and owner = ${books.userId} and ${within(day)}
+      ) own
+      order by race.net desc, race."eventId"`);
+    // Someone who has left an event keeps its money, not its applause.
+    return races.map((race) =>
+      books.joined.includes(race.eventId) ? race : { ...race, bravos: 0 },
+    );
+  }
+
+  /** The net of each quarter hour that has any. */
+  quarters(books: Books, span: DayBounds): Promise<QuarterNet[]> {
+    return this.db.rows(sql`
+      select at, sum(net) as net from ${books.rowsOf('ledger_quarters')} q where ${within(span)} group by at`);
+  }
+
+  /** The net from a quarter hour's start up to an instant inside it. */
+  async partOfQuarter(
+    books: Books,
+    start: number,
+    until: number,
+  ): Promise<number> {
+    const part = await this.db.row<{ net: number | null }>(sql`
+      select sum((
+        select sum(net) from ledger
+        where event_id = q.event_id and owner = q.owner and at >= q.at and at <= ${new Date(until)})) as net
+      from ${books.rowsOf('ledger_quarters')} q where at = ${new Date(start)}`);
+    return part?.net ?? 0;
+  }
+}
+
+export const netBetween = (
+  quarters: QuarterNet[],
+  start: number,
+  end: number,
+): number =>
+  sum(
+    quarters
+      .filter(({ at }) => +at >= start && +at < end)
+      .map((quarter) => quarter.net),
+  );
+
+export function toCurve(
+  quarters: QuarterNet[],
+  day: DayBounds,
+  now: number,
+  currency: string,
+): CurvePoint[] {
+  return hourStarts(day, now).map((at, index, hours) => {
+    // The last point is the day's total, even with an order dated a few minutes ahead.
+    const end = index === hours.length - 1 ? day.end : at + HOUR_MS;
+    return {
+      at: toInstant(at),
+      net: toMoney(netBetween(quarters, day.start, end), currency),
+    };
+  });
+}

@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { MikroOrmModule } from '@mikro-orm/nestjs';
+import { UserEntity } from './user.entity';
+import { UsersService } from './users.service';
+import { WebsiteUsersController } from './website-users.controller';
+
+@Module({
+  imports: [MikroOrmModule.forFeature([UserEntity])],
+  controllers: [WebsiteUsersController],
+  providers: [UsersService],
+})
+export class UsersModule {}

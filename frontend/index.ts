@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/app';
+// The system can start the app just for these, with no screen.
+import './src/services/live/background-catch-up';
+import './src/services/scouting/location-task';
+
+registerRootComponent(App);

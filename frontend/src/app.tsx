@@ -1,0 +1,52 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Icon, type IconName } from './components/common/icon';
+import { ToastHost } from './components/common/toast-host';
+import { SignedInApp } from './navigation/signed-in-app';
+import { SignInScreen } from './screens/sign-in-screen';
+import { watchConnection } from './services/connection-watch';
+import { watchLocalDay } from './stores/local-day.store';
+import { restoreSession, useSession } from './stores/session.store';
+import { darkTheme, lightTheme } from './styles/theme';
+
+const paperSettings = {
+  icon: ({
+    name,
+    size,
+    color,
+  }: {
+    name: string;
+    size: number;
+    color?: string;
+  }) => <Icon name={name as IconName} size={size} color={color} />,
+};
+
+export function App() {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const status = useSession((state) => state.status);
+  const userId = useSession((state) => state.session?.user.id);
+  useEffect(() => void restoreSession(), []);
+  useEffect(watchConnection, []);
+  useEffect(watchLocalDay, []);
+
+  return (
+    <GestureHandlerRootView
+      style={[styles.fill, { backgroundColor: theme.colors.background }]}
+    >
+      <SafeAreaProvider>
+        <PaperProvider theme={theme} settings={paperSettings}>
+          <StatusBar style="auto" />
+          {status === 'signedOut' && <SignInScreen />}
+          {userId && <SignedInApp key={userId} userId={userId} />}
+          <ToastHost />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Text } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useT } from '../../i18n/locale';
+import { space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import { DemoBadge } from './demo-badge';
+import { OfflineBanner } from './offline-banner';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** A screen above the tabs: it gets a back button. */
+  stacked?: boolean;
+  actions?: ReactNode;
+  /** When its data was last true, for the offline banner. */
+  updatedAt?: number;
+  children: ReactNode;
+}
+
+/** Every screen's frame: safe area, header and offline banner. Its content scrolls by itself. */
+export function Screen({
+  title,
+  subtitle,
+  stacked,
+  actions,
+  updatedAt,
+  children,
+}: ScreenProps) {
+  const t = useT();
+  const colors = useColors();
+  const navigation = useNavigation();
+  return (
+    <SafeAreaView
+      edges={stacked ? undefined : ['top', 'left', 'right']}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.header, stacked ? styles.stacked : styles.wrapping]}>
+        {stacked && (
+          <IconButton
+            icon="arrow-left"
+            accessibilityLabel={t('common.back')}
+            style={styles.back}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant={stacked ? 'titleLarge' : 'headlineMedium'}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text
+              variant="bodyMedium"
+              style={{ color: colors.onSurfaceVariant }}
+            >
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {actions}
+        {!stacked && <DemoBadge />}
+      </View>
+      <OfflineBanner updatedAt={updatedAt} />
+      <View style={styles.fill}>{children}</View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  stacked: { paddingLeft: space.xs },
+  wrapping: { flexWrap: 'wrap' },
+  back: { margin: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,122 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import {
+  BackHandler,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { IconButton, Portal, Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../i18n/locale';
+import { radius, space, TOUCH_TARGET, useColors } from '../../styles/theme';
+
+const MAX_WIDTH = 560;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Drawn in a portal, outside the screen: pass it callbacks, not navigation hooks. */
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const t = useT();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={t('common.close')}
+    />
+  );
+}
+
+/** A bottom sheet, open while mounted. It steps aside for a screen pushed over its own. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const t = useT();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (!focused || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => (onClose(), true),
+    );
+    return () => back.remove();
+  }, [focused, onClose]);
+
+  if (!focused) return null;
+  return (
+    <Portal>
+      <BottomSheet
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        onClose={onClose}
+        topInset={insets.top}
+        maxDynamicContentSize={height * 0.88}
+        backdropComponent={Backdrop}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+        backgroundStyle={[
+          styles.background,
+          { backgroundColor: colors.surface },
+        ]}
+        handleIndicatorStyle={{ backgroundColor: colors.outline }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + space.lg },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="titleLarge" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                accessibilityLabel={t('common.close')}
+                style={styles.close}
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  content: { paddingHorizontal: space.lg, gap: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  close: {
+    margin: 0,
+    marginRight: -space.sm,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+  },
+});

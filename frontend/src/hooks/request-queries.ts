@@ -1,0 +1,1 @@
+export const usePendingRequestCount = (): number => 0;

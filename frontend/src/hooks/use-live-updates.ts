@@ -1,0 +1,1 @@
+export function useLiveUpdates(_userId: string): void {}

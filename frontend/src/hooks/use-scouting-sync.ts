@@ -1,0 +1,1 @@
+export function useScoutingSync(_userId: string): void {}

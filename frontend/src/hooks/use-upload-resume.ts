@@ -1,0 +1,1 @@
+export function useUploadResume(_userId: string): void {}

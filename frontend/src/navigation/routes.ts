@@ -1,0 +1,43 @@
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = {
+  Today: { orderId?: string } | undefined;
+  Events: undefined;
+  Sales: { eventId?: string } | undefined;
+  Requests: { requestId?: string } | undefined;
+  Settings: undefined;
+};
+
+type OfEvent = { eventId: string };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Event: OfEvent;
+  Qr: OfEvent;
+  Photos: OfEvent;
+  /** The full-screen viewer, opened on `photoId` among `photoIds`. */
+  Photo: { photoId: string; photoIds?: string[] };
+  Upload: OfEvent;
+  Scouting: OfEvent;
+  MyDay: OfEvent;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = StackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+/** For code outside a screen, such as a tapped notification. */
+export const navigationRef = createNavigationContainerRef<StackRoutes>();

@@ -1,0 +1,41 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import { Portal } from 'react-native-paper';
+import { useLiveUpdates } from '../hooks/use-live-updates';
+import { useScoutingSync } from '../hooks/use-scouting-sync';
+import { useUploadResume } from '../hooks/use-upload-resume';
+import { createQueryClient, storedCacheOf } from '../services/query-cache';
+import { MainStack } from './main-stack';
+
+interface SignedInAppProps {
+  userId: string;
+}
+
+function RunningApp({ userId }: SignedInAppProps) {
+  useLiveUpdates(userId);
+  useUploadResume(userId);
+  useScoutingSync(userId);
+  return (
+    // Sheets and dialogs need this account's queries.
+    <Portal.Host>
+      <MainStack />
+    </Portal.Host>
+  );
+}
+
+/** Waits for the stored copy, a few milliseconds, so that no skeleton flashes before it. */
+function RestoredApp(props: SignedInAppProps) {
+  return useIsRestoring() ? null : <RunningApp {...props} />;
+}
+
+/** Keyed by user: each account has a query client and a stored cache of its own. */
+export function SignedInApp({ userId }: SignedInAppProps) {
+  const [client] = useState(createQueryClient);
+  const [stored] = useState(() => storedCacheOf(userId));
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={stored}>
+      <RestoredApp userId={userId} />
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ChangeTopic, LiveType } from '@event-photo-sales/contract';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import { showFailure } from '../stores/toast.store';
+import { accountStorage } from './account-storage';
+import { toFailure } from './failure';
+
+export type LiveTopic = Exclude<LiveType, 'change'> | ChangeTopic;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Live events that put this query out of date. */
+      staleOn?: LiveTopic[];
+      /** Only that event's, when set. */
+      eventId?: string;
+      /** `first` is the last to be dropped when the stored copy is full. */
+      store?: 'first' | 'never';
+    };
+  }
+}
+
+/** Raise it when a stored reply's shape changes: the cache is then fetched again. */
+const CACHE_FORMAT = '1';
+// Android cannot read a stored value over 2 MB.
+const STORED_CHARACTERS = 1_500_000;
+const STORED_PAGES = 2;
+
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        // A request is always tried: one bar of signal often reads as none.
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        staleTime: 10_000,
+        gcTime: Infinity,
+        retry: (failures, error) => failures < 1 && toFailure(error).transient,
+      },
+      mutations: { networkMode: 'always', onError: showFailure },
+    },
+  });
+
+function firstPages(data: unknown): unknown {
+  const { pages, pageParams } = Object(data) as Partial<InfiniteData<unknown>>;
+  return pages && pageParams
+    ? {
+        pages: pages.slice(0, STORED_PAGES),
+        pageParams: pageParams.slice(0, STORED_PAGES),
+      }
+    : data;
+}
+
+/** The most useful queries that fit, each as its last good reply, to be refreshed when shown. */
+function serialize(client: PersistedClient): string {
+  let room = STORED_CHARACTERS;
+  const queries = client.clientState.queries
+    .map((query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        data: firstPages(query.state.data),
+        status: 'success',
+        fetchStatus: 'idle',
+        isInvalidated: true,
+        error: null,
+        fetchFailureReason: null,
+      },
+    }))
+    .sort(
+      (a, b) =>
+        Number(b.meta?.store === 'first') - Number(a.meta?.store === 'first') ||
+        b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export const storedCacheOf = (
+  userId: string,
+): Omit<PersistQueryClientOptions, 'queryClient'> => ({
+  persister: createAsyncStoragePersister({
+    storage: accountStorage(userId),
+    key: 'queries',
+    serialize,
+  }),
+  maxAge: Infinity,
+  buster: CACHE_FORMAT,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && meta?.store !== 'never',
+  },
+});

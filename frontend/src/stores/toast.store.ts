@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+import { currentLocale } from '../i18n/locale';
+import { translator } from '../i18n/translate';
+import { describeFailure, toFailure } from '../services/failure';
+
+/** A new object for each toast, so that the same words can show twice. */
+export const useToast = create<{ toast: { text: string } | null }>(() => ({
+  toast: null,
+}));
+
+export const showToast = (text: string): void =>
+  useToast.setState({ toast: { text } });
+
+export function showFailure(error: unknown): void {
+  if (toFailure(error).code !== 'cancelled')
+    showToast(describeFailure(error, translator(currentLocale())));
+}
