@@ -14,6 +14,8 @@ const COMPILED = [
 module.exports = {
   displayName: 'frontend',
   preset: 'jest-expo',
+  // Fakes of native packages are in tests/__mocks__.
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {
     '\\.[cm]?[jt]sx?$': [
