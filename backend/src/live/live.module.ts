@@ -1,6 +1,10 @@
 import { Global, Module } from '@nestjs/common';
 import { LiveLog } from './live-log';
+import { LivePresence } from './live-presence';
 
 @Global()
-@Module({ providers: [LiveLog], exports: [LiveLog] })
+@Module({
+  providers: [LiveLog, LivePresence],
+  exports: [LiveLog, LivePresence],
+})
 export class LiveModule {}

@@ -1,0 +1,17 @@
+import * as Notifications from 'expo-notifications';
+import { currentLocale } from '../../i18n/locale';
+import { translator } from '../../i18n/translate';
+
+export const ALERT_CHANNEL = 'race-day';
+
+/** Whether alerts may show. The system's prompt appears if it still can. */
+export async function askToNotify(): Promise<boolean> {
+  // Android 13 shows no prompt until the app has a channel.
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
+    name: translator(currentLocale())('alerts.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  const current = await Notifications.getPermissionsAsync();
+  if (current.granted || !current.canAskAgain) return current.granted;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
