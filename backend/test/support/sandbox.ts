@@ -37,6 +37,8 @@ export async function createSandbox({ embedded = !SERVER_URL } = {}) {
       HOST: '127.0.0.1',
       PORT: '0',
       DEMO: 'false',
+      // No test may call the real tile service.
+      IGN_TILES: 'false',
       LOG_LEVEL: 'error',
     },
     async remove() {
