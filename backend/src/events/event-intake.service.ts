@@ -1,4 +1,4 @@
-import { dayBounds } from '@event-photo-sales/contract';
+import { dayBounds, type Visibility } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { ApiError, requireAll, unknownReference } from '../common/api-error';
@@ -39,6 +39,8 @@ export class EventIntakeService {
         ...fields,
         id,
         endsAt,
+        visibility: await this.visibilityAfter(id, fields.visibility),
+        websiteVisibility: fields.visibility,
         faceMatching: fields.faceMatching ?? false,
       });
       const changed = await this.db.rows<{ userId: string }>(sql`
@@ -76,5 +78,18 @@ export class EventIntakeService {
           ${runners.map((runner) => runner.locale)}::text[])`);
       this.live.changed('event', eventId);
     });
+  }
+
+  /** A website that repeats its last word must not undo a change made in the app since. */
+  private async visibilityAfter(
+    id: string,
+    sent: Visibility,
+  ): Promise<Visibility> {
+    const stored = await this.db.row<{
+      visibility: Visibility;
+      lastSent: Visibility | null;
+    }>(sql`
+      select visibility, website_visibility as "lastSent" from events where id = ${id} for no key update`);
+    return stored?.lastSent === sent ? stored.visibility : sent;
   }
 }

@@ -10,6 +10,8 @@ export class EventEntity {
   @Property({ type: 'text' }) timeZone!: string;
   @Property({ type: 'datetime' }) endsAt!: Date;
   @Property({ type: 'text' }) visibility!: Visibility;
+  /** What the website last sent, which the app may have changed since. */
+  @Property({ type: 'text', nullable: true }) websiteVisibility?: Visibility;
   @Property({ type: 'text' }) galleryUrl!: string;
   @Property({ type: 'boolean' }) faceMatching!: boolean;
   @Property({ type: 'integer' }) runnerCount!: number;

@@ -3,12 +3,23 @@ import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { VisionModule } from '../vision/vision.module';
 import { EventIntakeService } from './event-intake.service';
 import { EventEntity } from './event.entity';
+import { EventsController } from './events.controller';
+import { EventsService } from './events.service';
+import { RaceEarnings } from './race-earnings';
+import { TeamSharesService } from './team-shares.service';
 import { WebsiteEventsController } from './website-events.controller';
+import { WebsiteEventsService } from './website-events.service';
 
 @Module({
   imports: [MikroOrmModule.forFeature([EventEntity]), VisionModule],
-  controllers: [WebsiteEventsController],
-  providers: [EventIntakeService],
-  exports: [EventIntakeService],
+  controllers: [EventsController, WebsiteEventsController],
+  providers: [
+    EventIntakeService,
+    EventsService,
+    RaceEarnings,
+    TeamSharesService,
+    WebsiteEventsService,
+  ],
+  exports: [EventIntakeService, RaceEarnings, WebsiteEventsService],
 })
 export class EventsModule {}

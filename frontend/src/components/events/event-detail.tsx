@@ -1,0 +1,74 @@
+import { hasTeamView } from '@event-photo-sales/contract';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider, Text } from 'react-native-paper';
+import { useEvent } from '../../hooks/event-queries';
+import { useEventDates } from '../../hooks/use-event-dates';
+import { useFormat } from '../../hooks/use-format';
+import { useT } from '../../i18n/locale';
+import { space } from '../../styles/theme';
+import { Card } from '../common/card';
+import { QueryState } from '../common/query-state';
+import { EventActions } from './event-actions';
+import { GalleryCard } from './gallery-card';
+import { NetFigure } from './net-figure';
+import { QuietText } from './quiet-text';
+import { StatRow } from './stat-row';
+import { TeamCard } from './team-card';
+
+interface EventDetailProps {
+  eventId: string;
+  /** In a pane, where no header names the event. */
+  titled?: boolean;
+}
+
+export function EventDetail({ eventId, titled }: EventDetailProps) {
+  const t = useT();
+  const format = useFormat();
+  const datesOf = useEventDates();
+  return (
+    <QueryState query={useEvent(eventId)}>
+      {(event) => (
+        <ScrollView
+          testID="event-detail"
+          contentContainerStyle={styles.content}
+        >
+          {titled && (
+            <View>
+              <Text role="heading" variant="titleLarge">
+                {event.name}
+              </Text>
+              <QuietText>{datesOf(event)}</QuietText>
+            </View>
+          )}
+          <Card>
+            <NetFigure earnings={event} currency={event.currency} />
+            <Divider />
+            <StatRow
+              stats={[
+                {
+                  label: t('events.photos'),
+                  value: format.count(event.photoCount),
+                },
+                {
+                  label: t('events.runners'),
+                  value: format.count(event.runnerCount),
+                },
+                {
+                  label: t('events.sales'),
+                  value: format.count(event.salesCount),
+                },
+              ]}
+            />
+          </Card>
+          <EventActions eventId={eventId} />
+          <GalleryCard event={event} />
+          {hasTeamView(event) && <TeamCard eventId={eventId} />}
+        </ScrollView>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.md, paddingTop: space.xs },
+});

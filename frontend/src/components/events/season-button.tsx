@@ -1,0 +1,58 @@
+import type { LifetimeRace } from '@event-photo-sales/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useT } from '../../i18n/locale';
+import { shareAsImage } from '../../services/image-sharing';
+import { useLocalDay } from '../../stores/local-day.store';
+import { PillButton } from '../common/pill-button';
+import { Sheet } from '../common/sheet';
+import { SeasonPoster } from './season-poster';
+
+interface SeasonButtonProps {
+  races: LifetimeRace[];
+  currency: string;
+}
+
+/** In December, offers the year's races as an image, shown before it is shared. */
+export function SeasonButton({ races, currency }: SeasonButtonProps) {
+  const t = useT();
+  const [year = '', month] = useLocalDay().today.split('-');
+  const [open, setOpen] = useState(false);
+  const poster = useRef<View>(null);
+  const title = t('events.season.title', { year });
+  const share = useMutation({
+    mutationFn: () => shareAsImage(poster.current!, title),
+  });
+  const season = races.filter((race) => race.startDate.startsWith(year));
+  if (month !== '12' || !season.length) return null;
+
+  const invitation = t('events.season.open', { year });
+  return (
+    <>
+      <PillButton
+        mode="contained-tonal"
+        icon="image-outline"
+        onPress={() => setOpen(true)}
+      >
+        {invitation}
+      </PillButton>
+      {open && (
+        <Sheet title={invitation} onClose={() => setOpen(false)}>
+          <View ref={poster} collapsable={false}>
+            <SeasonPoster title={title} races={season} currency={currency} />
+          </View>
+          <PillButton
+            mode="contained"
+            icon="share-variant"
+            loading={share.isPending}
+            disabled={share.isPending}
+            onPress={() => share.mutate()}
+          >
+            {t('events.season.share')}
+          </PillButton>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { EventList, Visibility } from '@event-photo-sales/contract';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  fetchEvent,
+  fetchEvents,
+  fetchTeamShares,
+  saveVisibility,
+} from '../services/event-service';
+import type { LiveTopic } from '../services/query-cache';
+
+/** Every key here starts with it. */
+export const EVENTS_KEY = ['events'];
+const LIST_KEY = [...EVENTS_KEY, 'list'];
+const eventKey = (id: string) => [...EVENTS_KEY, 'event', id];
+const staleOn: LiveTopic[] = ['account', 'event', 'photo', 'sale', 'refund'];
+
+export const useEvents = () =>
+  useQuery({
+    queryKey: LIST_KEY,
+    queryFn: fetchEvents,
+    meta: { staleOn, store: 'first' },
+  });
+
+/** Starts from the list's copy, so that an event never opened before still opens offline. */
+export function useEvent(eventId: string) {
+  const list = useQueryClient().getQueryState<EventList>(LIST_KEY);
+  return useQuery({
+    queryKey: eventKey(eventId),
+    queryFn: () => fetchEvent(eventId),
+    initialData: () => list?.data?.events.find((event) => event.id === eventId),
+    initialDataUpdatedAt: list?.dataUpdatedAt,
+    refetchOnMount: 'always',
+    meta: { staleOn, eventId },
+  });
+}
+
+export const useTeamShares = (eventId: string) =>
+  useQuery({
+    queryKey: [...EVENTS_KEY, 'team', eventId],
+    queryFn: () => fetchTeamShares(eventId),
+    meta: { staleOn, eventId },
+  });
+
+export function useSetVisibility(eventId: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (visibility: Visibility) => saveVisibility(eventId, visibility),
+    onSuccess: async (event) => {
+      await client.cancelQueries({ queryKey: eventKey(eventId) });
+      client.setQueryData(eventKey(eventId), event);
+      void client.invalidateQueries({ queryKey: LIST_KEY });
+    },
+  });
+}

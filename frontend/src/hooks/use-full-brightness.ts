@@ -1,0 +1,39 @@
+import { useFocusEffect } from '@react-navigation/native';
+import * as Brightness from 'expo-brightness';
+import { AppState, Platform } from 'react-native';
+
+let original: number | undefined;
+let turn = Promise.resolve();
+
+async function raise(): Promise<void> {
+  original ??= await Brightness.getBrightnessAsync();
+  await Brightness.setBrightnessAsync(1);
+}
+
+async function restore(): Promise<void> {
+  if (original === undefined) return;
+  // On Android, setting the old value back would keep overriding automatic brightness.
+  await (Platform.OS === 'android'
+    ? Brightness.restoreSystemBrightnessAsync()
+    : Brightness.setBrightnessAsync(original));
+  original = undefined;
+}
+
+/** In order, so that a quick close cannot overtake the opening. The code still scans if one fails. */
+function inTurn(step: () => Promise<void>): void {
+  turn = turn.then(step).catch(() => undefined);
+}
+
+function holdBrightness(): () => void {
+  inTurn(raise);
+  const watch = AppState.addEventListener('change', (state) =>
+    inTurn(state === 'active' ? raise : restore),
+  );
+  return () => {
+    watch.remove();
+    inTurn(restore);
+  };
+}
+
+/** Full brightness while the screen is in front and the app is active. */
+export const useFullBrightness = (): void => useFocusEffect(holdBrightness);
