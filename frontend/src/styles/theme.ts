@@ -1,3 +1,4 @@
+import type { TextStyle } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
 export const space = { xs: 5, sm: 10, md: 15, lg: 20 } as const;
@@ -17,6 +18,8 @@ export const fontSize = {
   large: 22,
   display: 28,
 } as const;
+/** Digits of equal width, so that amounts line up and hold still as they change. */
+export const figures: TextStyle = { fontVariant: ['tabular-nums'] };
 export const TOUCH_TARGET = 44;
 export const INPUT_HEIGHT = 50;
 
@@ -126,6 +129,7 @@ function build(base: typeof MD3LightTheme, colors: typeof light) {
       titleLarge: { ...fonts.titleLarge, ...bold },
       titleMedium: { ...fonts.titleMedium, ...bold, letterSpacing: 0 },
       bodyLarge: { ...fonts.bodyLarge, letterSpacing: 0 },
+      bodySmall: { ...fonts.bodySmall, letterSpacing: 0 },
       bodyMedium: { ...fonts.bodyMedium, letterSpacing: 0 },
     },
   };

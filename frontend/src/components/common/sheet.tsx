@@ -4,23 +4,20 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
-import {
-  BackHandler,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeys } from '../../hooks/use-keys';
 import { useT } from '../../i18n/locale';
 import { radius, space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import { QuietText } from './quiet-text';
 
 const MAX_WIDTH = 560;
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
   onClose: () => void;
   /** Drawn in a portal, outside the screen: pass it callbacks, not navigation hooks. */
   children: ReactNode;
@@ -41,21 +38,14 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 /** A bottom sheet, open while mounted. It steps aside for a screen pushed over its own. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const t = useT();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const focused = useIsFocused();
 
-  useEffect(() => {
-    if (!focused || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => (onClose(), true),
-    );
-    return () => back.remove();
-  }, [focused, onClose]);
+  useKeys({ Escape: focused ? onClose : undefined });
 
   if (!focused) return null;
   return (
@@ -87,9 +77,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="titleLarge" style={styles.title}>
-                {title}
-              </Text>
+              <View style={styles.title}>
+                <Text role="heading" variant="titleLarge">
+                  {title}
+                </Text>
+                {subtitle && <QuietText>{subtitle}</QuietText>}
+              </View>
               <IconButton
                 icon="close"
                 accessibilityLabel={t('common.close')}
@@ -114,6 +107,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   close: {
+    alignSelf: 'flex-start',
     margin: 0,
     marginRight: -space.sm,
     width: TOUCH_TARGET,

@@ -1,0 +1,90 @@
+import {
+  type OrderDetail,
+  toMinor,
+  toMoney,
+} from '@event-photo-sales/contract';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useLargeText } from '../../hooks/use-large-text';
+import { useT } from '../../i18n/locale';
+import { useSession } from '../../stores/session.store';
+import { radius, space, useColors } from '../../styles/theme';
+import { paymentLabel } from '../../utils/order-labels';
+import { QuietText } from '../common/quiet-text';
+import { ShareList } from './share-list';
+import { Statement } from './statement';
+
+interface OrderFiguresProps {
+  order: OrderDetail;
+}
+
+/** Where an order's money went, and how it was bought. */
+export function OrderFigures({ order }: OrderFiguresProps) {
+  const t = useT();
+  const colors = useColors();
+  const large = useLargeText();
+  const readerId = useSession((state) => state.session?.user.id);
+  const { currency, shares } = order;
+  const refunded = toMinor(order.refunded, currency);
+  const facts = [
+    [t('order.paidWith'), paymentLabel(order.paymentMethod, t)],
+    [t('order.cameFrom'), t(`order.source.${order.source}`)],
+  ];
+  return (
+    <>
+      <Statement
+        amounts={{
+          ...order,
+          net: toMoney(toMinor(order.net, currency) - refunded, currency),
+        }}
+        currency={currency}
+        grossLabel={t('order.gross')}
+        netLabel={t(refunded ? 'order.kept' : 'order.net')}
+        refunds={
+          refunded
+            ? { label: t('order.refunded'), amount: order.refunded }
+            : undefined
+        }
+      />
+      {shares.some((share) => share.userId !== readerId) && (
+        <ShareList
+          title={t(refunded ? 'order.sharesBeforeRefunds' : 'order.shares')}
+          currency={currency}
+          shares={shares.map(({ userId, name, photoCount: count, net }) => ({
+            id: userId,
+            label:
+              (userId === readerId ? t('order.you', { name }) : name) +
+              (count ? ` · ${t('order.photos', { count })}` : ''),
+            net,
+          }))}
+        />
+      )}
+      <View
+        style={[
+          styles.facts,
+          !large && styles.row,
+          { backgroundColor: colors.background },
+        ]}
+      >
+        {facts.map(([label, value]) => (
+          <View accessible key={label} style={!large && styles.fact}>
+            <QuietText variant="bodySmall">{label}</QuietText>
+            <Text variant="bodyLarge">{value}</Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    gap: space.sm,
+    marginTop: space.xs,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+  },
+  row: { flexDirection: 'row' },
+  fact: { flexGrow: 1, flexShrink: 1 },
+});
