@@ -1,4 +1,26 @@
 import { Module } from '@nestjs/common';
+import { CoursesService } from './courses.service';
+import { LocationsService } from './locations.service';
+import { PlanChanges } from './plan-changes';
+import { PlanReader } from './plan-reader';
+import { RunnerPositionsService } from './runner-positions.service';
+import { ScoutingController } from './scouting.controller';
+import { SpotStore } from './spot-store';
+import { SpotsService } from './spots.service';
+import { StreetPhotosService } from './street-photos.service';
+import { WebsiteScoutingController } from './website-scouting.controller';
 
-@Module({})
+@Module({
+  controllers: [ScoutingController, WebsiteScoutingController],
+  providers: [
+    CoursesService,
+    LocationsService,
+    PlanChanges,
+    PlanReader,
+    RunnerPositionsService,
+    SpotsService,
+    SpotStore,
+    StreetPhotosService,
+  ],
+})
 export class ScoutingModule {}
