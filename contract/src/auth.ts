@@ -9,14 +9,24 @@ export interface User {
   isDemo: boolean;
 }
 
+export const CREDENTIAL_LENGTH = { email: 320, password: 1024 } as const;
+
 export interface Credentials {
   email: string;
   password: string;
+  /** From this device's last sign-in. It earns tries that strangers cannot use up. */
+  deviceKey?: string;
 }
 
 export interface Session {
   token: string;
   user: User;
+  /** From this instant on, the app trades the token for a fresh one. */
+  renewAfter: string;
+}
+
+export interface LoginReply extends Session {
+  deviceKey: string;
 }
 
 export const normalizeEmail = (email: string): string =>

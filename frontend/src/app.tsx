@@ -1,16 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './components/common/icon';
 import { ToastHost } from './components/common/toast-host';
+import { useLaunch } from './hooks/use-launch';
 import { SignedInApp } from './navigation/signed-in-app';
+import { CrashScreen } from './screens/crash-screen';
 import { SignInScreen } from './screens/sign-in-screen';
 import { watchConnection } from './services/connection-watch';
 import { watchLocalDay } from './stores/local-day.store';
-import { restoreSession, useSession } from './stores/session.store';
+import { useSession } from './stores/session.store';
 import { darkTheme, lightTheme } from './styles/theme';
 
 const paperSettings = {
@@ -27,9 +30,8 @@ const paperSettings = {
 
 export function App() {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const status = useSession((state) => state.status);
+  const ready = useLaunch();
   const userId = useSession((state) => state.session?.user.id);
-  useEffect(() => void restoreSession(), []);
   useEffect(watchConnection, []);
   useEffect(watchLocalDay, []);
 
@@ -40,8 +42,11 @@ export function App() {
       <SafeAreaProvider>
         <PaperProvider theme={theme} settings={paperSettings}>
           <StatusBar style="auto" />
-          {status === 'signedOut' && <SignInScreen />}
-          {userId && <SignedInApp key={userId} userId={userId} />}
+          {ready && (
+            <ErrorBoundary key={userId} FallbackComponent={CrashScreen}>
+              {userId ? <SignedInApp userId={userId} /> : <SignInScreen />}
+            </ErrorBoundary>
+          )}
           <ToastHost />
         </PaperProvider>
       </SafeAreaProvider>

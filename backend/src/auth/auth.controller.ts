@@ -1,5 +1,5 @@
-import type { Session } from '@event-photo-sales/contract';
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import type { LoginReply, Session } from '@event-photo-sales/contract';
+import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
 import { Access, CurrentViewer, type Viewer } from '../access/access.decorator';
 import { AuthService } from './auth.service';
 import { LoginDto } from './dto/login.dto';
@@ -15,8 +15,8 @@ export class AuthController {
   @Post('login')
   @HttpCode(200)
   @Access('public')
-  login(@Body() dto: LoginDto): Promise<Session> {
-    return this.auth.signIn(dto);
+  login(@Body() dto: LoginDto, @Ip() address: string): Promise<LoginReply> {
+    return this.auth.signIn(dto, address);
   }
 
   @Post('demo')
@@ -24,6 +24,13 @@ export class AuthController {
   @Access('public')
   demo(): Promise<Session> {
     return this.auth.enterDemo();
+  }
+
+  @Post('refresh')
+  @HttpCode(200)
+  @Access('account', { openToDemo: true })
+  refresh(@CurrentViewer() viewer: Viewer): Session {
+    return this.tokens.issue(viewer, viewer.sessionId);
   }
 
   @Post('logout')

@@ -1,5 +1,6 @@
 import {
   type Credentials,
+  type LoginReply,
   normalizeEmail,
   type Session,
 } from '@event-photo-sales/contract';
@@ -8,8 +9,10 @@ import { ApiError } from '../common/api-error';
 import { DEMO_USER_ID } from '../common/demo-ids';
 import { Database } from '../database/database';
 import { Settings } from '../settings/settings';
-import { verifyPassword } from '../users/passwords';
+import { PasswordCheck } from '../users/password-check';
 import { UserEntity } from '../users/user.entity';
+import { DeviceKeys } from './device-keys';
+import { SignInThrottle } from './sign-in-throttle';
 import { TokensService } from './tokens.service';
 
 @Injectable()
@@ -17,21 +20,27 @@ export class AuthService {
   constructor(
     private readonly db: Database,
     private readonly tokens: TokensService,
+    private readonly passwords: PasswordCheck,
+    private readonly throttle: SignInThrottle,
+    private readonly deviceKeys: DeviceKeys,
     private readonly settings: Settings,
   ) {}
 
-  async signIn({ email, password }: Credentials): Promise<Session> {
-    const user = await this.db.em.findOne(UserEntity, {
-      email: normalizeEmail(email),
-      isDemo: false,
-    });
-    if (
-      !user?.passwordHash ||
-      !(await verifyPassword(password, user.passwordHash))
-    ) {
+  async signIn(credentials: Credentials, address: string): Promise<LoginReply> {
+    const email = normalizeEmail(credentials.email);
+    const user = await this.db.em.findOne(UserEntity, { email, isDemo: false });
+    const deviceId = this.deviceKeys.deviceOf(user, credentials.deviceKey);
+    if (!deviceId) this.passwords.requireRoom();
+    const passed = await this.throttle.attempt(
+      { email, address, deviceId },
+      () => this.passwords.passes(credentials.password, user),
+    );
+    if (!user || !passed)
       throw new ApiError('wrong_credentials', 'Wrong email or password');
-    }
-    return this.tokens.issue(user);
+    return {
+      ...this.tokens.issue(user),
+      deviceKey: this.deviceKeys.issue(user, deviceId),
+    };
   }
 
   async enterDemo(): Promise<Session> {

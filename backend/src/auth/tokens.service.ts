@@ -1,4 +1,4 @@
-import { DAY_MS, type Session } from '@event-photo-sales/contract';
+import { DAY_MS, type Session, type User } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { randomUUID } from 'node:crypto';
@@ -10,6 +10,7 @@ import { Settings } from '../settings/settings';
 import { toUser, type UserEntity } from '../users/user.entity';
 
 const TOKEN_LIFE_MS = 30 * DAY_MS;
+const RENEW_AFTER_MS = DAY_MS;
 
 export interface Claims {
   sub: string;
@@ -29,7 +30,7 @@ export class TokensService {
   ) {}
 
   issue(
-    user: Omit<UserEntity, 'passwordHash'>,
+    user: User & Pick<UserEntity, 'tokenEpoch'>,
     sessionId: string = randomUUID(),
   ): Session {
     const exp = Math.floor((this.clock.now() + TOKEN_LIFE_MS) / 1000);
@@ -39,7 +40,11 @@ export class TokensService {
       epoch: user.tokenEpoch,
       exp,
     };
-    return { token: this.jwt.sign(claims), user: toUser(user) };
+    return {
+      token: this.jwt.sign(claims),
+      user: toUser(user),
+      renewAfter: new Date(this.clock.now() + RENEW_AFTER_MS).toISOString(),
+    };
   }
 
   async viewerOf({
@@ -68,5 +73,11 @@ export class TokensService {
     await this.db.run(sql`
       insert into revoked_sessions values (${sessionId}, ${new Date(this.clock.now() + TOKEN_LIFE_MS)})
       on conflict do nothing`);
+  }
+
+  /** The extra day covers a renewal that raced the sign-out, and clocks that differ. */
+  async purge(): Promise<void> {
+    await this.db.run(sql`
+      delete from revoked_sessions where expires_at < ${new Date(this.clock.now() - DAY_MS)}`);
   }
 }

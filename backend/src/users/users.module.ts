@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { MikroOrmModule } from '@mikro-orm/nestjs';
+import { PasswordCheck } from './password-check';
 import { UserEntity } from './user.entity';
 import { UsersService } from './users.service';
 import { WebsiteUsersController } from './website-users.controller';
@@ -7,6 +8,7 @@ import { WebsiteUsersController } from './website-users.controller';
 @Module({
   imports: [MikroOrmModule.forFeature([UserEntity])],
   controllers: [WebsiteUsersController],
-  providers: [UsersService],
+  providers: [UsersService, PasswordCheck],
+  exports: [PasswordCheck],
 })
 export class UsersModule {}

@@ -1,18 +1,79 @@
-import type { Credentials, Session } from '@event-photo-sales/contract';
-import { beginSession, endSession } from '../stores/session.store';
+import type {
+  Credentials,
+  LoginReply,
+  Session,
+} from '@event-photo-sales/contract';
+import {
+  beginSession,
+  endSession,
+  inSessionTurn,
+  replaceSession,
+  useSession,
+} from '../stores/session.store';
+import { toFailure } from './failure';
 import { http } from './http';
+import { sessionVault } from './session-vault';
+
+// A keychain that fails must stop neither a sign-in nor a sign-out.
+const ignore = () => undefined;
 
 export async function signIn(credentials: Credentials): Promise<void> {
-  await beginSession(
-    (await http.post<Session>('/auth/login', credentials)).data,
-  );
+  const { data } = await http.post<LoginReply>('/auth/login', {
+    ...credentials,
+    deviceKey: await sessionVault.read('deviceKey').catch(ignore),
+  });
+  const { deviceKey, ...session } = data;
+  await sessionVault.write('deviceKey', deviceKey).catch(ignore);
+  await beginSession(session);
 }
 
 export async function enterDemo(): Promise<void> {
   await beginSession((await http.post<Session>('/auth/demo')).data);
 }
 
+export async function renewSessionIfDue(): Promise<void> {
+  const { session } = useSession.getState();
+  if (!session || Date.now() < Date.parse(session.renewAfter)) return;
+  await replaceSession(
+    session,
+    (await http.post<Session>('/auth/refresh')).data,
+  );
+}
+
+const readUnrevoked = async () =>
+  (await sessionVault.read('unrevoked').catch(ignore)) ?? [];
+
+const editUnrevoked = (edit: (tokens: string[]) => string[]) =>
+  inSessionTurn(async () => {
+    const tokens = edit(await readUnrevoked());
+    await (tokens.length
+      ? sessionVault.write('unrevoked', tokens)
+      : sessionVault.clear('unrevoked'));
+  }).catch(ignore);
+
+async function revoke(token: string): Promise<void> {
+  try {
+    await http.post('/auth/logout', undefined, {
+      headers: { Authorization: `Bearer ${token}` },
+    });
+  } catch (error) {
+    if (toFailure(error).code !== 'unauthorized') return;
+  }
+  await editUnrevoked((tokens) => tokens.filter((other) => other !== token));
+}
+
+/** Tells the API of sign-outs that it has not heard, such as those made offline. */
+export async function finishSignOuts(): Promise<void> {
+  await Promise.all((await readUnrevoked()).map(revoke));
+}
+
+/** Waits for no network. */
 export async function signOut(): Promise<void> {
-  http.post('/auth/logout').catch(() => undefined);
-  await endSession();
+  const token = useSession.getState().session?.token;
+  if (!token) return;
+  await Promise.all([
+    editUnrevoked((tokens) => [...tokens, token]),
+    endSession(),
+  ]);
+  void revoke(token);
 }

@@ -1,10 +1,9 @@
-import type { sessionVault as phoneVault } from './session-vault';
-
-const KEY = 'session';
+import type { Vault } from './session-vault';
 
 /** A browser has no keychain: the origin's own storage is the nearest thing. */
-export const sessionVault: typeof phoneVault = {
-  read: async () => JSON.parse(localStorage.getItem(KEY) ?? 'null'),
-  write: async (session) => localStorage.setItem(KEY, JSON.stringify(session)),
-  clear: async () => localStorage.removeItem(KEY),
+export const sessionVault: Vault = {
+  read: async (name) => JSON.parse(localStorage.getItem(name) ?? 'null'),
+  write: async (name, value) =>
+    localStorage.setItem(name, JSON.stringify(value)),
+  clear: async (name) => localStorage.removeItem(name),
 };

@@ -1,20 +1,43 @@
 import type { Session } from '@event-photo-sales/contract';
 import { create } from 'zustand';
+import { currentLocale } from '../i18n/locale';
+import { translator } from '../i18n/translate';
 import {
   claimAccountStorage,
   wipeAccountStorage,
 } from '../services/account-storage';
 import { sessionVault } from '../services/session-vault';
+import { showToast, useToast } from './toast.store';
+
+interface SignedOut {
+  status: 'signedOut';
+  session?: undefined;
+  /** Set when the user did not ask for it. */
+  reason?: 'expired' | 'unreadable';
+  /** Of the session that expired. */
+  email?: string;
+}
 
 type SessionState =
   | { status: 'unknown'; session?: undefined }
-  | { status: 'signedOut'; session?: undefined; expired?: boolean }
+  | SignedOut
   | { status: 'signedIn'; session: Session };
 
 export const useSession = create<SessionState>(() => ({ status: 'unknown' }));
 
 export const useIsDemo = (): boolean =>
   useSession((state) => state.session?.user.isDemo ?? false);
+
+const become = (state: SessionState) => useSession.setState(state, true);
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Stored state changes in order, so that a slow sign-out cannot erase the next sign-in. */
+export function inSessionTurn<T>(work: () => Promise<T>): Promise<T> {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
 
 const endListeners = new Set<() => unknown>();
 
@@ -24,33 +47,73 @@ export function onSessionEnd(listener: () => unknown): () => void {
   return () => void endListeners.delete(listener);
 }
 
+/** A keychain is shut until the phone's first unlock, so a failed read is tried again. */
+function awaitsRestore(): boolean {
+  const state = useSession.getState();
+  return (
+    state.status === 'unknown' ||
+    (state.status === 'signedOut' && state.reason === 'unreadable')
+  );
+}
+
+async function readStoredState(): Promise<SessionState> {
+  try {
+    const session = await sessionVault.read('session');
+    if (!session) return { status: 'signedOut' };
+    await claimAccountStorage(session.user.id);
+    return { status: 'signedIn', session };
+  } catch {
+    return { status: 'signedOut', reason: 'unreadable' };
+  }
+}
+
 /** Needs no network. Background tasks call it too. */
 export async function restoreSession(): Promise<Session | undefined> {
-  if (useSession.getState().status === 'unknown') {
-    const session = await sessionVault.read();
-    if (session) await claimAccountStorage(session.user.id);
-    if (useSession.getState().status === 'unknown') {
-      useSession.setState(
-        session ? { status: 'signedIn', session } : { status: 'signedOut' },
-        true,
-      );
-    }
-  }
+  await inSessionTurn(async () => {
+    if (!awaitsRestore()) return;
+    const stored = await readStoredState();
+    if (awaitsRestore()) become(stored);
+  });
   return useSession.getState().session;
 }
 
-export async function beginSession(session: Session): Promise<void> {
-  await claimAccountStorage(session.user.id);
-  await sessionVault.write(session);
-  useSession.setState({ status: 'signedIn', session }, true);
-}
+export const beginSession = (session: Session): Promise<void> =>
+  inSessionTurn(async () => {
+    await claimAccountStorage(session.user.id);
+    await sessionVault
+      .write('session', session)
+      .catch(() =>
+        showToast(translator(currentLocale())('signIn.notRemembered')),
+      );
+    become({ status: 'signedIn', session });
+  });
+
+/** Does nothing if the session that asked for the renewal has ended since. */
+export const replaceSession = (old: Session, renewed: Session): Promise<void> =>
+  inSessionTurn(async () => {
+    if (useSession.getState().session !== old) return;
+    become({ status: 'signedIn', session: renewed });
+    await sessionVault.write('session', renewed);
+  });
 
 /** An expired session keeps its unsent work, until another account signs in. */
 export async function endSession({ expired = false } = {}): Promise<void> {
-  useSession.setState({ status: 'signedOut', expired }, true);
+  const user = useSession.getState().session?.user;
+  become(
+    expired
+      ? {
+          status: 'signedOut',
+          reason: 'expired',
+          email: user?.isDemo ? undefined : user?.email,
+        }
+      : { status: 'signedOut' },
+  );
+  useToast.setState({ toast: null });
   await Promise.allSettled([
-    sessionVault.clear(),
+    inSessionTurn(() => sessionVault.clear('session')),
     ...[...endListeners].map(async (listener) => listener()),
   ]);
-  if (!expired) await wipeAccountStorage();
+  await inSessionTurn(async () => {
+    if (!expired && !useSession.getState().session) await wipeAccountStorage();
+  });
 }

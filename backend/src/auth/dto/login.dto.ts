@@ -1,7 +1,11 @@
-import type { Credentials } from '@event-photo-sales/contract';
+import {
+  CREDENTIAL_LENGTH,
+  type Credentials,
+} from '@event-photo-sales/contract';
 import { TextField } from '../../common/fields';
 
 export class LoginDto implements Credentials {
-  @TextField(320) email!: string;
-  @TextField(1024) password!: string;
+  @TextField(CREDENTIAL_LENGTH.email) email!: string;
+  @TextField(CREDENTIAL_LENGTH.password) password!: string;
+  @TextField(200, { optional: true }) deviceKey?: string;
 }

@@ -1,20 +1,22 @@
-import { type Locale, LOCALES } from '@event-photo-sales/contract';
+import {
+  CREDENTIAL_LENGTH,
+  type Locale,
+  LOCALES,
+} from '@event-photo-sales/contract';
 import {
   ChoiceField,
   EmailField,
-  patternField,
+  stringField,
   TextField,
 } from '../../common/fields';
+import { IMPORTABLE_HASH, isImportableHash } from '../passwords';
 
-const PasswordHashField = patternField(
-  'a bcrypt or argon2 hash',
-  /^\$(2[aby]\$\d\d\$[./A-Za-z0-9]{53}|argon2(id|i|d)\$[!-~]{20,300})$/,
-);
+const PasswordHashField = stringField(IMPORTABLE_HASH, isImportableHash, {});
 
 export class PutUserDto {
   @EmailField() email!: string;
   @TextField(200) displayName!: string;
   @ChoiceField(LOCALES) locale!: Locale;
-  @TextField(1024, { optional: true }) password?: string;
+  @TextField(CREDENTIAL_LENGTH.password, { optional: true }) password?: string;
   @PasswordHashField({ optional: true }) passwordHash?: string;
 }

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { useSignInAttempt } from '../../hooks/use-sign-in-attempt';
+import { useT } from '../../i18n/locale';
+import { enterDemo, signIn } from '../../services/auth-service';
+import { useSession } from '../../stores/session.store';
+import { space, TOUCH_TARGET } from '../../styles/theme';
+import { CredentialField, type TypedCredentials } from './credential-field';
+import { EntryButton } from './entry-button';
+import { FailureMessage } from './failure-message';
+import { FormMessage } from './form-message';
+
+export function SignInForm() {
+  const t = useT();
+  const ended = useSession((state) =>
+    state.status === 'signedOut' ? state : undefined,
+  );
+  const { running, failed, error, start } = useSignInAttempt();
+  const [passwordShown, setPasswordShown] = useState(false);
+  const { control, handleSubmit, setFocus } = useForm<TypedCredentials>({
+    defaultValues: { email: ended?.email ?? '', password: '' },
+  });
+  const submit = () =>
+    handleSubmit((credentials) =>
+      start('account', () => signIn(credentials)),
+    )();
+
+  return (
+    <View style={styles.form}>
+      {ended?.reason && !failed && (
+        <FormMessage
+          calm
+          icon="information-outline"
+          text={t(`signIn.${ended.reason}`)}
+        />
+      )}
+      <CredentialField
+        name="email"
+        control={control}
+        inputMode="email"
+        autoComplete="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <CredentialField
+        name="password"
+        control={control}
+        secureTextEntry={!passwordShown}
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+        right={
+          <TextInput.Icon
+            icon={passwordShown ? 'eye-off-outline' : 'eye-outline'}
+            accessibilityLabel={t(
+              passwordShown ? 'signIn.hidePassword' : 'signIn.showPassword',
+            )}
+            forceTextInputFocus={false}
+            style={styles.eye}
+            onPress={() => setPasswordShown(!passwordShown)}
+          />
+        }
+      />
+      {failed === 'account' && <FailureMessage error={error} />}
+      <EntryButton
+        mode="contained"
+        hint={t('signIn.accountHint')}
+        loading={running === 'account'}
+        disabled={running === 'demo'}
+        onPress={submit}
+      >
+        {t(running === 'account' ? 'signIn.submitting' : 'signIn.submit')}
+      </EntryButton>
+      {failed === 'demo' && <FailureMessage error={error} />}
+      <EntryButton
+        mode="outlined"
+        icon="play-circle-outline"
+        hint={t('signIn.demoHint')}
+        loading={running === 'demo'}
+        disabled={running === 'account'}
+        onPress={() => start('demo', enterDemo)}
+      >
+        {t('signIn.demo')}
+      </EntryButton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.sm },
+  eye: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+});
