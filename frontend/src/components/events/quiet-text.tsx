@@ -1,12 +1,8 @@
-import type { ComponentProps } from 'react';
-import { Text } from 'react-native-paper';
+import { Text, type TextProps } from 'react-native-paper';
 import { useColors } from '../../styles/theme';
 
 /** A caption or a detail beside the main text. */
-export function QuietText({
-  style,
-  ...props
-}: ComponentProps<typeof Text<never>>) {
+export function QuietText({ style, ...props }: TextProps<never>) {
   return (
     <Text
       variant="bodyMedium"

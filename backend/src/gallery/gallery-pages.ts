@@ -1,0 +1,77 @@
+import type {
+  GalleryPage,
+  GalleryQuery,
+  PhotoFilter,
+} from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { toPage } from '../common/to-page';
+import { PhotoReader } from '../photos/photo-reader';
+import type { OnlinePhotosQuery } from './dto/gallery.dto';
+
+const APP_PAGE = 60;
+const WEBSITE_PAGE = 200;
+
+/** Each repeats the condition of a partial index. */
+const FILTERS: Record<PhotoFilter, Sql> = {
+  all: sql`true`,
+  no_bib: sql`bibs = '{}'`,
+  sold: sql`sold`,
+  unsold: sql`not sold`,
+  liked: sql`likes > 0`,
+  applauded: sql`bravos > 0`,
+  hand: sql`tag_source = 'hand'`,
+  ai: sql`tag_source = 'ai'`,
+};
+
+const idsWithBib = (eventId: string, bib: number) =>
+  sql`select id from photos where bib_keys(event_id, bibs) @> bib_keys(${eventId}, ${[bib]})`;
+
+// Found first, as a list: otherwise the planner may walk the whole event in order, looking for them.
+const among = (ids: Sql) => sql`p.id = any(array(${ids}))`;
+
+/** An event's photos, a page at a time. */
+@Injectable()
+export class GalleryPages {
+  constructor(private readonly reader: PhotoReader) {}
+
+  forApp(
+    eventId: string,
+    { filter = 'all', search, cursor }: GalleryQuery,
+  ): Promise<GalleryPage> {
+    const scope =
+      search === undefined
+        ? sql`event_id = ${eventId}`
+        : among(sql`${idsWithBib(eventId, search)}
+            union all select id from photos where event_id = ${eventId} and number = ${search}`);
+    return this.page(sql`${scope} and ${FILTERS[filter]}`, APP_PAGE, cursor);
+  }
+
+  forWebsite(
+    eventId: string,
+    { bib, cursor }: OnlinePhotosQuery,
+  ): Promise<GalleryPage> {
+    const scope =
+      bib === undefined
+        ? sql`event_id = ${eventId}`
+        : among(idsWithBib(eventId, bib));
+    return this.page(sql`${scope} and status = 'online'`, WEBSITE_PAGE, cursor);
+  }
+
+  private async page(
+    condition: Sql,
+    size: number,
+    cursor?: string,
+  ): Promise<GalleryPage> {
+    const [number, id] = cursor?.split('~') ?? [];
+    const rows = await this.reader.list(sql`
+      where ${condition} and status <> 'deleted' ${cursor ? sql`and (number, p.id) < (${number}, ${id})` : empty}
+      order by number desc, p.id desc limit ${size + 1}`);
+    const [photos, nextCursor] = toPage(
+      rows,
+      size,
+      (photo) => `${photo.number}~${photo.id}`,
+    );
+    return { photos, nextCursor };
+  }
+}

@@ -1,0 +1,39 @@
+import { DAY_MS, DELETED_PHOTO_DAYS } from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Clock } from '../common/clock';
+import { Database } from '../database/database';
+import { Jobs } from '../jobs/jobs';
+import { PhotoFiles } from '../photos/photo-files';
+
+const BATCH = 200;
+
+/** Removes the files of photos deleted long ago. The row stays, so a very late order is still taken. */
+@Injectable()
+export class PhotoPurgeService {
+  constructor(
+    private readonly db: Database,
+    private readonly files: PhotoFiles,
+    private readonly clock: Clock,
+    jobs: Jobs,
+  ) {
+    jobs.define('purge-photos', { cron: '17 * * * *' }, () => this.purge());
+  }
+
+  async purge(): Promise<void> {
+    const cutoff = new Date(this.clock.now() - DELETED_PHOTO_DAYS * DAY_MS);
+    for (;;) {
+      // Marked first, so that no order brings one back; the key is cleared last, so that a crash leaks no file.
+      const photos = await this.db.rows<{ id: string; fileKey: string }>(sql`
+        update photos set purged = true where id = any(array(
+          select id from photos where status = 'deleted' and file_key <> '' and deleted_at < ${cutoff}
+          limit ${BATCH} for no key update skip locked))
+        returning id, file_key as "fileKey"`);
+      if (!photos.length) return;
+      for (const { fileKey } of photos) await this.files.remove(fileKey);
+      await this.db.run(
+        sql`update photos set file_key = '' where id = any(${photos.map((photo) => photo.id)})`,
+      );
+    }
+  }
+}
