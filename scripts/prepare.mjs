@@ -48,6 +48,18 @@ function filesOf(path) {
     .flatMap((name) => filesOf(join(path, name)));
 }
 
+// `npm install` runs this script too, and has then just installed.
+const justInstalled =
+  process.env.npm_lifecycle_event === 'prepare' &&
+  existsSync(join(root, 'node_modules/expo'));
+
+// An outer npm's flags, such as --global or --dry-run, must not reach the inner one.
+const outerFlag =
+  /^npm_config_(global|prefix|local_prefix|location|dry_run|omit|json)$/i;
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !outerFlag.test(name)),
+);
+
 for (const name of ['install', ...process.argv.slice(2)]) {
   const { inputs, output, command } = STEPS[name];
   const hash = createHash('sha256');
@@ -62,12 +74,14 @@ for (const name of ['install', ...process.argv.slice(2)]) {
     readFileSync(stamp, 'utf8') === fingerprint
   )
     continue;
-  console.error(`> ${command}`);
-  execSync(command, {
-    cwd: root,
-    stdio: ['ignore', 2, 2],
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
-  });
+  if (name !== 'install' || !justInstalled) {
+    console.error(`> ${command}`);
+    execSync(command, {
+      cwd: root,
+      stdio: ['ignore', 2, 2],
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    });
+  }
   mkdirSync(dirname(stamp), { recursive: true });
   writeFileSync(stamp, fingerprint);
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@event-photo-sales/contract';
 import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
 import {
@@ -8,6 +9,7 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { existsSync } from 'node:fs';
 import { ErrorFilter } from './common/error.filter';
 import { JsonBodyInterceptor } from './common/json-body.interceptor';
+import { log } from './common/log';
 import { validationPipe } from './common/validation';
 import { WEB_BUILD_DIR } from './paths';
 import type { Settings } from './settings/settings';
@@ -16,6 +18,9 @@ export function createAdapter(settings: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
     trustProxy: settings.TRUST_PROXY_HOPS || false,
     forceCloseConnections: 'idle',
+    // An upload on one bar of signal is slow, but not silent.
+    connectionTimeout: 2 * MINUTE_MS,
+    requestTimeout: 30 * MINUTE_MS,
   });
   const fastify = adapter.getInstance();
   // Bodies stay unread until the access check has passed.
@@ -27,6 +32,22 @@ export function createAdapter(settings: Settings): FastifyAdapter {
       .header('cache-control', 'no-store');
     done();
   });
+  fastify.addHook(
+    'onResponse',
+    ({ method, routeOptions }, { statusCode: status, elapsedTime }, done) => {
+      // The route's pattern, not its address, which can hold a signature.
+      log[status < 400 ? 'debug' : 'info'](
+        {
+          method,
+          route: routeOptions.url,
+          status,
+          ms: Math.round(elapsedTime),
+        },
+        'Request',
+      );
+      done();
+    },
+  );
   return adapter;
 }
 

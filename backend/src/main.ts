@@ -1,16 +1,13 @@
-import { log } from './common/log';
-import { StartupError } from './common/startup-error';
-import { startServer } from './server';
+import 'reflect-metadata';
+import { program } from './cli/program';
+import { OperatorError } from './common/operator-error';
 
-async function serve(): Promise<void> {
-  const server = await startServer(process.env);
-  log.info({ port: server.port }, 'Ready');
-  process.send?.({ port: server.port });
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => server.close().then(() => process.exit(0)));
-}
-
-serve().catch((error) => {
-  console.error(error instanceof StartupError ? error.message : error);
+program.parseAsync().catch((error) => {
+  // A system call's message, such as a missing file's, already names the cause.
+  console.error(
+    error instanceof OperatorError || error.syscall
+      ? `error: ${error.message}`
+      : error,
+  );
   process.exit(1);
 });

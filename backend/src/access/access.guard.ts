@@ -13,6 +13,7 @@ import {
   ROUTE_ACCESS,
   type RouteAccess,
 } from './access.decorator';
+import { RequestBudget } from './request-budget';
 
 const EVENT_OF: Record<MemberScope, (id: string) => Sql> = {
   event: (id) => sql`${id}`,
@@ -30,6 +31,7 @@ export class AccessGuard extends AuthGuard('jwt') {
   constructor(
     private readonly reflector: Reflector,
     private readonly db: Database,
+    private readonly budget: RequestBudget,
     secrets: Secrets,
   ) {
     super();
@@ -49,6 +51,7 @@ export class AccessGuard extends AuthGuard('jwt') {
 
     await super.canActivate(context);
     const viewer = request.user!;
+    this.budget.spend(viewer.sessionId);
     if (
       viewer.isDemo &&
       !['GET', 'HEAD'].includes(request.method) &&

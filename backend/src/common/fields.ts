@@ -118,9 +118,11 @@ export const TimeZoneField = stringField(
   isTimeZone,
   { example: 'Europe/Paris' },
 );
+export const isEmailAddress = (text: string): boolean =>
+  isEmail(text, { require_tld: false });
 export const EmailField = stringField(
   'an email address',
-  (text) => isEmail(text, { require_tld: false }),
+  isEmailAddress,
   { format: 'email' },
   normalizeEmail,
 );

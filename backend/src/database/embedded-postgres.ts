@@ -3,7 +3,7 @@ import { existsSync, fsyncSync } from 'node:fs';
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { lock } from 'proper-lockfile';
-import { StartupError } from '../common/startup-error';
+import { OperatorError } from '../common/operator-error';
 import { syncFolder, syncToDisk } from '../common/write-durably';
 
 const STALE_LOCK_MS = 8_000;
@@ -32,7 +32,7 @@ export async function lockEmbeddedFolder(
     });
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
-    throw new StartupError(
+    throw new OperatorError(
       `Another process is using the embedded database in ${resolve(dataDir)}. Stop it, choose another DATA_DIR, or set DATABASE_URL to run several.`,
     );
   }

@@ -21,6 +21,15 @@ export interface Queue<Data> {
   send(data: Data, options?: PgBoss.SendOptions): Promise<void>;
 }
 
+export const createBoss = (
+  db: Database,
+  options?: PgBoss.ConstructorOptions,
+): PgBoss =>
+  new PgBoss({
+    ...options,
+    db: { executeSql: (text, values) => db.execute(text, values) },
+  });
+
 /** Background work, on pg-boss. A service defines its queues when it is constructed. */
 @Injectable()
 export class Jobs implements OnModuleDestroy {
@@ -32,10 +41,7 @@ export class Jobs implements OnModuleDestroy {
     private readonly db: Database,
     private readonly settings: Settings,
   ) {
-    this.boss = new PgBoss({
-      db: { executeSql: (text, values) => db.execute(text, values) },
-      maintenanceIntervalSeconds: 15,
-    });
+    this.boss = createBoss(db, { maintenanceIntervalSeconds: 15 });
     this.boss.on('error', (error) =>
       logFailure('The job queue failed', error.message),
     );

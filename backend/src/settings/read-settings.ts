@@ -1,7 +1,7 @@
 import type { FactoryProvider, Type } from '@nestjs/common';
 import { plainToInstance } from 'class-transformer';
 import { validateSync } from 'class-validator';
-import { StartupError } from '../common/startup-error';
+import { OperatorError } from '../common/operator-error';
 import { describeFaults } from '../common/validation';
 
 export type Environment = Record<string, string | undefined>;
@@ -16,7 +16,7 @@ export function readSettings<T extends object>(
   const settings = plainToInstance(type, Object.fromEntries(given));
   const faults = describeFaults(validateSync(settings, { whitelist: true }));
   if (faults.length)
-    throw new StartupError(`Bad setting: ${faults.join('; ')}`);
+    throw new OperatorError(`Bad setting: ${faults.join('; ')}`);
   return settings;
 }
 

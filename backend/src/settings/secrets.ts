@@ -13,8 +13,12 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import { Settings } from './settings';
+
+export const WEBSITE_KEY_FILE = 'website-key';
+export const secretPath = (dataDir: string, name: string): string =>
+  resolve(dataDir, 'secrets', name);
 
 /** Random values made on first use and kept in DATA_DIR/secrets. */
 @Injectable()
@@ -22,11 +26,10 @@ export class Secrets {
   constructor(private readonly settings: Settings) {}
 
   text(name: string): string {
-    const folder = join(this.settings.DATA_DIR, 'secrets');
-    const path = join(folder, name);
+    const path = secretPath(this.settings.DATA_DIR, name);
     if (!existsSync(path)) {
       const draft = `${path}.${randomUUID()}`;
-      mkdirSync(folder, { recursive: true, mode: 0o700 });
+      mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
       writeFileSync(draft, randomBytes(32).toString('base64'), {
         mode: 0o600,
         flush: true,
@@ -48,6 +51,6 @@ export class Secrets {
   }
 
   websiteKey(): string {
-    return this.settings.WEBSITE_KEY ?? this.text('website-key');
+    return this.settings.WEBSITE_KEY ?? this.text(WEBSITE_KEY_FILE);
   }
 }

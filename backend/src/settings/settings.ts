@@ -32,6 +32,8 @@ export class Settings {
   @BooleanField() DEMO: boolean = true;
   /** False leaves background jobs to other processes. */
   @BooleanField() RUN_JOBS: boolean = true;
+  /** For each signed-in session. */
+  @IntegerField(1, 1e9) REQUESTS_PER_MINUTE: number = 20_000;
   /** How many proxies stand in front, whose X-Forwarded-For is believed. */
   @IntegerField(0, 10) TRUST_PROXY_HOPS: number = 0;
   @ChoiceField(['silent', 'error', 'warn', 'info', 'debug']) LOG_LEVEL: string =

@@ -1,2 +1,2 @@
 /** A fault that the operator can mend: printed as one message, with no stack. */
-export class StartupError extends Error {}
+export class OperatorError extends Error {}

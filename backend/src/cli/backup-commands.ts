@@ -1,0 +1,34 @@
+import { createBackup } from '../backup/create-backup';
+import { restoreBackup } from '../backup/restore-backup';
+import { readSettings } from '../settings/read-settings';
+import { Settings } from '../settings/settings';
+
+/** Prints each new step, and its count once a second. */
+function showProgress() {
+  let last = { step: '', at: 0 };
+  return (step: string, done: number) => {
+    if (step === last.step && Date.now() - last.at < 1_000) return;
+    last = { step, at: Date.now() };
+    console.error(`${step}: ${done}…`);
+  };
+}
+
+export async function backup(file: string): Promise<void> {
+  const { rows, files } = await createBackup(
+    readSettings(Settings, process.env),
+    file,
+    showProgress(),
+  );
+  console.log(
+    `Saved ${rows} rows and ${files} files to ${file}. It holds secrets: keep it private.`,
+  );
+}
+
+export async function restore(file: string): Promise<void> {
+  const { rows, files } = await restoreBackup(
+    readSettings(Settings, process.env),
+    file,
+    showProgress(),
+  );
+  console.log(`Restored ${rows} rows and ${files} files`);
+}

@@ -1,0 +1,97 @@
+import { LOCALES, VISIBILITIES } from '@event-photo-sales/contract';
+import { Command, Option } from 'commander';
+import { version } from '../../../package.json';
+
+// Each command's code loads when it runs, so that --help is instant.
+const website = () => import('./website-commands');
+
+export const program = new Command('event-photo-sales')
+  .description(
+    'The API and browser app of Event Photo Sales. Settings come from the environment.',
+  )
+  .version(version)
+  .showHelpAfterError('(--help lists the options)');
+
+const callingApi = (usage: string, description: string) =>
+  program
+    .command(usage)
+    .description(description)
+    .option(
+      '--url <address>',
+      'the running API (default: this machine, on PORT)',
+    );
+
+program
+  .command('serve')
+  .description('run the API, the demo and the browser app')
+  .action(async () => (await import('./serve')).serve());
+
+callingApi(
+  'add-user <id>',
+  'add or update a user; the password is asked for, or read from standard input',
+)
+  .requiredOption('--email <address>', 'the sign-in email')
+  .requiredOption('--name <text>', 'the name that teammates see')
+  .addOption(
+    new Option('--locale <language>', 'their language')
+      .choices(LOCALES)
+      .default('en'),
+  )
+  .action(async (id, options) => (await website()).addUser(id, options));
+
+callingApi('add-event <id>', 'add or update an event and its whole team')
+  .requiredOption('--name <text>', "the race's name")
+  .requiredOption('--start <day>', 'its first day, YYYY-MM-DD')
+  .option('--end <day>', 'its last day (default: the first)')
+  .requiredOption('--time-zone <zone>', 'such as Europe/Paris')
+  .requiredOption('--gallery-url <address>', 'where its QR code leads')
+  .addOption(
+    new Option('--visibility <kind>', 'whether the website lists it')
+      .choices(VISIBILITIES)
+      .default('unlisted'),
+  )
+  .option('--photographer <user ids...>', 'members who see their own figures')
+  .option(
+    '--organizer <user ids...>',
+    "members who see the whole event's figures",
+  )
+  .option('--face-matching', "match faces; needs the runners' consent")
+  .action(async (id, options) => (await website()).addEvent(id, options));
+
+callingApi(
+  'import-runners <event-id> <file.csv>',
+  "replace an event's start list",
+)
+  .option(
+    '--bib-column <heading>',
+    'the column of bibs, when its heading is unusual',
+  )
+  .option('--email-column <heading>', 'the column of emails, likewise')
+  .action(async (eventId, file, options) =>
+    (await website()).importRunners(eventId, file, options),
+  );
+
+callingApi('import-course <event-id> <file.gpx>', 'add or replace a course')
+  .requiredOption(
+    '--start <instant>',
+    'the start, such as 2027-06-13T08:00+02:00',
+  )
+  .requiredOption('--pace <min/km>', 'the typical pace, such as 6:30 or 6.5')
+  .option('--fastest <min/km>', "the fastest runner's pace")
+  .option('--slowest <min/km>', "the slowest runner's pace")
+  .option('--id <course-id>', 'tells several courses apart', 'main')
+  .action(async (eventId, file, options) =>
+    (await website()).importCourse(eventId, file, options),
+  );
+
+program
+  .command('backup <file.tar>')
+  .description(
+    'save the database, photos and secrets; with the embedded database, stop the API first',
+  )
+  .action(async (file) => (await import('./backup-commands')).backup(file));
+
+program
+  .command('restore <file.tar>')
+  .description('fill a new DATA_DIR and database from a backup')
+  .action(async (file) => (await import('./backup-commands')).restore(file));

@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { log, logFailure } from '../common/log';
+import { BACKEND_DIR, WEB_BUILD_DIR } from '../paths';
+import { startServer } from '../server';
+import { secretPath, WEBSITE_KEY_FILE } from '../settings/secrets';
+import { Settings } from '../settings/settings';
+
+function directions(port: number, { WEBSITE_KEY, DATA_DIR }: Settings): string {
+  const address = `http://localhost:${port}`;
+  const inCheckout = existsSync(join(BACKEND_DIR, 'src'));
+  const portSetting = port === 3000 ? '' : `EXPO_PUBLIC_API_PORT=${port} `;
+  const lines = [
+    '\nEvent Photo Sales is running.',
+    existsSync(WEB_BUILD_DIR) && `  In a browser   ${address}`,
+    inCheckout &&
+      `  On a phone     run \`${portSetting}npm run phone\` and scan its code, on the same Wi-Fi`,
+    `  API reference  ${address}/api`,
+    !WEBSITE_KEY &&
+      `  Website key    in ${secretPath(DATA_DIR, WEBSITE_KEY_FILE)}`,
+  ];
+  return `${lines.filter(Boolean).join('\n')}\n`;
+}
+
+export async function serve(): Promise<void> {
+  const server = await startServer(process.env);
+  let stopping: Promise<void> | undefined;
+  const stop = async () => {
+    log.info('Stopping');
+    await server.close().catch((error) => {
+      logFailure('Could not stop cleanly', error);
+      process.exitCode = 1;
+    });
+    process.exit();
+  };
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => (stopping ??= stop()));
+  log.info({ port: server.port }, 'Ready');
+  // Standard output holds the JSON log alone.
+  console.error(directions(server.port, server.app.get(Settings)));
+  process.send?.({ port: server.port });
+}

@@ -1,0 +1,152 @@
+import { DAY_MS } from '@event-photo-sales/contract';
+import { randomBytes } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { ok, plainJpeg, sha256 } from './support/clients';
+import { eventually } from './support/eventually';
+import { useApi } from './support/test-api';
+
+const api = useApi({ PHOTO_LONG_EDGE: '1000', RUN_JOBS: 'false' });
+let race;
+beforeEach(async () => void (race = await api.race()));
+
+const upload = (body, hash = sha256(body)) =>
+  race.app.put(`/events/${race.eventId}/photos?sha256=${hash}`, body);
+const served = async (link) => sharp(await ok(api.nobody.get(link)));
+const filesIn = (folder) =>
+  readdirSync(join(api.dataDir, folder), {
+    recursive: true,
+    withFileTypes: true,
+  }).filter((entry) => entry.isFile()).length;
+const noise = () =>
+  sharp(randomBytes(600 * 400 * 3), {
+    raw: { width: 600, height: 400, channels: 3 },
+  });
+
+test('a photo is served upright, in sRGB, within the size limit and without its GPS tags', async () => {
+  const source = await sharp(await plainJpeg(1500, 1200, '#c03020'))
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '45/1 54/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .withIccProfile('p3')
+    .jpeg()
+    .toBuffer();
+  const photo = await ok(upload(source));
+  expect(photo).toMatchObject({
+    status: 'processing',
+    number: 2,
+    width: 800,
+    height: 1000,
+    photographerId: race.userId,
+  });
+  const full = await served(photo.url);
+  const { width, height, exif, icc, space } = await full.metadata();
+  expect({ width, height, exif, icc, space }).toEqual({
+    width: 800,
+    height: 1000,
+    space: 'srgb',
+  });
+  expect(Math.abs((await full.stats()).channels[0].mean - 0xc0)).toBeLessThan(
+    4,
+  );
+  expect(await (await served(photo.thumbnailUrl)).metadata()).toMatchObject({
+    width: 360,
+    height: 450,
+  });
+});
+
+test('a photo that the app has prepared is not compressed again', async () => {
+  const source = await noise().jpeg().toBuffer();
+  expect(sha256(await ok(api.nobody.get((await ok(upload(source))).url)))).toBe(
+    sha256(source),
+  );
+});
+
+test('simultaneous copies make one photo and one set of files', async () => {
+  const source = await plainJpeg();
+  const before = filesIn('photos');
+  const photos = await Promise.all(
+    [1, 2, 3, 4, 5].map(() => ok(upload(source))),
+  );
+  expect(new Set(photos.map((photo) => photo.id)).size).toBe(1);
+  expect(filesIn('photos')).toBe(before + 2);
+  const hashes = [sha256(source).toUpperCase(), sha256('another')];
+  expect(
+    await ok(race.app.post(`/events/${race.eventId}/photos/check`, { hashes })),
+  ).toEqual({ online: [sha256(source)] });
+});
+
+test('a bad body is refused with its cause, and leaves nothing', async () => {
+  const before = filesIn('photos');
+  const whole = await noise().jpeg().toBuffer();
+  expect((await upload(whole.subarray(0, whole.length / 2))).body).toEqual({
+    code: 'unreadable_image',
+    message: 'The JPEG is cut off or damaged',
+  });
+  expect((await upload(await noise().png().toBuffer())).body.message).toBe(
+    'The body is PNG, not JPEG',
+  );
+  expect((await upload(Buffer.from('hello'))).status).toBe(415);
+  expect((await upload(Buffer.alloc(0))).status).toBe(415);
+  expect((await upload(whole, 'abc')).body.message).toMatch(/^sha256 must/);
+
+  // A small file whose header claims 20,000 by 20,000 pixels.
+  const huge = await plainJpeg();
+  huge.writeUInt32BE(
+    (20_000 << 16) | 20_000,
+    huge.indexOf(Buffer.from([0xff, 0xc0])) + 5,
+  );
+  expect((await upload(huge)).body.message).toBe(
+    'The photo is over 120 megapixels',
+  );
+  expect([filesIn('photos'), filesIn('incoming')]).toEqual([before, 0]);
+});
+
+const beginUpload = (length) =>
+  request(
+    `${api.url}/events/${race.eventId}/photos?sha256=${sha256('partial')}`,
+    {
+      method: 'PUT',
+      headers: {
+        authorization: `Bearer ${race.app.token}`,
+        'content-type': 'image/jpeg',
+        'content-length': length,
+      },
+    },
+  ).on('error', () => {});
+
+test('an oversized body is refused before it is sent', async () => {
+  const pending = beginUpload(61 * 2 ** 20);
+  pending.flushHeaders();
+  expect(
+    await new Promise((resolve) => pending.on('response', resolve)),
+  ).toMatchObject({ statusCode: 413 });
+  pending.destroy();
+});
+
+test('a dropped connection leaves nothing', async () => {
+  const pending = beginUpload(1e6);
+  pending.write(Buffer.alloc(1000));
+  await eventually(() => expect(filesIn('incoming')).toBe(1));
+  pending.destroy();
+  await eventually(() => expect(filesIn('incoming')).toBe(0));
+});
+
+test('a link can be cached, opens that one file, and expires', async () => {
+  const { url, thumbnailUrl } = await ok(
+    race.app.get(`/photos/${race.photoId}`),
+  );
+  expect((await api.nobody.get(url)).headers['cache-control']).toMatch(
+    /^private, max-age=\d{5,}/,
+  );
+  for (const forged of [
+    url.split('?')[0],
+    thumbnailUrl.replace('thumbnail', 'full'),
+    url.replace('expires=1', 'expires=2'),
+  ]) {
+    expect((await api.nobody.get(forged)).status).toBe(403);
+  }
+  api.clock.set(Date.now() + 2 * DAY_MS);
+  expect((await api.nobody.get(url)).body.code).toBe('link_expired');
+});
