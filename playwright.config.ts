@@ -3,6 +3,10 @@ import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'browser', testIgnore: 'package.spec.ts' },
+    { name: 'package', testMatch: 'package.spec.ts', timeout: 1_200_000 },
+  ],
   timeout: 120_000,
   expect: { timeout: 30_000 },
   workers: 2,

@@ -5,6 +5,7 @@ const { dirname, join } = require('node:path');
 const COMPILED = [
   '@gorhom',
   '@shopify',
+  'd3-',
   'i18n-js',
   'make-plural',
   'suncalc',

@@ -32,6 +32,8 @@ const STEPS = {
       'frontend/src',
       'frontend/assets',
       'frontend/public',
+      'frontend/metro',
+      'frontend/metro.config.js',
       'frontend/index.ts',
       'frontend/app.config.ts',
     ],

@@ -6,6 +6,7 @@ import {
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import type { FastifyReply } from 'fastify';
 import { existsSync } from 'node:fs';
 import { ErrorFilter } from './common/error.filter';
 import { JsonBodyInterceptor } from './common/json-body.interceptor';
@@ -18,6 +19,10 @@ export function createAdapter(settings: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
     trustProxy: settings.TRUST_PROXY_HOPS || false,
     forceCloseConnections: 'idle',
+    // An overlong id is then refused by name, like any other bad field.
+    routerOptions: { maxParamLength: 16_384 },
+    frameworkErrors: (error, _request, reply: FastifyReply) =>
+      reply.status(400).send({ code: 'invalid', message: error.message }),
     // An upload on one bar of signal is slow, but not silent.
     connectionTimeout: 2 * MINUTE_MS,
     requestTimeout: 30 * MINUTE_MS,

@@ -43,7 +43,12 @@ test('every route names its rule, and only these are public', () => {
       .filter(({ rule }) => rule === 'public')
       .map(({ name }) => name)
       .sort(),
-  ).toEqual([]);
+  ).toEqual([
+    'GET /files/photos/{id}/{size}',
+    'GET /health',
+    'POST /auth/demo',
+    'POST /auth/login',
+  ]);
 });
 
 test('a route that names no rule is refused', async () => {

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import PgBoss from 'pg-boss';
+import sql from 'sql-template-tag';
 import { logFailure } from '../common/log';
 import { Database } from '../database/database';
 import { Settings } from '../settings/settings';
@@ -44,6 +45,12 @@ export class Jobs implements OnModuleDestroy {
     this.boss = createBoss(db, { maintenanceIntervalSeconds: 15 });
     this.boss.on('error', (error) =>
       logFailure('The job queue failed', error.message),
+    );
+    // pg-boss backs off for up to a day, long after whatever failed is well again.
+    this.define('shorten-backoff', { cron: '*/5 * * * *' }, () =>
+      db.run(
+        sql`update pgboss.job set start_after = now() where state = 'retry' and start_after > now() + interval '5 minutes'`,
+      ),
     );
   }
 

@@ -4,7 +4,6 @@ import { createHmac, type KeyObject, timingSafeEqual } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock';
 import { Secrets } from '../settings/secrets';
-import type { PhotoSize } from './photo-files';
 
 /** Links stay the same for a UTC day, so caches hit, and last one to two days. */
 @Injectable()
@@ -34,7 +33,7 @@ export class PhotoLinkSigner {
     };
   }
 
-  sign(path: `/${string}/${PhotoSize}`): string {
+  sign(path: `/${string}`): string {
     const expires =
       ((Math.floor(this.clock.now() / DAY_MS) + 2) * DAY_MS) / 1000;
     return `/files${path}?expires=${expires}&signature=${this.signatures.memo(`${path}:${expires}`)}`;

@@ -25,16 +25,17 @@ export class PhotoSalesService {
   /** Locks them against a deletion, in id order so that two callers cannot deadlock. */
   hold(eventId: string, ids: string[]): Promise<HeldPhoto[]> {
     return this.db.rows(sql`
-      select id, event_id as "eventId", photographer_id as "photographerId", status = 'deleted' as deleted
+      select id, event_id as "eventId", photographer_id as "photographerId", status = 'deleted' and not purged as deleted
       from photos where id = any(${ids}) and event_id = ${eventId}
       order by id for no key update`);
   }
 
-  /** A photo that was deleted while the runner paid comes back. */
+  /** A photo that was deleted while the runner paid comes back, as long as its files are kept. */
   async markSold(photos: HeldPhoto[]): Promise<void> {
     await this.db.run(sql`
       update photos
-      set sold = true, deleted_at = null, status = case status when 'deleted' then 'online' else status end
+      set sold = true, deleted_at = case when purged then deleted_at end,
+        status = case when status = 'deleted' and not purged then 'online' else status end
       where id = any(${photos.map((photo) => photo.id)}) and not sold`);
     for (const { id, eventId } of photos.filter((photo) => photo.deleted)) {
       await this.vision.photoStored(id);

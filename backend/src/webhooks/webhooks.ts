@@ -32,7 +32,8 @@ export class Webhooks {
     );
     const options = {
       concurrency: 4,
-      retryLimit: 1_000,
+      retryLimit: 1_000_000,
+      retentionMinutes: 365 * 24 * 60,
       retryDelay: 1,
       retryBackoff: true,
       expireInSeconds: 30,

@@ -1,3 +1,4 @@
+import type { Photo, PhotoLinks } from '@event-photo-sales/contract';
 import {
   createNavigationContainerRef,
   type NavigatorScreenParams,
@@ -12,6 +13,9 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** What a screen already knows of a photo: the viewer shows it at once, and offline. */
+export type KnownPhoto = PhotoLinks & Partial<Photo>;
+
 type OfEvent = { eventId: string };
 
 export type StackRoutes = {
@@ -20,7 +24,7 @@ export type StackRoutes = {
   Qr: OfEvent;
   Photos: OfEvent;
   /** The full-screen viewer, opened on `photoId` among `photoIds`. */
-  Photo: { photoId: string; photoIds?: string[] };
+  Photo: { photoId: string; photoIds?: string[]; known?: KnownPhoto[] };
   Upload: OfEvent;
   Scouting: OfEvent;
   MyDay: OfEvent;
