@@ -47,9 +47,8 @@ export interface SalesWeek {
   currency: string;
   /** Oldest first, empty ones included. */
   days: SalesDay[];
-  /** The `until` of the nearest earlier and later weeks that hold money. */
+  /** The `until` of the nearest earlier week that holds money. */
   earlier: Day | null;
-  later: Day | null;
 }
 
 /** `GET /sales/orders`, which answers a `FeedPage` of sales and refunds. */

@@ -12,7 +12,7 @@ import {
   DAY_MS,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { toPage } from '../common/to-page';
 import { Database } from '../database/database';
@@ -38,10 +38,10 @@ export class SalesDays {
     scope: Scope,
     { timeZone, until }: SalesWeekQuery,
   ): Promise<SalesWeek> {
-    const nearest = (which: Sql, order: Sql) =>
-      this.dayWithMoney(scope, timeZone, which, order);
-    const latest = await nearest(sql`true`, sql`desc`);
-    const last = until ?? latest ?? dayOf(this.clock.now(), timeZone);
+    const last =
+      until ??
+      (await this.lastDayWithMoney(scope, timeZone, 'infinity')) ??
+      dayOf(this.clock.now(), timeZone);
     const dates = Array.from({ length: WEEK }, (_, index) =>
       addDays(last, index + 1 - WEEK),
     );
@@ -59,10 +59,6 @@ export class SalesDays {
         select at, net, sales from ledger_quarters
         where event_id = book.event_id and owner = book.owner and at >= ${starts[0]} and at < ${end} offset 0) q
       group by 1`);
-    const next =
-      latest && latest > last
-        ? await nearest(sql`at >= ${end}`, sql`asc`)
-        : null;
     const currency = this.settings.CURRENCY;
     return {
       currency,
@@ -71,8 +67,7 @@ export class SalesDays {
           sums.find((sum) => sum.day === index) ?? {};
         return { date, net: toMoney(net, currency), salesCount: sales };
       }),
-      earlier: await nearest(sql`at < ${starts[0]}`, sql`desc`),
-      later: next && [addDays(next, WEEK - 1), latest!].sort()[0]!,
+      earlier: await this.lastDayWithMoney(scope, timeZone, starts[0]!),
     };
   }
 
@@ -94,18 +89,16 @@ export class SalesDays {
     return { feed, nextCursor };
   }
 
-  /** The day of the first sale or refund, in that order of time, whose `at` meets the condition. */
-  private async dayWithMoney(
+  private async lastDayWithMoney(
     { books, eventIds }: Scope,
     timeZone: string,
-    which: Sql,
-    order: Sql,
+    before: Date | 'infinity',
   ): Promise<Day | null> {
     const row = await this.db.row<{ at: Date }>(sql`
       select at from ${books.table(eventIds)}, lateral (
-        select at from ledger where event_id = book.event_id and owner = book.owner and ${which}
-        order by at ${order} limit 1) l
-      order by at ${order} limit 1`);
+        select at from ledger where event_id = book.event_id and owner = book.owner and at < ${before}
+        order by at desc limit 1) l
+      order by at desc limit 1`);
     return row ? dayOf(row.at.getTime(), timeZone) : null;
   }
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import * as Brightness from 'expo-brightness';
+import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 
 let original: number | undefined;
@@ -35,5 +36,8 @@ function holdBrightness(): () => void {
   };
 }
 
-/** Full brightness while the screen is in front and the app is active. */
-export const useFullBrightness = (): void => useFocusEffect(holdBrightness);
+/** Full brightness, with no dimming, while the screen is in front and the app is active. */
+export function useFullBrightness(): void {
+  useKeepAwake();
+  useFocusEffect(holdBrightness);
+}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { space } from '../../styles/theme';
-import { QuietText } from './quiet-text';
+import { figures, space } from '../../styles/theme';
+import { QuietText } from '../common/quiet-text';
 
 interface AmountRowProps {
   label: string;
@@ -20,10 +20,7 @@ export function AmountRow({ label, detail, amount, strong }: AmountRowProps) {
           <QuietText variant="bodySmall">{detail}</QuietText>
         )}
       </View>
-      <Text
-        variant={strong ? 'titleMedium' : 'bodyLarge'}
-        style={styles.amount}
-      >
+      <Text variant={strong ? 'titleMedium' : 'bodyLarge'} style={figures}>
         {amount}
       </Text>
     </View>
@@ -33,5 +30,4 @@ export function AmountRow({ label, detail, amount, strong }: AmountRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   label: { flex: 1 },
-  amount: { fontVariant: ['tabular-nums'] },
 });

@@ -11,7 +11,7 @@ import { QueryState } from '../common/query-state';
 import { EventActions } from './event-actions';
 import { GalleryCard } from './gallery-card';
 import { NetFigure } from './net-figure';
-import { QuietText } from './quiet-text';
+import { QuietText } from '../common/quiet-text';
 import { StatRow } from './stat-row';
 import { TeamCard } from './team-card';
 

@@ -6,7 +6,7 @@ import { useT } from '../../i18n/locale';
 import { space, useColors } from '../../styles/theme';
 import { Card } from '../common/card';
 import { Icon } from '../common/icon';
-import { QuietText } from './quiet-text';
+import { QuietText } from '../common/quiet-text';
 
 interface EventRowProps {
   event: RaceEvent;

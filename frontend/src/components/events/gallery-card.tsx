@@ -11,7 +11,7 @@ import { space } from '../../styles/theme';
 import { Card } from '../common/card';
 import { ChoiceChip } from '../common/choice-chip';
 import { PillButton } from '../common/pill-button';
-import { QuietText } from './quiet-text';
+import { QuietText } from '../common/quiet-text';
 
 interface GalleryCardProps {
   event: RaceEvent;

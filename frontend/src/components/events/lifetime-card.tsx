@@ -10,7 +10,7 @@ import { PillButton } from '../common/pill-button';
 import { AmountRow } from './amount-row';
 import { Meter } from './meter';
 import { NetFigure } from './net-figure';
-import { QuietText } from './quiet-text';
+import { QuietText } from '../common/quiet-text';
 import { SeasonButton } from './season-button';
 
 const FIRST_RACES = 3;

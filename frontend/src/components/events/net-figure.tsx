@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../i18n/locale';
 import { useColors } from '../../styles/theme';
-import { QuietText } from './quiet-text';
+import { QuietText } from '../common/quiet-text';
 
 interface NetFigureProps {
   earnings: Earnings;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space, useColors } from '../../styles/theme';
-import { QuietText } from './quiet-text';
+import { QuietText } from '../common/quiet-text';
 
 interface StatRowProps {
   stats: { label: string; value: string }[];

@@ -1,4 +1,13 @@
-import type { Photo } from '@event-photo-sales/contract';
+import { mayEditPhoto, type Photo } from '@event-photo-sales/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEvent } from '../../hooks/event-queries';
+import { useT } from '../../i18n/locale';
+import { useSession } from '../../stores/session.store';
+import { useColors } from '../../styles/theme';
+import { PillButton } from '../common/pill-button';
+import { BibDialog } from './bib-dialog';
+import { DeleteButton } from './delete-button';
 
 interface PhotoActionsProps {
   photo: Photo;
@@ -6,6 +15,45 @@ interface PhotoActionsProps {
 }
 
 /** The viewer's buttons, on a dark ground: correct the bibs, delete. */
-export function PhotoActions(_props: PhotoActionsProps) {
-  return null;
+export function PhotoActions({ photo, onDeleted }: PhotoActionsProps) {
+  const t = useT();
+  const colors = useColors();
+  const userId = useSession((state) => state.session?.user.id ?? '');
+  const role = useEvent(photo.eventId).data?.role ?? 'photographer';
+  const [correcting, setCorrecting] = useState<Photo>();
+  if (photo.status === 'deleted' || !mayEditPhoto({ userId, role }, photo))
+    return null;
+  return (
+    <View style={styles.row}>
+      <PillButton
+        icon="pencil-outline"
+        textColor={colors.onPhoto}
+        onPress={() => setCorrecting(photo)}
+      >
+        {t('gallery.correct')}
+      </PillButton>
+      <DeleteButton
+        key={photo.id}
+        eventId={photo.eventId}
+        photoIds={[photo.id]}
+        color={colors.onPhoto}
+        onDone={(deleted) => deleted.length && onDeleted()}
+      />
+      {correcting && (
+        <BibDialog
+          photo={correcting}
+          onClose={() => setCorrecting(undefined)}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,3 +1,108 @@
 import { defineMessages } from '../define-messages';
 
-export const gallery = defineMessages({}, {});
+export const gallery = defineMessages(
+  {
+    search: 'Bib or photo number',
+    clearSearch: 'Clear the search',
+    filter: {
+      all: 'All',
+      no_bib: 'No bib',
+      sold: 'Sold',
+      unsold: 'Unsold',
+      liked: 'Liked',
+      applauded: 'Applauded',
+      hand: 'Tagged by hand',
+      ai: 'Tagged by AI',
+    },
+    empty: 'No photos yet',
+    emptyHint: 'Upload photos, and their bibs are read for you.',
+    noMatch: 'No photo matches',
+    noMatchHint: 'Try another number or filter.',
+    showAll: 'Show all photos',
+    photo: 'Photo %{number}',
+    bibs: { one: 'bib %{bibs}', other: 'bibs %{bibs}' },
+    sold: 'Sold',
+    processing: 'Reading bibs…',
+    select: 'Select',
+    selectHint: 'Select photos',
+    selected: { one: '%{count} selected', other: '%{count} selected' },
+    selectionFull: 'Delete at most %{count} photos at a time.',
+    delete: 'Delete',
+    confirm: { one: 'Delete this photo?', other: 'Delete %{count} photos?' },
+    confirmHint:
+      'Runners will no longer see deleted photos. This cannot be undone.',
+    outcome: {
+      deleted: {
+        one: '%{count} photo deleted.',
+        other: '%{count} photos deleted.',
+      },
+      sold: {
+        one: 'Sold photos stay in the gallery: %{count} stayed.',
+        other: 'Sold photos stay in the gallery: %{count} stayed.',
+      },
+      forbidden: {
+        one: "%{count} is a teammate's, and stayed.",
+        other: "%{count} are your teammates', and stayed.",
+      },
+    },
+    correct: 'Correct bibs',
+    noBib: 'No bib on this photo.',
+    bibField: 'Bib number',
+    addBib: 'Add this bib',
+    removeBib: 'Remove bib %{bib}',
+  },
+  {
+    search: 'Dossard ou numéro de photo',
+    clearSearch: 'Effacer la recherche',
+    filter: {
+      all: 'Toutes',
+      no_bib: 'Sans dossard',
+      sold: 'Vendues',
+      unsold: 'Non vendues',
+      liked: 'Aimées',
+      applauded: 'Applaudies',
+      hand: 'Identifiées à la main',
+      ai: 'Identifiées par l’IA',
+    },
+    empty: 'Pas encore de photo',
+    emptyHint: 'Envoyez des photos : leurs dossards sont lus pour vous.',
+    noMatch: 'Aucune photo ne correspond',
+    noMatchHint: 'Essayez un autre numéro ou un autre filtre.',
+    showAll: 'Voir toutes les photos',
+    photo: 'Photo %{number}',
+    bibs: { one: 'dossard %{bibs}', other: 'dossards %{bibs}' },
+    sold: 'Vendue',
+    processing: 'Lecture…',
+    select: 'Sélectionner',
+    selectHint: 'Choisissez des photos',
+    selected: { one: '%{count} sélectionnée', other: '%{count} sélectionnées' },
+    selectionFull: 'Supprimez au plus %{count} photos à la fois.',
+    delete: 'Supprimer',
+    confirm: {
+      one: 'Supprimer cette photo\u00a0?',
+      other: 'Supprimer %{count} photos\u00a0?',
+    },
+    confirmHint:
+      'Les coureurs ne verront plus les photos supprimées. Cette action est définitive.',
+    outcome: {
+      deleted: {
+        one: '%{count} photo supprimée.',
+        other: '%{count} photos supprimées.',
+      },
+      sold: {
+        one: 'Les photos vendues restent dans la galerie\u00a0: %{count} conservée.',
+        other:
+          'Les photos vendues restent dans la galerie\u00a0: %{count} conservées.',
+      },
+      forbidden: {
+        one: '%{count} photo d’un coéquipier est conservée.',
+        other: '%{count} photos de coéquipiers sont conservées.',
+      },
+    },
+    correct: 'Corriger les dossards',
+    noBib: 'Aucun dossard sur cette photo.',
+    bibField: 'Numéro de dossard',
+    addBib: 'Ajouter ce dossard',
+    removeBib: 'Retirer le dossard %{bib}',
+  },
+);

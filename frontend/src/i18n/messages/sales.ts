@@ -1,3 +1,53 @@
 import { defineMessages } from '../define-messages';
 
-export const sales = defineMessages({}, {});
+export const sales = defineMessages(
+  {
+    allEvents: 'All events',
+    pick: 'Show sales of',
+    picked: 'Show sales of: %{name}',
+    empty: 'No sales yet',
+    emptyHint:
+      'Show the QR code or share the gallery link, so that runners find their photos.',
+    orders: 'Orders',
+    allOrders: 'All orders',
+    breakdown: 'Breakdown',
+    noOrders: 'No orders on this day',
+    averageOrder: 'Average order',
+    conversion: 'Conversion',
+    percent: '%{count}%',
+    buyers: 'Runners who bought: %{buyers} of %{runners}',
+    noRunners: 'Conversion needs a start list: add one on the website.',
+    byDay: 'Day by day',
+    earlier: 'Earlier days',
+    later: 'Later days',
+    refunds: 'Refunds',
+    byType: 'By purchase type',
+    byPaymentMethod: 'By payment method',
+    bySource: 'By buyer source',
+  },
+  {
+    allEvents: 'Toutes les courses',
+    pick: 'Voir les ventes de',
+    picked: 'Voir les ventes de\u00a0: %{name}',
+    empty: 'Pas encore de vente',
+    emptyHint:
+      'Montrez le QR code ou partagez le lien de la galerie, pour que les coureurs trouvent leurs photos.',
+    orders: 'Commandes',
+    allOrders: 'Toutes les commandes',
+    breakdown: 'Répartition',
+    noOrders: 'Aucune commande ce jour-là',
+    averageOrder: 'Panier moyen',
+    conversion: 'Conversion',
+    percent: '%{count}\u00a0%',
+    buyers: 'Coureurs ayant acheté\u00a0: %{buyers} sur %{runners}',
+    noRunners:
+      'La conversion demande une liste de départ\u00a0: ajoutez-la sur le site.',
+    byDay: 'Jour par jour',
+    earlier: 'Jours précédents',
+    later: 'Jours suivants',
+    refunds: 'Remboursements',
+    byType: 'Par type d’achat',
+    byPaymentMethod: 'Par moyen de paiement',
+    bySource: 'Par origine',
+  },
+);

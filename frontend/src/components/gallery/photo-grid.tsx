@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { useGallery } from '../../hooks/gallery-queries';
+import { useOpenPhoto } from '../../hooks/use-open-photo';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
+import { space } from '../../styles/theme';
+import { loadMore, MorePages } from '../common/more-pages';
+import { QueryState } from '../common/query-state';
+import { PhotoTile, TILE_MARGIN } from './photo-tile';
+
+const TILE_WIDTH = 140;
+
+interface PhotoGridProps {
+  query: ReturnType<typeof useGallery>;
+  /** Undefined unless photos are being selected. */
+  selection?: string[];
+  onToggle: (photoId: string) => void;
+  empty: ReactElement;
+}
+
+export function PhotoGrid({
+  query,
+  selection,
+  onToggle,
+  empty,
+}: PhotoGridProps) {
+  const openPhoto = useOpenPhoto();
+  const refresh = usePullToRefresh(query.refetch);
+  const columns = Math.max(
+    3,
+    Math.floor(useWindowDimensions().width / TILE_WIDTH),
+  );
+  return (
+    <QueryState query={query}>
+      {(photos) => (
+        <FlashList
+          {...refresh}
+          data={photos}
+          numColumns={columns}
+          keyExtractor={(photo) => photo.id}
+          renderItem={({ item }) => (
+            <PhotoTile
+              photo={item}
+              checked={selection?.includes(item.id)}
+              onPress={() =>
+                selection ? onToggle(item.id) : openPhoto(item.id, photos)
+              }
+              onLongPress={() => onToggle(item.id)}
+            />
+          )}
+          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
+          onEndReached={() => loadMore(query)}
+          onEndReachedThreshold={2}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={query.hasNextPage ? null : empty}
+          ListFooterComponent={<MorePages query={query} />}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: space.md - TILE_MARGIN,
+    paddingBottom: space.md,
+  },
+});

@@ -1,0 +1,88 @@
+import type { Day, MoneyItem } from '@event-photo-sales/contract';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRefreshSales, useSalesOrders } from '../../hooks/sales-queries';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
+import { useT } from '../../i18n/locale';
+import { space } from '../../styles/theme';
+import { loadMore, MorePages } from '../common/more-pages';
+import { Notice } from '../common/notice';
+import { QueryState } from '../common/query-state';
+import { MoneyRow } from '../orders/money-row';
+
+interface OrderListProps {
+  eventId?: string;
+  date?: Day;
+  currency: string;
+  /** Scrolls with the list. */
+  header: ReactNode;
+  /** Shown under the header in place of the orders. */
+  instead?: ReactNode;
+  onOpen: (item: MoneyItem) => void;
+}
+
+export function OrderList({
+  eventId,
+  date,
+  currency,
+  header,
+  instead,
+  onOpen,
+}: OrderListProps) {
+  const t = useT();
+  const query = useSalesOrders(eventId, date);
+  return (
+    <FlashList
+      {...usePullToRefresh(useRefreshSales())}
+      data={instead ? [] : query.data}
+      keyExtractor={({ kind, id }) => `${kind}:${id}`}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <MoneyRow
+            item={item}
+            currency={currency}
+            showDay
+            onOpen={() => onOpen(item)}
+          />
+        </View>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={instead ? undefined : () => loadMore(query)}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {instead || (
+            <QueryState query={query}>
+              {(orders) =>
+                orders.length ? (
+                  <MorePages query={query} />
+                ) : (
+                  <Notice
+                    icon="calendar-blank-outline"
+                    title={t('sales.noOrders')}
+                  />
+                )
+              }
+            </QueryState>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  row: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  footer: {
+    minHeight: 240,
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+  },
+});

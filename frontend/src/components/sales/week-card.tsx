@@ -1,0 +1,83 @@
+import type { Day } from '@event-photo-sales/contract';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Text } from 'react-native-paper';
+import { useSalesWeek } from '../../hooks/sales-queries';
+import { useFormat } from '../../hooks/use-format';
+import { useT } from '../../i18n/locale';
+import { TOUCH_TARGET } from '../../styles/theme';
+import { Card } from '../common/card';
+import { QueryState } from '../common/query-state';
+import { QuietText } from '../common/quiet-text';
+import { DayBars } from './day-bars';
+
+export interface WeekView {
+  /** The ends of the weeks stepped back to, the one shown last. With none, the latest week. */
+  trail: Day[];
+  /** The day whose orders are listed. */
+  date?: Day;
+}
+
+interface WeekCardProps {
+  eventId?: string;
+  view: WeekView;
+  onChange: (view: WeekView) => void;
+}
+
+export function WeekCard({
+  eventId,
+  view: { trail, date },
+  onChange,
+}: WeekCardProps) {
+  const t = useT();
+  const format = useFormat();
+  const query = useSalesWeek(eventId, trail.at(-1));
+  const { days, earlier } = query.data ?? {};
+  return (
+    <Card testID="sales-week">
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <Text role="heading" variant="titleMedium">
+            {t('sales.byDay')}
+          </Text>
+          <QuietText variant="bodySmall">
+            {days
+              ? `${format.day(days[0]!.date, 'd MMM')} – ${format.day(days.at(-1)!.date)}`
+              : ' '}
+          </QuietText>
+        </View>
+        <IconButton
+          icon="chevron-left"
+          accessibilityLabel={t('sales.earlier')}
+          disabled={!earlier}
+          style={styles.step}
+          onPress={() => onChange({ trail: [...trail, earlier!] })}
+        />
+        <IconButton
+          icon="chevron-right"
+          accessibilityLabel={t('sales.later')}
+          disabled={!trail.length}
+          style={styles.step}
+          onPress={() => onChange({ trail: trail.slice(0, -1) })}
+        />
+      </View>
+      <View style={styles.week}>
+        <QueryState query={query}>
+          {(week) => (
+            <DayBars
+              week={week}
+              selected={date}
+              onSelect={(day) => onChange({ trail, date: day })}
+            />
+          )}
+        </QueryState>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  step: { margin: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
+  week: { minHeight: 7 * TOUCH_TARGET, justifyContent: 'center' },
+});
