@@ -8,6 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { DEMO_USER_ID } from '../common/demo-ids';
 import { Database } from '../database/database';
+import { DemoKeeper } from '../demo/demo-keeper';
 import { Settings } from '../settings/settings';
 import { PasswordCheck } from '../users/password-check';
 import { UserEntity } from '../users/user.entity';
@@ -23,6 +24,7 @@ export class AuthService {
     private readonly passwords: PasswordCheck,
     private readonly throttle: SignInThrottle,
     private readonly deviceKeys: DeviceKeys,
+    private readonly demo: DemoKeeper,
     private readonly settings: Settings,
   ) {}
 
@@ -44,10 +46,10 @@ export class AuthService {
   }
 
   async enterDemo(): Promise<Session> {
-    const user =
-      this.settings.DEMO &&
-      (await this.db.em.findOne(UserEntity, DEMO_USER_ID));
-    if (!user) throw new ApiError('demo_off', 'This server has no demo');
+    if (!this.settings.DEMO)
+      throw new ApiError('demo_off', 'This server has no demo');
+    await this.demo.ready();
+    const user = await this.db.em.findOneOrFail(UserEntity, DEMO_USER_ID);
     return this.tokens.issue(user);
   }
 }

@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QuietText } from '../components/common/quiet-text';
 import { LanguageChoice } from '../components/settings/language-choice';
 import { SignInArt } from '../components/sign-in/sign-in-art';
 import { SignInForm } from '../components/sign-in/sign-in-form';
@@ -66,12 +67,7 @@ export function SignInScreen() {
                   <Text role="heading" variant="headlineMedium">
                     {t('signIn.name')}
                   </Text>
-                  <Text
-                    variant="bodyMedium"
-                    style={{ color: colors.onSurfaceVariant }}
-                  >
-                    {t('signIn.tagline')}
-                  </Text>
+                  <QuietText>{t('signIn.tagline')}</QuietText>
                 </View>
               )}
               <SignInForm />

@@ -7,14 +7,14 @@ import {
   type NotificationPrefs,
   usePreferences,
 } from '../../stores/preferences.store';
-import { space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import { space, TOUCH_TARGET } from '../../styles/theme';
+import { QuietText } from '../common/quiet-text';
 
 type AlertType = keyof NotificationPrefs;
 const TYPES: AlertType[] = ['sale', 'request', 'bravo', 'online'];
 
 export function NotificationSwitches() {
   const t = useT();
-  const colors = useColors();
   const notifications = usePreferences(
     (preferences) => preferences.notifications,
   );
@@ -39,12 +39,7 @@ export function NotificationSwitches() {
             onPress={() => choose(type, !notifications[type])}
           >
             <Text variant="bodyLarge">{t(`settings.types.${type}.title`)}</Text>
-            <Text
-              variant="bodyMedium"
-              style={{ color: colors.onSurfaceVariant }}
-            >
-              {t(`settings.types.${type}.hint`)}
-            </Text>
+            <QuietText>{t(`settings.types.${type}.hint`)}</QuietText>
           </Pressable>
           <Switch
             aria-label={t(`settings.types.${type}.title`)}

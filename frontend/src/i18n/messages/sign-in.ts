@@ -35,7 +35,7 @@ export const signIn = defineMessages(
   },
   {
     name: 'Event Photo Sales',
-    tagline: 'Votre course, vos photos, chaque vente en direct.',
+    tagline: 'Vos photos, chaque vente en direct.',
     sold: 'Pack vendu',
     bravos: '38 bravos',
     email: 'E-mail',
