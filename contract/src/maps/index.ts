@@ -1,1 +1,2 @@
-export {};
+export * from './event-map';
+export * from './tile-area';

@@ -1,0 +1,57 @@
+import type { EventMap } from '@event-photo-sales/contract';
+import { Controller, Get, Param, Query, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import {
+  Access,
+  CurrentMembership,
+  type Membership,
+} from '../access/access.decorator';
+import { ApiError } from '../common/api-error';
+import { IdParams } from '../common/id-params.dto';
+import { PhotoLinkSigner } from '../photos/photo-link-signer';
+import { TileGrant, TileQuery } from './dto/tile-request.dto';
+import { grantPath, MapsService } from './maps.service';
+import { imageTypeOf } from './tile-upstream';
+
+@Controller()
+export class MapsController {
+  constructor(
+    private readonly maps: MapsService,
+    private readonly signer: PhotoLinkSigner,
+  ) {}
+
+  @Get('events/:id/map')
+  @Access('event')
+  map(
+    @Param() _params: IdParams,
+    @CurrentMembership() membership: Membership,
+  ): Promise<EventMap> {
+    return this.maps.mapOf(membership);
+  }
+
+  /** The signature is the access check: a map view sends no token. */
+  @Get('files/tiles/:eventId/:userId/:sourceId')
+  @Access('public')
+  async tile(
+    @Param() grant: TileGrant,
+    @Query() { expires = 0, signature = '', ...tile }: TileQuery,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Buffer | undefined> {
+    const seconds = this.signer.secondsLeft(
+      grantPath(grant),
+      expires,
+      signature,
+    );
+    if (!seconds)
+      throw new ApiError(
+        'link_expired',
+        'This link is not valid, or has expired',
+      );
+    const data = await this.maps.tile(grant, tile);
+    reply.header('cache-control', `private, max-age=${seconds}, immutable`);
+    const type = imageTypeOf(data);
+    if (!type) return void reply.status(204);
+    reply.type(type);
+    return data;
+  }
+}

@@ -1,0 +1,86 @@
+import {
+  type Bounds,
+  type EventMap,
+  isTileNear,
+  TILE_LAYERS,
+  type TileId,
+} from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import type { Membership } from '../access/access.decorator';
+import { ApiError, notFound } from '../common/api-error';
+import { Database } from '../database/database';
+import { PhotoLinkSigner } from '../photos/photo-link-signer';
+import type { TileGrant } from './dto/tile-request.dto';
+import { TileCache } from './tile-cache';
+import { TileSources } from './tile-sources';
+import { TileUpstream } from './tile-upstream';
+
+const PLACES_PER_COURSE = 50;
+
+export const grantPath = ({ eventId, userId, sourceId }: TileGrant) =>
+  `/tiles/${eventId}/${userId}/${sourceId}` as const;
+
+@Injectable()
+export class MapsService {
+  constructor(
+    private readonly db: Database,
+    private readonly sources: TileSources,
+    private readonly cache: TileCache,
+    private readonly upstream: TileUpstream,
+    private readonly signer: PhotoLinkSigner,
+  ) {}
+
+  async mapOf({ eventId, userId }: Membership): Promise<EventMap> {
+    const samples = await this.db.rows<{ place: [number, number] }>(sql`
+      select place from courses,
+        jsonb_array_length(polyline) as points,
+        jsonb_array_elements(polyline) with ordinality as line (place, position)
+      where event_id = ${eventId} and position % (points / ${PLACES_PER_COURSE}::int + 1) = 0`);
+    const best = this.sources.covering(samples.map(({ place }) => place));
+    if (!best) return { tiles: null };
+    const { source, share } = best;
+    const link = this.signer.sign(
+      grantPath({ eventId, userId, sourceId: source.id }),
+    );
+    return {
+      tiles: {
+        sourceId: source.id,
+        credit: source.credit,
+        partial: share < 1,
+        maxZooms: Object.fromEntries(
+          TILE_LAYERS.map((layer) => [layer, source[layer]?.maxZoom]),
+        ),
+        reliefEncoding:
+          source.relief?.encoding === 'mapbox' ? 'mapbox' : 'terrarium',
+        template: `${link}&layer={layer}&z={z}&x={x}&y={y}`,
+      },
+    };
+  }
+
+  /** An empty buffer means that the source has no such tile. */
+  async tile(
+    { eventId, userId, sourceId }: TileGrant,
+    tile: TileId,
+  ): Promise<Buffer> {
+    const { z, x, y } = tile;
+    const source = this.sources.named(sourceId);
+    const layer = source?.[tile.layer];
+    if (!source || !layer) throw notFound('layer');
+    if (z > layer.maxZoom)
+      throw new ApiError('invalid', `z must be at most ${layer.maxZoom}`);
+    if (Math.max(x, y) >= 2 ** z)
+      throw new ApiError(
+        'invalid',
+        `x and y must be under ${2 ** z} at this zoom`,
+      );
+    const areas = await this.db.rows<Bounds>(sql`
+      select south, west, north, east from courses join members using (event_id)
+      where event_id = ${eventId} and user_id = ${userId}`);
+    if (!areas.some((area) => isTileNear(tile, area)))
+      throw notFound('tile near your courses');
+    return this.cache.get(`${layer.url} ${z} ${x} ${y}`, () =>
+      this.upstream.fetch(source, tile),
+    );
+  }
+}
