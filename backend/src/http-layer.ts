@@ -21,7 +21,7 @@ export function createAdapter(settings: Settings): FastifyAdapter {
     forceCloseConnections: 'idle',
     // An overlong id is then refused by name, like any other bad field.
     routerOptions: { maxParamLength: 16_384 },
-    frameworkErrors: (error, _request, reply: FastifyReply) =>
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
       reply.status(400).send({ code: 'invalid', message: error.message }),
     // An upload on one bar of signal is slow, but not silent.
     connectionTimeout: 2 * MINUTE_MS,
