@@ -3,7 +3,7 @@ import { iso1A2Code } from '@rapideditor/country-coder';
 import { plainToInstance } from 'class-transformer';
 import { validateSync } from 'class-validator';
 import { readFileSync } from 'node:fs';
-import { StartupError } from '../common/startup-error';
+import { OperatorError } from '../common/operator-error';
 import { describeFaults } from '../common/validation';
 import { ignSource } from './ign-source';
 import { MapSettings } from './map-settings';
@@ -18,7 +18,7 @@ function readSources(path: string): TileSource[] {
     if (faults.length) throw new Error(faults.join('; '));
     return file.sources;
   } catch (error) {
-    throw new StartupError(
+    throw new OperatorError(
       `Bad setting: TILE_SOURCES_FILE: ${(error as Error).message}`,
     );
   }
@@ -35,7 +35,7 @@ export class TileSources {
       ...(IGN_TILES ? [ignSource(IGN_URL)] : []),
     ];
     if (new Set(this.all.map(({ id }) => id)).size < this.all.length)
-      throw new StartupError(
+      throw new OperatorError(
         'Bad setting: TILE_SOURCES_FILE: each source needs an id of its own',
       );
   }
