@@ -45,6 +45,7 @@ test('every route names its rule, and only these are public', () => {
       .sort(),
   ).toEqual([
     'GET /files/photos/{id}/{size}',
+    'GET /files/tiles/{eventId}/{userId}/{sourceId}',
     'GET /health',
     'POST /auth/demo',
     'POST /auth/login',
