@@ -44,6 +44,7 @@ test('every route names its rule, and only these are public', () => {
       .map(({ name }) => name)
       .sort(),
   ).toEqual([
+    'GET /demo/galleries/{id}',
     'GET /files/photos/{id}/{size}',
     'GET /files/tiles/{eventId}/{userId}/{sourceId}',
     'GET /health',
