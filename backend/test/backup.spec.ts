@@ -75,6 +75,7 @@ test('a backup restores whole: figures, photos, sessions and unsent webhooks', a
 
   const target = await newSandbox();
   expect(await runCommand(['restore', file], target)).toMatchObject({
+    stderr: expect.not.stringMatching(/error/i),
     code: 0,
   });
   const second = await start({ ...target, ...receiver.env });

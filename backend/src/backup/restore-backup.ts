@@ -56,6 +56,12 @@ async function unpack(
   }
 }
 
+/** pg-boss reads an unset option as null, but refuses one. */
+const withoutNulls = <T extends object>(options: T) =>
+  Object.fromEntries(
+    Object.entries(options).filter(([, value]) => value !== null),
+  ) as T;
+
 async function loadDatabase(
   db: Database,
   manifest: Manifest,
@@ -116,7 +122,7 @@ export async function restoreBackup(
         schedule: false,
       }).start();
       for (const queue of manifest.queues)
-        await boss.createQueue(queue.name, queue);
+        await boss.createQueue(queue.name, withoutNulls(queue));
       await db.transaction(async () => {
         await loadDatabase(
           db,

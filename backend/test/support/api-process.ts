@@ -7,8 +7,8 @@ import { createSandbox } from './sandbox';
 export const MAIN = join(__dirname, '../../dist/main.js');
 
 /** The built API as a process of its own. Rejects with its output if it exits first. */
-export async function spawnApi(env) {
-  const child = fork(MAIN, ['serve'], {
+export async function spawnApi(env, main = MAIN) {
+  const child = fork(main, ['serve'], {
     env: { ...process.env, ...env },
     execArgv: [],
     silent: true,
