@@ -17,6 +17,7 @@ export const fontSize = {
   title: 20,
   large: 22,
   display: 28,
+  hero: 46,
 } as const;
 /** Digits of equal width, so that amounts line up and hold still as they change. */
 export const figures: TextStyle = { fontVariant: ['tabular-nums'] };
@@ -35,12 +36,14 @@ const shared = {
   /** Behind and over photos, the same in both schemes. */
   photoBackdrop: '#000000',
   photoScrim: 'rgba(0, 0, 0, 0.65)',
+  photoControl: 'rgba(40, 48, 56, 0.85)',
   onPhoto: '#FFFFFF',
   /** Printed things: a QR code, a photo's border, a map marker. */
   paper: '#FFFFFF',
   ink: '#111417',
   route: '#2980B9',
   cardShadow: '0 2px 4px rgba(0, 0, 0, 0.1)',
+  floatingShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
 } as const;
 
 const light = {

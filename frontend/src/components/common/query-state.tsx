@@ -21,26 +21,34 @@ export function Loading() {
   );
 }
 
+interface FailureNoticeProps {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+export function FailureNotice({ error, onRetry }: FailureNoticeProps) {
+  const t = useT();
+  const unreachable = toFailure(error).code === 'unreachable';
+  return (
+    <Notice
+      icon={unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={describeFailure(error, t)}
+      action={{ label: t('common.retry'), onPress: () => onRetry() }}
+    />
+  );
+}
+
 /** Loading, then an error or the data. A failed refresh keeps the data, unless it is gone for good. */
 export function QueryState<Data>({
   query,
   skeleton,
   children,
 }: QueryStateProps<Data>) {
-  const t = useT();
   const code = query.error ? toFailure(query.error).code : undefined;
   if (query.data !== undefined && code !== 'not_found')
     return children(query.data);
   if (!code) return skeleton ?? <Loading />;
-  return (
-    <Notice
-      icon={
-        code === 'unreachable' ? 'cloud-off-outline' : 'alert-circle-outline'
-      }
-      title={describeFailure(query.error, t)}
-      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-    />
-  );
+  return <FailureNotice error={query.error} onRetry={query.refetch} />;
 }
 
 const styles = StyleSheet.create({ loading: { padding: 2 * space.lg } });

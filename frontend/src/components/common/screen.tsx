@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/locale';
-import { space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import { space, useColors } from '../../styles/theme';
 import { DemoBadge } from './demo-badge';
 import { OfflineBanner } from './offline-banner';
+import { RoundButton } from './round-button';
 
 interface ScreenProps {
   title: string;
@@ -38,10 +39,9 @@ export function Screen({
     >
       <View style={[styles.header, stacked ? styles.stacked : styles.wrapping]}>
         {stacked && (
-          <IconButton
+          <RoundButton
             icon="arrow-left"
             accessibilityLabel={t('common.back')}
-            style={styles.back}
             onPress={() => navigation.goBack()}
           />
         )}
@@ -50,6 +50,7 @@ export function Screen({
             role="heading"
             variant={stacked ? 'titleLarge' : 'headlineMedium'}
             numberOfLines={2}
+ maxFontSizeMultiplier={1.5}
           >
             {title}
           </Text>
@@ -84,6 +85,5 @@ const styles = StyleSheet.create({
   },
   stacked: { paddingLeft: space.xs },
   wrapping: { flexWrap: 'wrap' },
-  back: { margin: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

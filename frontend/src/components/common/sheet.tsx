@@ -6,12 +6,13 @@ import BottomSheet, {
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton, Portal, Text } from 'react-native-paper';
+import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeys } from '../../hooks/use-keys';
 import { useT } from '../../i18n/locale';
-import { radius, space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import { radius, space, useColors } from '../../styles/theme';
 import { QuietText } from './quiet-text';
+import { RoundButton } from './round-button';
 
 const MAX_WIDTH = 560;
 
@@ -83,7 +84,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
                 </Text>
                 {subtitle && <QuietText>{subtitle}</QuietText>}
               </View>
-              <IconButton
+              <RoundButton
                 icon="close"
                 accessibilityLabel={t('common.close')}
                 style={styles.close}
@@ -108,9 +109,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   close: {
     alignSelf: 'flex-start',
-    margin: 0,
     marginRight: -space.sm,
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
   },
 });

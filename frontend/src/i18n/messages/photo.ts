@@ -1,3 +1,38 @@
 import { defineMessages } from '../define-messages';
 
-export const photo = defineMessages({}, {});
+export const photo = defineMessages(
+  {
+    title: 'Photo',
+    numbered: 'Photo %{number}',
+    position: '%{position} of %{total}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    bibs: { one: 'Bib %{list}', other: 'Bibs %{list}' },
+    noBib: 'No bib',
+    processing: 'Reading bibs…',
+    deleted: 'Deleted',
+    sold: 'Sold',
+    unsold: 'Not sold',
+    likes: { one: '%{count} like', other: '%{count} likes' },
+    bravos: { one: '%{count} bravo', other: '%{count} bravos' },
+  },
+  {
+    title: 'Photo',
+    numbered: 'Photo %{number}',
+    position: '%{position} sur %{total}',
+    previous: 'Photo précédente',
+    next: 'Photo suivante',
+    zoomIn: 'Agrandir',
+    zoomOut: 'Réduire',
+    bibs: { one: 'Dossard %{list}', other: 'Dossards %{list}' },
+    noBib: 'Sans dossard',
+    processing: 'Lecture des dossards…',
+    deleted: 'Supprimée',
+    sold: 'Vendue',
+    unsold: 'Non vendue',
+    likes: { one: '%{count} j’aime', other: '%{count} j’aime' },
+    bravos: { one: '%{count} bravo', other: '%{count} bravos' },
+  },
+);

@@ -1,0 +1,44 @@
+import { FEED_FILTERS, type FeedFilter } from '@event-photo-sales/contract';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useT } from '../../i18n/locale';
+import { fontSize, space } from '../../styles/theme';
+import { ChoiceChip } from '../common/choice-chip';
+
+interface FeedFiltersProps {
+  filter: FeedFilter;
+  onChange: (filter: FeedFilter) => void;
+}
+
+export function FeedFilters({ filter, onChange }: FeedFiltersProps) {
+  const t = useT();
+  return (
+    <View style={[styles.row, styles.bar]}>
+      <Text role="heading" variant="titleMedium" style={styles.heading}>
+        {t('today.feed.title')}
+      </Text>
+      <View role="radiogroup" aria-label={t('today.feed.title')} style={styles.row}>
+        {FEED_FILTERS.map((choice) => (
+          <ChoiceChip
+            key={choice}
+            label={t(`today.feed.filter.${choice}`)}
+            selected={choice === filter}
+            onPress={() => onChange(choice)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+  },
+  bar: { justifyContent: 'space-between' },
+  heading: { fontSize: fontSize.heading },
+});
