@@ -1,3 +1,4 @@
+import type { Instant } from './days';
 import type { BravoItem, MoneyItem } from './feed';
 
 /** What a silent `change` event says is out of date. */
@@ -7,13 +8,20 @@ export type ChangeTopic =
 export interface LiveSubject {
   id: string;
   eventId: string;
+  /** When it happened. */
+  createdAt: Instant;
+}
+
+export interface LiveBravo extends BravoItem {
+  /** The photo's recent bravos by quarter hour, from which any zone's day adds up. None once it is deleted. */
+  applause: { at: Instant; count: number }[];
 }
 
 /** The JSON data of each event on `GET /live`. */
 export interface LiveData {
   sale: MoneyItem;
   refund: MoneyItem;
-  bravo: BravoItem;
+  bravo: LiveBravo;
   request: LiveSubject;
   online: LiveSubject;
   change: LiveSubject & { topic: ChangeTopic };
@@ -25,3 +33,17 @@ export type LiveType = keyof LiveData;
 export type LiveEvent = {
   [Type in LiveType]: { seq: number; type: Type; data: LiveData[Type] };
 }[LiveType];
+
+/**
+ * What the stream says of itself. Its data is `{ seq }`.
+ * - `ready`: everything up to `seq` has been sent.
+ * - `reload`: the events missed cannot be sent, so read everything again.
+ * - `history`: rows of earlier days were left out, so read those days again.
+ */
+export interface LiveSignal {
+  seq: number;
+  type: 'ready' | 'reload' | 'history';
+}
+
+/** An open stream is never silent for longer. */
+export const HEARTBEAT_MS = 10_000;

@@ -1,1 +1,2 @@
-export {};
+export * from './live-day';
+export * from './live-feed';

@@ -1,12 +1,20 @@
-import type {
-  Day,
-  FeedFilter,
-  FeedItem,
-  TodayView,
+import {
+  blankDay,
+  type Day,
+  type FeedFilter,
+  type FeedItem,
+  feedSize,
+  joinPages,
+  sum,
+  type TodayView,
 } from '@event-photo-sales/contract';
-import { useQuery } from '@tanstack/react-query';
-import { http } from '../services/http';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { cachedDays, dayQuery } from '../services/live/day-cache';
+import { useConnection } from '../stores/connection.store';
+import { useLive } from '../stores/live.store';
 import { useLocalDay } from '../stores/local-day.store';
+import { useFeedPages } from './use-feed-pages';
 
 export interface DayQuery {
   /** Includes every live event received so far. Undefined until that day has been loaded once. */
@@ -26,28 +34,62 @@ export interface DayFeedQuery {
   refetch: () => Promise<unknown>;
 }
 
+/** Fewer rows than this may not scroll, so the next page is read unasked. */
+const SCREENFUL = 10;
+
 /** A day's figures in the phone's zone. */
 export function useDay(date: Day): DayQuery {
-  const { timeZone } = useLocalDay();
-  const { data, error, dataUpdatedAt, refetch } = useQuery({
-    queryKey: ['day', timeZone, date],
-    queryFn: async () =>
-      (
-        await http.get<TodayView>('/today', {
-          params: { timeZone, date, fold: true },
-        })
-      ).data,
-  });
-  return { data, error, updatedAt: dataUpdatedAt, refetch };
+  const client = useQueryClient();
+  const { timeZone, today } = useLocalDay();
+  const online = useConnection((connection) => connection.online);
+  const connected = useLive((live) => live.connected);
+  const query = useQuery(dayQuery(timeZone, date));
+  const { data, error, dataUpdatedAt, refetch } = query;
+
+  // When the day turns, it starts at zero with no wait for a network that may be gone.
+  const turned = !data && date === today && (!online || connected);
+  const start = useMemo(() => {
+    const [earlier] = (turned ? cachedDays(client) : [])
+      .flatMap(({ state }) => state.data ?? [])
+      .sort((a, b) => Date.parse(b.endsAt) - Date.parse(a.endsAt));
+    const blank = earlier && blankDay(date, timeZone, earlier);
+    return blank && earlier.endsAt <= blank.startsAt
+      ? { data: blank, updatedAt: Date.parse(earlier.asOf) }
+      : undefined;
+  }, [client, date, timeZone, turned]);
+
+  const updatedAt = data ? Math.max(dataUpdatedAt, Date.parse(data.asOf)) : 0;
+  return { data, error, updatedAt, refetch, ...start };
 }
 
-export function useDayFeed(date: Day, _filter: FeedFilter): DayFeedQuery {
-  const { data, error, refetch } = useDay(date);
+/** The first page comes with the day, under every filter. Later ones are read on demand. */
+export function useDayFeed(date: Day, filter: FeedFilter): DayFeedQuery {
+  const day = useDay(date);
+  const { head, later, error, loadMore } = useFeedPages(day.data, filter);
+  const data = useMemo(
+    () => head && joinPages([head, ...later], filter),
+    [head, later, filter],
+  );
+  const held = sum(data?.map((row) => ('count' in row ? row.count : 1)) ?? []);
+  const hasMore =
+    !!head &&
+    !!(later.at(-1) ?? head).nextCursor &&
+    held < feedSize(head, filter);
+
+  const short = hasMore && !error && data!.length < SCREENFUL;
+  useEffect(() => {
+    if (short) loadMore();
+  }, [short, later.length, loadMore]);
+
   return {
-    data: data?.feed,
-    error,
-    hasMore: false,
-    loadMore: () => {},
-    refetch,
+    // No rows yet, with more to come, is not an empty feed.
+    data: hasMore && !data!.length ? undefined : data,
+    error: head ? error : day.error,
+    hasMore,
+    loadMore: () => void (hasMore && loadMore()),
+    refetch: () => {
+      if (error) loadMore();
+      return day.refetch();
+    },
   };
 }

@@ -1,0 +1,109 @@
+import {
+  type LiveData,
+  type LiveEvent,
+  type LiveType,
+  type Role,
+  toInstant,
+} from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../database/database';
+import { Books, TEAM } from '../ledger/books';
+import { FeedReader } from '../ledger/feed-reader';
+import type { LiveEntry } from './live-entries';
+import { groupBy, LiveSubjects, type Subjects } from './live-subjects';
+
+interface Member {
+  eventId: string;
+  userId: string;
+  role: Role;
+}
+
+/** Someone who is no member has the books of one who has left. */
+function booksIn(eventId: string, userId: string, role?: Role): Books {
+  return new Books(
+    userId,
+    role === 'organizer' ? [eventId] : [],
+    role ? [eventId] : [],
+  );
+}
+
+/** Who may see each entry, and as what. */
+@Injectable()
+export class LiveAudience {
+  constructor(
+    private readonly db: Database,
+    private readonly subjects: LiveSubjects,
+    private readonly feed: FeedReader,
+  ) {}
+
+  /** Each listening user's events, in order. */
+  async address(
+    entries: readonly LiveEntry[],
+    isListening: (userId: string) => boolean,
+  ): Promise<Map<string, LiveEvent[]>> {
+    const mail = new Map<string, LiveEvent[]>();
+    if (!entries.length) return mail;
+    const teams = await this.teamsOf(entries);
+    const subjects = await this.subjects.of(entries);
+    for (const entry of entries) {
+      const { seq, type, topic, eventId, id } = entry;
+      const roles = new Map(
+        teams.get(eventId)?.map(({ userId, role }) => [userId, role]),
+      );
+      // A refund also reaches a photographer who has left.
+      const paid = subjects.money.get(`${type}/${id}`) ?? [];
+      const users =
+        topic === 'account'
+          ? [id]
+          : new Set([...roles.keys(), ...paid.map((line) => line.owner)]);
+      for (const userId of users) {
+        if (!isListening(userId)) continue;
+        const books = booksIn(eventId, userId, roles.get(userId));
+        const data = this.seenBy(books, entry, subjects);
+        if (!data) continue;
+        if (!mail.has(userId)) mail.set(userId, []);
+        mail.get(userId)!.push({ seq, type, data } as LiveEvent);
+      }
+    }
+    return mail;
+  }
+
+  private seenBy(
+    books: Books,
+    { type, topic, eventId, id, at }: LiveEntry,
+    subjects: Subjects,
+  ): LiveData[LiveType] | undefined {
+    const owner = books.ownerIn(eventId);
+    const follows = (photographerId?: string) =>
+      owner === TEAM || owner === photographerId;
+    const subject = { id, eventId, createdAt: toInstant(at) };
+    switch (type) {
+      case 'sale':
+      case 'refund': {
+        const lines = subjects.money.get(`${type}/${id}`);
+        const line = lines?.find((each) => each.owner === owner);
+        return line && this.feed.toMoneyItem(line, books);
+      }
+      case 'bravo': {
+        const bravo = subjects.bravos.get(id);
+        if (!bravo || !follows(bravo.photographerId)) return undefined;
+        const applause = subjects.applause.get(bravo.photoId) ?? [];
+        return { ...this.feed.toBravoItem(bravo), applause };
+      }
+      case 'online':
+        return follows(subjects.photographers.get(id)) ? subject : undefined;
+      case 'request':
+        return subject;
+      case 'change':
+        return { ...subject, topic: topic! };
+    }
+  }
+
+  private async teamsOf(entries: readonly LiveEntry[]) {
+    const eventIds = [...new Set(entries.map((entry) => entry.eventId))];
+    const members = await this.db.rows<Member>(sql`
+      select event_id as "eventId", user_id as "userId", role from members where event_id = any(${eventIds})`);
+    return groupBy(members, (member) => member.eventId);
+  }
+}

@@ -1,0 +1,29 @@
+import { Controller, Get, Headers, Res } from '@nestjs/common';
+import { ApiHeader, ApiProduces } from '@nestjs/swagger';
+import type { FastifyReply } from 'fastify';
+import { Access, CurrentViewer, type Viewer } from '../access/access.decorator';
+import { ApiError } from '../common/api-error';
+import { LiveHub } from './live-hub';
+
+@Controller('live')
+export class LiveController {
+  constructor(private readonly hub: LiveHub) {}
+
+  @Get()
+  @Access('account')
+  @ApiProduces('text/event-stream')
+  @ApiHeader({
+    name: 'Last-Event-ID',
+    required: false,
+    description: "An event's id, or the `seq` of a reply from /today",
+  })
+  stream(
+    @CurrentViewer() viewer: Viewer,
+    @Res() reply: FastifyReply,
+    @Headers() { 'last-event-id': lastId }: Record<string, string | undefined>,
+  ): Promise<void> {
+    if (lastId && !/^\d{1,15}$/.test(lastId))
+      throw new ApiError('invalid', 'Last-Event-ID must be an event id');
+    return this.hub.open(viewer, reply, lastId ? Number(lastId) : undefined);
+  }
+}

@@ -1,0 +1,32 @@
+import { accountStorage, onAccountWipe } from '../account-storage';
+
+const KEY = 'alert-mark/1';
+
+/** How far alerts have been raised. The running app and the background task share it. */
+export interface AlertMark {
+  seq: number;
+  currency: string;
+}
+
+let mark: AlertMark | undefined;
+onAccountWipe(() => (mark = undefined));
+
+export async function loadMark(userId: string): Promise<AlertMark | undefined> {
+  const stored = await accountStorage(userId).getItem(KEY);
+  return (mark ??= stored ? JSON.parse(stored) : undefined);
+}
+
+export function setMark(next: AlertMark): void {
+  mark = next;
+}
+
+/** True once for each event, whoever asks first. */
+export function claimAlert(seq: number, currency: string): boolean {
+  if (mark && seq <= mark.seq) return false;
+  mark = { seq, currency };
+  return true;
+}
+
+export async function saveMark(userId: string): Promise<void> {
+  if (mark) await accountStorage(userId).setItem(KEY, JSON.stringify(mark));
+}

@@ -1,0 +1,2 @@
+/** A hidden tab keeps its stream, and a closed one cannot be woken. */
+export async function scheduleCatchUp(): Promise<void> {}
