@@ -135,6 +135,7 @@ describe("the website's users", () => {
     argon('m=65536,t=1000,p=1'),
     argon('m=65536,t=2,p=255'),
     argon('m=1,t=0,p=1'),
+    '$argon2id$junk-that-cannot-be-decoded',
     '5f4dcc3b5aa765d61d8327deb882cf99',
   ])('a hash that is too costly or malformed is refused: %s', async (hash) => {
     await expect(imported(hash)).rejects.toThrow(/400 .*passwordHash must be/);

@@ -1,0 +1,235 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import * as SplashScreen from 'expo-splash-screen';
+import { DeviceEventEmitter } from 'react-native';
+import { clientFor, PASSWORD } from '../../backend/test/support/clients';
+import * as todayScreen from '../src/screens/today-screen';
+import { accountStorage } from '../src/services/account-storage';
+import {
+  renewSessionIfDue,
+  signIn,
+  signOut,
+} from '../src/services/auth-service';
+import { http } from '../src/services/http';
+import { usePreferences } from '../src/stores/preferences.store';
+import {
+  beginSession,
+  onSessionEnd,
+  restoreSession,
+  useSession,
+} from '../src/stores/session.store';
+
+import { device } from './support/device';
+import { openApp, openAppAs } from './support/open-app';
+import { useRealApi } from './support/real-api';
+
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(),
+  hide: jest.fn(),
+}));
+// A screen that a test can make crash.
+jest.mock('../src/screens/today-screen', () => {
+  const real = jest.requireActual('../src/screens/today-screen');
+  const fault = { on: false };
+  function TodayScreen(props) {
+    if (fault.on) throw new Error('A render fault');
+    return <real.TodayScreen {...props} />;
+  }
+  return { fault, TodayScreen };
+});
+
+const api = useRealApi();
+const spies = [];
+const spyOn = (object, name) => {
+  const spy = jest.spyOn(object, name);
+  spies.push(spy);
+  return spy;
+};
+afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
+beforeEach(() => {
+  useSession.setState({ status: 'signedOut' }, true);
+  usePreferences.setState(usePreferences.getInitialState());
+});
+
+const signInAs = (id) =>
+  signIn({ email: `${id}@example.com`, password: PASSWORD });
+const session = () => useSession.getState().session;
+const statusWith = async (token) =>
+  (await clientFor(api.url, token).get('/today?timeZone=UTC')).status;
+const tabsShown = () => screen.findByLabelText('Settings');
+const dueForRenewal = () =>
+  beginSession({ ...session(), renewAfter: '2020-01-01T00:00:00Z' });
+
+async function fillForm(id) {
+  fireEvent.changeText(
+    await screen.findByLabelText('Email'),
+    `${id}@example.com`,
+  );
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+}
+
+/** The next reply reaches the app only after `meanwhile`. */
+function delayNextReply(meanwhile) {
+  const interceptor = http.interceptors.response.use(async (reply) => {
+    http.interceptors.response.eject(interceptor);
+    await meanwhile();
+    return reply;
+  });
+}
+
+describe('the form', () => {
+  test('carries hints for a password manager, and two presses send one request', async () => {
+    const post = spyOn(http, 'post');
+    openApp();
+    await fillForm(await api.website.user());
+    expect(screen.getByLabelText('Email').props).toMatchObject({
+      autoComplete: 'username',
+      enterKeyHint: 'next',
+    });
+    expect(screen.getByLabelText('Password').props).toMatchObject({
+      autoComplete: 'current-password',
+      returnKeyType: 'go',
+      secureTextEntry: true,
+    });
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    fireEvent.press(screen.getByText('Sign in'));
+    await tabsShown();
+    expect(post.mock.calls.map(([path]) => path)).toEqual(['/auth/login']);
+    expect(JSON.parse(device.keychain.get('session'))).toEqual(session());
+  });
+
+  test('takes the room of the heading when the keyboard opens, and keeps what was typed', async () => {
+    openApp();
+    await fillForm('lea');
+    const keyboard = { endCoordinates: { screenY: 300, height: 300 } };
+    act(() => void DeviceEventEmitter.emit('keyboardWillShow', keyboard));
+    expect(screen.queryByText('Event Photo Sales')).toBeNull();
+    expect(screen.getByLabelText('Email').props.value).toBe('lea@example.com');
+    act(() => void DeviceEventEmitter.emit('keyboardWillHide', keyboard));
+    expect(screen.getByText('Event Photo Sales')).toBeTruthy();
+  });
+});
+
+describe('a start', () => {
+  test('keeps the splash screen, and shows no form, until the keychain answers', async () => {
+    await signInAs(await api.website.user());
+    let answer;
+    spyOn(SecureStore, 'getItemAsync').mockReturnValueOnce(
+      new Promise((resolve) => (answer = resolve)),
+    );
+    jest.mocked(SplashScreen.hide).mockClear();
+    openApp();
+    await act(async () => {});
+    expect(SplashScreen.hide).not.toHaveBeenCalled();
+    expect(screen.queryByText('Sign in')).toBeNull();
+    answer(device.keychain.get('session'));
+    await tabsShown();
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+
+  test('with a shut keychain says so, and finds the session once it opens', async () => {
+    await signInAs(await api.website.user());
+    const shut = spyOn(SecureStore, 'getItemAsync').mockRejectedValue(
+      new Error('Locked'),
+    );
+    openApp();
+    await screen.findByText(/couldn't read your saved session/);
+    shut.mockRestore();
+    await act(restoreSession);
+    await tabsShown();
+  });
+
+  test('with a broken keychain still lets the user sign in', async () => {
+    for (const name of ['getItemAsync', 'setItemAsync'])
+      spyOn(SecureStore, name).mockRejectedValue(new Error('Broken'));
+    openApp();
+    await fillForm(await api.website.user());
+    fireEvent.press(screen.getByText('Sign in'));
+    await tabsShown();
+    expect(screen.getByText(/couldn't save your session/)).toBeTruthy();
+  });
+
+  test('that crashes while drawing offers a retry', async () => {
+    const { fault } = todayScreen as unknown as { fault: { on: boolean } };
+    spyOn(console, 'error').mockImplementation(() => {});
+    fault.on = true;
+    await openAppAs(await api.website.user());
+    await screen
+      .findByText('Something went wrong')
+      .finally(() => (fault.on = false));
+    fireEvent.press(screen.getByText('Try again'));
+    await tabsShown();
+  });
+});
+
+describe('a session', () => {
+  test('is renewed once it is due', async () => {
+    await signInAs(await api.website.user());
+    const fresh = session();
+    await renewSessionIfDue();
+    expect(session()).toBe(fresh);
+    await dueForRenewal();
+    openApp();
+    await waitFor(() =>
+      expect(
+        Date.parse(JSON.parse(device.keychain.get('session')).renewAfter),
+      ).toBeGreaterThan(Date.now()),
+    );
+    expect(await statusWith(session().token)).toBe(200);
+  });
+
+  test('is not brought back by a renewal that lands after the sign-out', async () => {
+    await signInAs(await api.website.user());
+    await dueForRenewal();
+    delayNextReply(signOut);
+    await renewSessionIfDue();
+    expect([session(), device.keychain.get('session')]).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('leaves no reply and no queued edit to the next account, however slowly it ends', async () => {
+    const [a, b] = [await api.website.user(), await api.website.user()];
+    await signInAs(a);
+    await accountStorage(a).setItem('edits', 'of A');
+    let finish;
+    const stop = onSessionEnd(
+      () => new Promise((resolve) => (finish = resolve)),
+    );
+    const underWay = expect(http.get('/today?timeZone=UTC')).rejects.toThrow(
+      'canceled',
+    );
+    const leaving = signOut();
+    await signInAs(b);
+    await accountStorage(b).setItem('edits', 'of B');
+    finish();
+    stop();
+    await Promise.all([underWay, leaving]);
+    expect(await accountStorage(a).getItem('edits')).toBeNull();
+    expect(await accountStorage(b).getItem('edits')).toBe('of B');
+    expect(session().user.id).toBe(b);
+  });
+});
+
+test('a notification switch is kept, and says when the system refuses', async () => {
+  spyOn(Notifications, 'getPermissionsAsync').mockResolvedValue({
+    granted: false,
+    canAskAgain: false,
+  });
+  await openAppAs(await api.website.user());
+  fireEvent.press(await tabsShown());
+  const bravos = await screen.findByRole('switch', { name: 'Bravos' });
+  fireEvent(bravos, 'valueChange', false);
+  expect(usePreferences.getState().notifications).toEqual({
+    sale: true,
+    request: true,
+    bravo: false,
+    online: true,
+  });
+  expect(screen.queryByText(/blocks the app’s notifications/)).toBeNull();
+  fireEvent(bravos, 'valueChange', true);
+  await screen.findByText(/blocks the app’s notifications/);
+  expect(usePreferences.getState().notifications.bravo).toBe(true);
+});
