@@ -69,7 +69,9 @@ export function PhotoScreen({ route, navigation }: StackProps<'Photo'>) {
             <Text role="heading" variant="titleMedium">
               {title}
             </Text>
-            <QuietText numberOfLines={1}>{photo?.eventName ?? '\u00a0'}</QuietText>
+            <QuietText numberOfLines={1}>
+              {photo?.eventName ?? '\u00a0'}
+            </QuietText>
           </View>
           {ids.length > 1 && (
             <QuietText>
@@ -88,12 +90,20 @@ export function PhotoScreen({ route, navigation }: StackProps<'Photo'>) {
         <ScrollView style={styles.footer} contentContainerStyle={styles.facts}>
           {isWhole(photo) && <PhotoFacts photo={photo} />}
           {isWhole(photo) && photo.status !== 'deleted' && (
-            <PhotoActions key={photo.id} photo={photo} onDeleted={dropDeleted} />
+            <PhotoActions
+              key={photo.id}
+              photo={photo}
+              onDeleted={dropDeleted}
+            />
           )}
           {!isWhole(photo) && error && (
             <>
-              <QuietText style={styles.failure}>{describeFailure(error, t)}</QuietText>
-              <PillButton onPress={() => refetch()}>{t('common.retry')}</PillButton>
+              <QuietText style={styles.failure}>
+                {describeFailure(error, t)}
+              </QuietText>
+              <PillButton onPress={() => refetch()}>
+                {t('common.retry')}
+              </PillButton>
             </>
           )}
         </ScrollView>
@@ -108,7 +118,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    padding: space.xs,
+    paddingVertical: space.sm,
+    paddingLeft: space.xs,
     paddingRight: space.md,
   },
   titles: { flex: 1 },

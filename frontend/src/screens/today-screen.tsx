@@ -9,7 +9,10 @@ import { ApplauseStrip } from '../components/today/applause-strip';
 import { BreakdownSheet } from '../components/today/breakdown-sheet';
 import { DayBar } from '../components/today/day-bar';
 import { DayFeed } from '../components/today/day-feed';
-import { FLOATING_ROOM, FloatingButton } from '../components/today/floating-button';
+import {
+  FLOATING_ROOM,
+  FloatingButton,
+} from '../components/today/floating-button';
 import { HeroCard } from '../components/today/hero-card';
 import { useDay } from '../hooks/today-queries';
 import { useArrivals } from '../hooks/use-arrivals';
@@ -67,6 +70,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
 
   return (
     <Screen
+      tight
       title={isToday ? t('common.tabs.today') : earlierTitle}
       updatedAt={updatedAt}
     >

@@ -21,6 +21,8 @@ export const fontSize = {
 } as const;
 /** Digits of equal width, so that amounts line up and hold still as they change. */
 export const figures: TextStyle = { fontVariant: ['tabular-nums'] };
+/** Headings start large: past this they would break words on a small phone. */
+export const HEADING_MAX_SCALE = 1.6;
 export const TOUCH_TARGET = 44;
 export const INPUT_HEIGHT = 50;
 
@@ -31,6 +33,7 @@ const shared = {
   onHero: '#FFFFFF',
   onHeroMuted: '#EEF7F8',
   heroLine: 'rgba(255, 255, 255, 0.3)',
+  heroBand: 'rgba(0, 0, 0, 0.16)',
   heroChip: 'rgba(0, 0, 0, 0.25)',
   live: '#7EE06A',
   /** Behind and over photos, the same in both schemes. */
@@ -132,6 +135,7 @@ function build(base: typeof MD3LightTheme, colors: typeof light) {
       titleLarge: { ...fonts.titleLarge, ...bold },
       titleMedium: { ...fonts.titleMedium, ...bold, letterSpacing: 0 },
       bodyLarge: { ...fonts.bodyLarge, letterSpacing: 0 },
+      labelMedium: { ...fonts.labelMedium, letterSpacing: 0.1 },
       bodySmall: { ...fonts.bodySmall, letterSpacing: 0 },
       bodyMedium: { ...fonts.bodyMedium, letterSpacing: 0 },
     },

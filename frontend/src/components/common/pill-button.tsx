@@ -1,12 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from 'react-native-paper';
-import { radius, TOUCH_TARGET } from '../../styles/theme';
+import { HEADING_MAX_SCALE, radius, TOUCH_TARGET } from '../../styles/theme';
 
 /** Paper's button, tall enough for a thumb. */
-export function PillButton({ style, contentStyle, ...props }: ButtonProps) {
+export function PillButton({
+  style,
+  contentStyle,
+  labelStyle,
+  ...props
+}: ButtonProps) {
   return (
     <Button
+      maxFontSizeMultiplier={HEADING_MAX_SCALE}
       {...props}
+      labelStyle={[styles.label, labelStyle]}
       style={[styles.pill, style]}
       contentStyle={[styles.content, contentStyle]}
     />
@@ -14,6 +21,7 @@ export function PillButton({ style, contentStyle, ...props }: ButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radius.pill },
+  pill: { borderRadius: radius.pill, maxWidth: '100%' },
+  label: { flexShrink: 1 },
   content: { minHeight: TOUCH_TARGET },
 });

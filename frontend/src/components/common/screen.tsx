@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/locale';
-import { space, useColors } from '../../styles/theme';
+import {
+  HEADING_MAX_SCALE,
+  space,
+  TOUCH_TARGET,
+  useColors,
+} from '../../styles/theme';
 import { DemoBadge } from './demo-badge';
 import { OfflineBanner } from './offline-banner';
 import { RoundButton } from './round-button';
@@ -14,6 +19,8 @@ interface ScreenProps {
   subtitle?: ReactNode;
   /** A screen above the tabs: it gets a back button. */
   stacked?: boolean;
+  /** Its content starts with a line that belongs to the title. */
+  tight?: boolean;
   actions?: ReactNode;
   /** When its data was last true, for the offline banner. */
   updatedAt?: number;
@@ -25,6 +32,7 @@ export function Screen({
   title,
   subtitle,
   stacked,
+  tight,
   actions,
   updatedAt,
   children,
@@ -37,7 +45,13 @@ export function Screen({
       edges={stacked ? undefined : ['top', 'left', 'right']}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <View style={[styles.header, stacked ? styles.stacked : styles.wrapping]}>
+      <View
+        style={[
+          styles.header,
+          stacked ? styles.stacked : styles.wrapping,
+          tight && styles.tight,
+        ]}
+      >
         {stacked && (
           <RoundButton
             icon="arrow-left"
@@ -50,7 +64,7 @@ export function Screen({
             role="heading"
             variant={stacked ? 'titleLarge' : 'headlineMedium'}
             numberOfLines={2}
- maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={HEADING_MAX_SCALE}
           >
             {title}
           </Text>
@@ -84,6 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   stacked: { paddingLeft: space.xs },
-  wrapping: { flexWrap: 'wrap' },
+  tight: { paddingBottom: 0, minHeight: space.sm + TOUCH_TARGET },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,7 +10,12 @@ import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeys } from '../../hooks/use-keys';
 import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
+import {
+  HEADING_MAX_SCALE,
+  radius,
+  space,
+  useColors,
+} from '../../styles/theme';
 import { QuietText } from './quiet-text';
 import { RoundButton } from './round-button';
 
@@ -78,12 +83,14 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
             ]}
           >
             <View style={styles.header}>
-              <View style={styles.title}>
-                <Text role="heading" variant="titleLarge">
-                  {title}
-                </Text>
-                {subtitle && <QuietText>{subtitle}</QuietText>}
-              </View>
+              <Text
+                role="heading"
+                variant="titleLarge"
+                maxFontSizeMultiplier={HEADING_MAX_SCALE}
+                style={styles.title}
+              >
+                {title}
+              </Text>
               <RoundButton
                 icon="close"
                 accessibilityLabel={t('common.close')}
@@ -91,6 +98,9 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
                 onPress={onClose}
               />
             </View>
+            {subtitle && (
+              <QuietText style={styles.subtitle}>{subtitle}</QuietText>
+            )}
             {children}
           </View>
         </BottomSheetScrollView>
@@ -106,7 +116,8 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: space.lg, gap: space.sm },
   header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
+  subtitle: { marginTop: -space.md },
   close: {
     alignSelf: 'flex-start',
     marginRight: -space.sm,

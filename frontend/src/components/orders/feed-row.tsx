@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useLargeText } from '../../hooks/use-large-text';
-import { radius, space, useColors } from '../../styles/theme';
+import { figures, radius, space, useColors } from '../../styles/theme';
 import { Bone, TextBone } from '../common/bone';
 import { Card } from '../common/card';
 import { QuietText } from '../common/quiet-text';
 import { STACK_WIDTH, TILE } from './photo-stack';
+
+const NARROW = 360;
 
 interface FeedRowProps {
   picture: ReactNode;
   title: string;
   detail: string;
   /** Beside the title and beside the detail. */
-  figure?: ReactNode;
+  figure?: { text: string; color: string };
   note?: string;
   /** The ground of a row that has just arrived. */
   tint?: string;
@@ -35,7 +37,8 @@ export function FeedRow({
   const colors = useColors();
   const large = useLargeText();
   const line = !large && styles.line;
-  const grow = !large && styles.fill;
+  const variant =
+    useWindowDimensions().width < NARROW ? 'titleSmall' : 'titleMedium';
   return (
     <Pressable role="button" testID={testID} onPress={onPress}>
       {({ pressed }) => (
@@ -48,17 +51,27 @@ export function FeedRow({
           ]}
         >
           <View style={styles.picture}>{picture}</View>
-          <View style={grow}>
+          <View style={!large && styles.fill}>
             <View style={line}>
-              <Text variant="titleMedium" style={grow}>
+              <Text
+                variant={variant}
+                style={[styles.bold, !large && styles.label]}
+              >
                 {title}
               </Text>
-              {figure}
+              {figure && (
+                <Text
+                  variant={variant}
+                  style={[styles.bold, figures, { color: figure.color }]}
+                >
+                  {figure.text}
+                </Text>
+              )}
             </View>
-            <View style={[line, !large && styles.wrapping]}>
+            <View style={line}>
               <QuietText
                 numberOfLines={large ? 2 : 1}
-                style={!large && styles.detail}
+                style={!large && styles.label}
               >
                 {detail}
               </QuietText>
@@ -92,7 +105,13 @@ const styles = StyleSheet.create({
   picture: { width: STACK_WIDTH, height: TILE },
   tile: { width: TILE, height: TILE, borderRadius: radius.tile },
   fill: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
-  wrapping: { flexWrap: 'wrap' },
-  detail: { flexGrow: 1, flexBasis: 110 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  bold: { fontWeight: '700' },
+  // What stands beside it takes the next line rather than squeeze it further.
+  label: { flexGrow: 1, flexBasis: 120 },
 });

@@ -1,9 +1,8 @@
 import { dayOf, type MoneyItem } from '@event-photo-sales/contract';
-import { Text } from 'react-native-paper';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../i18n/locale';
 import { useLocalDay } from '../../stores/local-day.store';
-import { figures, useColors } from '../../styles/theme';
+import { useColors } from '../../styles/theme';
 import { orderTitle } from '../../utils/order-labels';
 import { FeedRow } from './feed-row';
 import { PhotoStack } from './photo-stack';
@@ -56,17 +55,10 @@ export function MoneyRow({
       }
       title={refund ? t('order.refund') : orderTitle(item, t)}
       detail={`${day}${format.time(item.createdAt, timeZone)} · ${item.eventName}`}
-      figure={
-        <Text
-          variant="titleMedium"
-          style={[
-            figures,
-            { color: Number(item.net) < 0 ? colors.error : colors.gain },
-          ]}
-        >
-          {format.money(item.net, currency, { signed: true })}
-        </Text>
-      }
+      figure={{
+        text: format.money(item.net, currency, { signed: true }),
+        color: Number(item.net) < 0 ? colors.error : colors.gain,
+      }}
       note={notes[item.scope]}
       tint={fresh ? colors.gainContainer : undefined}
       onPress={() => onOpen(item.orderId)}

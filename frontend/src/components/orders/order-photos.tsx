@@ -21,7 +21,8 @@ export function OrderPhotos({ photos, count, onOpen }: OrderPhotosProps) {
   const t = useT();
   const format = useFormat();
   const colors = useColors();
-  const columns = count <= 2 ? 2 : count === 4 || count > 6 ? 4 : 3;
+  const columns = count <= 4 ? count : count <= 6 ? 3 : 4;
+  const alone = count === 1;
   const cell = [styles.cell, { width: `${100 / columns}%` as const }];
   const tiles = Array.from(
     { length: Math.min(count, MAX_TILES) },
@@ -41,11 +42,21 @@ export function OrderPhotos({ photos, count, onOpen }: OrderPhotosProps) {
             onPress={() => photo && onOpen(photo.id)}
             style={({ pressed }) => [
               styles.tile,
+              alone && styles.wide,
               { backgroundColor: colors.surfaceVariant },
               pressed && styles.pressed,
             ]}
           >
-            {photo && <PhotoImage photo={photo} style={styles.fill} />}
+            {photo && (
+              <PhotoImage
+                photo={photo}
+                blurRadius={alone ? 30 : 0}
+                style={styles.fill}
+              />
+            )}
+            {photo && alone && (
+              <PhotoImage full photo={photo} style={StyleSheet.absoluteFill} />
+            )}
             {count > MAX_TILES && index === MAX_TILES - 1 && (
               <View
                 style={[styles.rest, { backgroundColor: colors.photoScrim }]}
@@ -66,6 +77,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -GUTTER },
   cell: { padding: GUTTER },
   tile: { aspectRatio: 1, borderRadius: radius.tile, overflow: 'hidden' },
+  // A lone photo shows whole, over a blur of itself.
+  wide: { aspectRatio: 3 / 2 },
   fill: { flex: 1 },
   pressed: { opacity: 0.7 },
   rest: {

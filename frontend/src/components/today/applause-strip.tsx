@@ -5,11 +5,12 @@ import { useFormat } from '../../hooks/use-format';
 import { useOpenPhoto } from '../../hooks/use-open-photo';
 import { useTwoPanes } from '../../hooks/use-two-panes';
 import { useT } from '../../i18n/locale';
-import { fontSize, radius, space, useColors } from '../../styles/theme';
+import { radius, space, useColors } from '../../styles/theme';
 import { Bone } from '../common/bone';
 import { Icon } from '../common/icon';
 import { PhotoImage } from '../common/photo-image';
 import { QuietText } from '../common/quiet-text';
+import { SectionTitle } from '../common/section-title';
 
 const TILE = 96;
 const SKELETON_TILES = [0, 1, 2, 3];
@@ -57,9 +58,9 @@ export function ApplauseStrip({ photos, isToday }: ApplauseStripProps) {
 
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="titleMedium" style={styles.heading}>
+      <SectionTitle>
         {t(isToday ? 'today.applause.today' : 'today.applause.day')}
-      </Text>
+      </SectionTitle>
       {tiles.length === 0 ? (
         <View style={[styles.none, { borderColor: colors.outlineVariant }]}>
           <Icon name="hand-clap" size={28} color={colors.applause} />
@@ -85,7 +86,6 @@ export function ApplauseStrip({ photos, isToday }: ApplauseStripProps) {
 
 const styles = StyleSheet.create({
   section: { gap: space.sm, marginTop: space.md },
-  heading: { fontSize: fontSize.heading },
   bleed: { marginHorizontal: -space.md },
   strip: { gap: space.sm, paddingHorizontal: space.md },
   grid: {

@@ -4,12 +4,15 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../i18n/locale';
-import { space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import {
+  HEADING_MAX_SCALE,
+  space,
+  TOUCH_TARGET,
+  useColors,
+} from '../../styles/theme';
 import { QuietText } from '../common/quiet-text';
 import { RoundButton } from '../common/round-button';
 import { Sheet } from '../common/sheet';
-
-const MAX_TEXT_SCALE = 1.5;
 
 const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
 
@@ -66,7 +69,7 @@ export function CalendarSheet({
           <QuietText
             key={`weekday ${day}`}
             aria-hidden
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={HEADING_MAX_SCALE}
             style={[styles.cell, styles.weekday]}
           >
             {format.day(day, 'EEEEE')}
@@ -84,13 +87,16 @@ export function CalendarSheet({
                 style={({ pressed }) => [
                   styles.day,
                   pressed && { backgroundColor: colors.surfaceVariant },
-                  day === today && { borderWidth: 1, borderColor: colors.primary },
+                  day === today && {
+                    borderWidth: 1,
+                    borderColor: colors.primary,
+                  },
                   day === date && { backgroundColor: colors.primary },
                 ]}
               >
                 <Text
                   variant="bodyLarge"
-                  maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                  maxFontSizeMultiplier={HEADING_MAX_SCALE}
                   style={{ color: inkOf(day) }}
                 >
                   {Number(day.slice(8))}

@@ -26,6 +26,7 @@ interface ChartDrawingProps {
   otherDay: string;
   /** Marks the curve's end while the day runs. */
   nowLabel: string | undefined;
+  live: boolean;
 }
 
 export function ChartDrawing({
@@ -34,19 +35,25 @@ export function ChartDrawing({
   hour,
   otherDay,
   nowLabel,
+  live,
 }: ChartDrawingProps) {
   const { colors, fonts } = useTheme<AppTheme>();
   const white = colors.onHero;
   const textSize =
-    fontSize.caption * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+    fontSize.caption *
+    Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const bottom = height - textSize - BLEED;
   const hasYesterday = curve.yesterday.some(({ net }) => net !== 0);
-  const dips = [...curve.readings, ...curve.yesterday].some(({ net }) => net < 0);
+  const dips = [...curve.readings, ...curve.yesterday].some(
+    ({ net }) => net < 0,
+  );
   // With a loss the curves start high, where the legend is.
   const top = hasYesterday && dips ? 2 * textSize : BLEED;
   const plot = plotDay(curve, { width, top, bottom });
   const now = curve.readings.at(-1)!;
   const marked = hour ? curve.readings[hour] : nowLabel && now;
+
+  const markColor = live && !hour ? colors.live : white;
 
   const font = {
     fill: white,
@@ -58,7 +65,9 @@ export function ChartDrawing({
     return { text, half, x: Math.max(half, Math.min(width - half, x)) };
   };
   const nowMark = nowLabel && place(nowLabel, plot.x(now));
+  const roomy = width > 20 * textSize;
   const ticks = curve.ticks
+    .filter((_, index) => roomy || index % 2 === 0)
     .map((tick) => place(tick.time, plot.x(tick)))
     .filter(
       ({ x, half }) =>
@@ -96,7 +105,12 @@ export function ChartDrawing({
           </>
         )}
         <Path d={plot.area} fill="url(#under-curve)" />
-        <Path d={plot.line} stroke={white} strokeWidth={3} strokeLinejoin="round" />
+        <Path
+          d={plot.line}
+          stroke={white}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
         {marked && (
           <G transform={`translate(${plot.x(marked)} 0)`}>
             <Line
@@ -104,12 +118,12 @@ export function ChartDrawing({
               y2={bottom + 5}
               stroke={hour ? white : colors.heroLine}
             />
-            <Circle cy={plot.y(marked)} r={11} fill={colors.live} opacity={0.3} />
+            <Circle cy={plot.y(marked)} r={11} fill={markColor} opacity={0.3} />
             <Circle
               testID="curve-marker"
               cy={plot.y(marked)}
               r={5.5}
-              fill={colors.live}
+              fill={markColor}
               stroke={white}
               strokeWidth={2}
             />

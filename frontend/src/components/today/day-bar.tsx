@@ -2,8 +2,14 @@ import { addDays, type Day } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
+import { useLargeText } from '../../hooks/use-large-text';
 import { useT } from '../../i18n/locale';
-import { space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import {
+  HEADING_MAX_SCALE,
+  space,
+  TOUCH_TARGET,
+  useColors,
+} from '../../styles/theme';
 import { Icon } from '../common/icon';
 import { QuietText } from '../common/quiet-text';
 import { RoundButton } from '../common/round-button';
@@ -22,7 +28,8 @@ export function DayBar({ date, today, onPick }: DayBarProps) {
   const colors = useColors();
   const [picking, setPicking] = useState(false);
   const thisYear = date.slice(0, 4) === today.slice(0, 4);
-  const text = format.day(date, thisYear ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+  const pattern = useLargeText() ? 'EEE d MMM' : 'EEEE d MMMM';
+  const text = format.day(date, thisYear ? pattern : `${pattern} yyyy`);
   return (
     <View style={styles.bar}>
       <Pressable
@@ -31,8 +38,12 @@ export function DayBar({ date, today, onPick }: DayBarProps) {
         onPress={() => setPicking(true)}
         style={({ pressed }) => [styles.date, pressed && styles.pressed]}
       >
-        <QuietText variant="bodyLarge" style={styles.text}>
-          {text}
+        <QuietText
+          variant="bodyLarge"
+          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          style={styles.text}
+        >
+          {text[0]!.toUpperCase() + text.slice(1)}
         </QuietText>
         <Icon name="menu-down" color={colors.onSurfaceVariant} />
       </Pressable>

@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDayFeed } from '../../hooks/today-queries';
 import type { Arrivals } from '../../hooks/use-arrivals';
@@ -27,7 +28,12 @@ interface RowProps {
   onOpenOrder: (orderId: string, row: FeedItem) => void;
 }
 
-const Row = memo(function Row({ item, currency, fresh, onOpenOrder }: RowProps) {
+const Row = memo(function Row({
+  item,
+  currency,
+  fresh,
+  onOpenOrder,
+}: RowProps) {
   return (
     <View style={styles.row}>
       {item.kind === 'bravo' ? (
@@ -125,7 +131,11 @@ export function DayFeed({
         }
         ListFooterComponent={
           <View style={[styles.row, styles.end]}>
-            <FeedEnd feed={{ ...feed, data }} filter={filter} isToday={isToday} />
+            <FeedEnd
+              feed={{ ...feed, data }}
+              filter={filter}
+              isToday={isToday}
+            />
           </View>
         }
         maintainVisibleContentPosition={NO_ANCHOR}
@@ -138,8 +148,14 @@ export function DayFeed({
         refreshing={refreshing}
         onRefresh={refresh}
       />
+      {scrolled && <Divider style={styles.edge} />}
       {unseen > 0 && (
-        <FloatingButton edge="top" icon="arrow-up" label={t('today.feed.unseen', { count: unseen })} onPress={showUnseen} />
+        <FloatingButton
+          edge="top"
+          icon="arrow-up"
+          label={t('today.feed.unseen', { count: unseen })}
+          onPress={showUnseen}
+        />
       )}
     </View>
   );
@@ -150,5 +166,6 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space.md },
   above: { paddingBottom: space.sm },
   row: { paddingHorizontal: space.md, paddingTop: 2, paddingBottom: 6 },
+  edge: { position: 'absolute', top: 0, left: 0, right: 0 },
   end: { paddingBottom: FLOATING_ROOM },
 });

@@ -1,9 +1,9 @@
 import { FEED_FILTERS, type FeedFilter } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useT } from '../../i18n/locale';
-import { fontSize, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { ChoiceChip } from '../common/choice-chip';
+import { SectionTitle } from '../common/section-title';
 
 interface FeedFiltersProps {
   filter: FeedFilter;
@@ -14,10 +14,12 @@ export function FeedFilters({ filter, onChange }: FeedFiltersProps) {
   const t = useT();
   return (
     <View style={[styles.row, styles.bar]}>
-      <Text role="heading" variant="titleMedium" style={styles.heading}>
-        {t('today.feed.title')}
-      </Text>
-      <View role="radiogroup" aria-label={t('today.feed.title')} style={styles.row}>
+      <SectionTitle>{t('today.feed.title')}</SectionTitle>
+      <View
+        role="radiogroup"
+        aria-label={t('today.feed.title')}
+        style={styles.row}
+      >
         {FEED_FILTERS.map((choice) => (
           <ChoiceChip
             key={choice}
@@ -40,5 +42,4 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
   },
   bar: { justifyContent: 'space-between' },
-  heading: { fontSize: fontSize.heading },
 });

@@ -1,6 +1,12 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import {
+  HEADING_MAX_SCALE,
+  radius,
+  space,
+  TOUCH_TARGET,
+  useColors,
+} from '../../styles/theme';
 import { Icon, type IconName } from '../common/icon';
 
 /** Left under a list, so that its end can scroll clear of the button. */
@@ -38,7 +44,7 @@ export function FloatingButton({
       <Icon name={icon} size={18} color={colors.onPrimary} />
       <Text
         variant="labelLarge"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={HEADING_MAX_SCALE}
         style={{ color: colors.onPrimary }}
       >
         {label}

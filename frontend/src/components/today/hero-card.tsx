@@ -10,7 +10,7 @@ import { DayChart } from './day-chart';
 import { HeroCounts } from './hero-counts';
 import { HeroSummary, HeroSummarySkeleton } from './hero-summary';
 
-const HEIGHT = { narrow: 310, wide: 390 };
+const HEIGHT = { narrow: 315, wide: 360 };
 /** What the card's text adds to its height at twice the size. */
 const TEXT_GROWTH = 200;
 
@@ -42,15 +42,19 @@ export function HeroCard({
       style={[styles.card, { minHeight }]}
     >
       {day ? (
-        <>
-          <HeroSummary
-            day={day}
-            isToday={isToday}
-            sale={arrivals.sale}
-            onPress={onOpenBreakdown}
-          />
-          <DayChart day={day} isToday={isToday} onPress={onOpenBreakdown} />
-        </>
+        <DayChart
+          day={day}
+          isToday={isToday}
+          onPress={onOpenBreakdown}
+          summary={
+            <HeroSummary
+              day={day}
+              isToday={isToday}
+              sale={arrivals.sale}
+              onPress={onOpenBreakdown}
+            />
+          }
+        />
       ) : (
         <View
           accessible
@@ -70,7 +74,7 @@ export function HeroCard({
 const styles = StyleSheet.create({
   card: {
     padding: space.md,
-    paddingBottom: space.sm,
+    paddingBottom: 0,
     borderRadius: radius.hero,
   },
   grow: { flexGrow: 1 },

@@ -4,7 +4,13 @@ import { Text } from 'react-native-paper';
 import { useFormat } from '../../hooks/use-format';
 import { useLargeText } from '../../hooks/use-large-text';
 import { useT } from '../../i18n/locale';
-import { figures, fontSize, space, useColors } from '../../styles/theme';
+import {
+  figures,
+  fontSize,
+  radius,
+  space,
+  useColors,
+} from '../../styles/theme';
 import { TextBone } from '../common/bone';
 import { ApplauseBurst } from './applause-burst';
 
@@ -31,7 +37,7 @@ export function HeroCounts({ day, bravoId }: HeroCountsProps) {
       style={[
         styles.counts,
         !large && styles.row,
-        { borderColor: colors.heroLine },
+        { backgroundColor: colors.heroBand },
       ]}
     >
       {COUNTS.map(([field, label]) => (
@@ -42,11 +48,18 @@ export function HeroCounts({ day, bravoId }: HeroCountsProps) {
           style={large ? styles.line : styles.cell}
         >
           {day ? (
-            <Text variant="titleMedium" style={[styles.count, figures, { color }]}>
-              {format.count(day[field])}{' '}
+            <Text
+              variant="titleMedium"
+              style={[styles.count, figures, { color }]}
+            >
+              {format.count(day[field])}
             </Text>
           ) : (
-            <TextBone variant="titleMedium" width={36} color={colors.heroLine} />
+            <TextBone
+              variant="titleMedium"
+              width={36}
+              color={colors.heroLine}
+            />
           )}
           <Text variant="bodySmall" style={{ color }}>
             {t(label, { count: day?.[field] ?? 2 })}
@@ -61,9 +74,21 @@ export function HeroCounts({ day, bravoId }: HeroCountsProps) {
 }
 
 const styles = StyleSheet.create({
-  counts: { marginTop: space.xs, paddingTop: space.sm, borderTopWidth: 1 },
+  counts: {
+    marginTop: space.sm,
+    marginHorizontal: -space.md,
+    paddingVertical: 8,
+    paddingHorizontal: space.md,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+  },
   row: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
   count: { fontSize: fontSize.title },
 });

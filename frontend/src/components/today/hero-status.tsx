@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useFormat } from '../../hooks/use-format';
+import { useIsLive } from '../../hooks/use-is-live';
 import { useLargeText } from '../../hooks/use-large-text';
 import { useOneShot } from '../../hooks/use-one-shot';
 import { useT } from '../../i18n/locale';
-import { useConnection } from '../../stores/connection.store';
-import { useLive } from '../../stores/live.store';
 import { radius, space, useColors } from '../../styles/theme';
 import { Icon } from '../common/icon';
 
@@ -20,7 +19,12 @@ function Landed({ amount }: { amount: string }) {
   }));
   return (
     <Animated.View
-      style={[styles.chip, styles.landed, { backgroundColor: colors.paper }, rise]}
+      style={[
+        styles.chip,
+        styles.landed,
+        { backgroundColor: colors.paper },
+        rise,
+      ]}
     >
       <Text variant="labelMedium" style={[styles.bold, { color: colors.ink }]}>
         {amount}
@@ -41,8 +45,7 @@ export function HeroStatus({ day, sale }: HeroStatusProps) {
   const format = useFormat();
   const colors = useColors();
   const large = useLargeText();
-  const connected = useLive((live) => live.connected);
-  const live = useConnection((connection) => connection.online) && connected;
+  const live = useIsLive();
   return (
     <View style={styles.status}>
       {sale && !large && (

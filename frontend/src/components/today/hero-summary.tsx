@@ -1,16 +1,16 @@
 import type { MoneyItem, TodayView } from '@event-photo-sales/contract';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFormat } from '../../hooks/use-format';
 import { useLargeText } from '../../hooks/use-large-text';
-import { useTwoPanes } from '../../hooks/use-two-panes';
 import { useT } from '../../i18n/locale';
 import { space, useColors } from '../../styles/theme';
 import { compareDay, netLabel } from '../../utils/day-words';
 import { Bone, TextBone } from '../common/bone';
 import { Icon } from '../common/icon';
+import { AMOUNT_HEIGHT, LABEL_HEIGHT } from './big-amount';
 import { HeroStatus } from './hero-status';
-import { NetTotal, TOTAL_HEIGHT } from './net-total';
+import { NetTotal } from './net-total';
 
 const TREND_ICONS = {
   more: 'arrow-up',
@@ -31,7 +31,6 @@ export function HeroSummary({ day, isToday, sale, onPress }: HeroSummaryProps) {
   const format = useFormat();
   const color = useColors().onHero;
   const large = useLargeText();
-  const column = useWindowDimensions().width / (useTwoPanes() ? 2 : 1);
   const { net, currency } = day;
   const label = t(netLabel(isToday, day.team));
   const comparison = compareDay(day, isToday, t, format);
@@ -67,12 +66,11 @@ export function HeroSummary({ day, isToday, sale, onPress }: HeroSummaryProps) {
             key={`${day.date} ${day.timeZone}`}
             net={net}
             currency={currency}
-            room={column - 4 * space.md - space.lg}
           />
           <Icon name="chevron-right" size={space.lg} color={color} />
         </View>
         {ownShare && (
-          <Text variant="titleMedium" style={{ color }}>
+          <Text variant="titleSmall" style={[styles.bold, { color }]}>
             {ownShare}
           </Text>
         )}
@@ -102,7 +100,7 @@ export function HeroSummarySkeleton() {
 
 const styles = StyleSheet.create({
   top: {
-    minHeight: 24,
+    minHeight: LABEL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -111,6 +109,7 @@ const styles = StyleSheet.create({
   stacked: { flexWrap: 'wrap' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrinking: { flexShrink: 1 },
+  bold: { fontWeight: '700' },
   pressed: { opacity: 0.7 },
-  total: { width: '60%', height: TOTAL_HEIGHT - 16, marginVertical: 8 },
+  total: { width: '60%', height: AMOUNT_HEIGHT - 16, marginVertical: 8 },
 });

@@ -34,8 +34,8 @@ export const today = defineMessages(
     bravos: { one: 'bravo', other: 'bravos' },
     curve: {
       now: 'Now',
-      by: 'By %{time}',
-      thatHour: 'That hour',
+      by: 'Net by %{time}',
+      thatHour: '%{amount} that hour',
       words: 'Net through the day: %{steps}.',
       step: '%{amount} by %{time}',
       bestHour: 'Best hour: %{amount} from %{time}.',
@@ -48,7 +48,7 @@ export const today = defineMessages(
     applause: {
       today: 'Most applauded today',
       day: 'Most applauded',
-      none: 'The photos that runners applaud show up here.',
+      none: 'No applause yet. The photos that runners love most will show here.',
       noneThatDay: 'No photo was applauded that day.',
       onPhoto: {
         one: '%{count} bravo on photo\u00a0%{number}',
@@ -103,8 +103,8 @@ export const today = defineMessages(
     bravos: { one: 'bravo', other: 'bravos' },
     curve: {
       now: 'Maintenant',
-      by: 'À %{time}',
-      thatHour: 'Dans l’heure',
+      by: 'Net à %{time}',
+      thatHour: '%{amount} dans l’heure',
       words: 'Net au fil de la journée\u00a0: %{steps}.',
       step: '%{amount} à %{time}',
       bestHour: 'Meilleure heure\u00a0: %{amount} à partir de %{time}.',
@@ -117,7 +117,7 @@ export const today = defineMessages(
     applause: {
       today: 'Les plus applaudies du jour',
       day: 'Les plus applaudies',
-      none: 'Les photos que les coureurs applaudissent s’affichent ici.',
+      none: 'Pas encore de bravo. Les photos préférées des coureurs s’afficheront ici.',
       noneThatDay: 'Aucune photo applaudie ce jour-là.',
       onPhoto: {
         one: '%{count} bravo sur la photo\u00a0%{number}',
