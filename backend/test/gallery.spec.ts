@@ -1,28 +1,22 @@
 import { DAY_MS } from '@event-photo-sales/contract';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
 import sql from 'sql-template-tag';
 import { PhotoPurgeService } from '../src/gallery/photo-purge.service';
 import { PhotoFiles } from '../src/photos/photo-files';
 import { ok } from './support/clients';
 import { eventually } from './support/eventually';
 import { addPhotos } from './support/many-photos';
+import { startReceiver } from './support/receiver';
 import { useApi } from './support/test-api';
 
-const webhooks = [];
-const receiver = createServer(async (request, response) => {
-  webhooks.push(await json(request));
-  response.end();
-});
-const env = { WEBHOOK_URL: '' };
+let receiver;
+const env = {};
 beforeAll(async () => {
-  await once(receiver.listen(0, '127.0.0.1'), 'listening');
-  env.WEBHOOK_URL = `http://127.0.0.1:${receiver.address()['port']}`;
+  receiver = await startReceiver();
+  Object.assign(env, receiver.env);
 });
 const api = useApi(env);
-afterAll(() => void receiver.close().closeAllConnections());
+afterAll(() => receiver.stop());
 
 const grid = async ({ app, eventId }, query = {}) =>
   (await ok(app.get(`/events/${eventId}/photos`).query(query))).photos;
@@ -105,12 +99,10 @@ test('a selection loses only the unsold photos that the user may delete', async 
   const remove = (photoIds) =>
     app.post(`/events/${eventId}/photos/delete`, { photoIds });
 
-  await app
-    .delete(`/photos/${sold}`)
-    .expect(409, {
-      code: 'photo_sold',
-      message: 'Sold photos stay in the gallery',
-    });
+  await app.delete(`/photos/${sold}`).expect(409, {
+    code: 'photo_sold',
+    message: 'Sold photos stay in the gallery',
+  });
   await app.delete(`/photos/${theirs}`).expect(403);
   await app.put(`/photos/${theirs}/bibs`, { bibs: [] }).expect(403);
   await remove([own, (await api.race()).photoId]).expect(422);
@@ -194,7 +186,7 @@ test('each change made in the app sends one webhook, and a repeat sends none', a
   }
   await api.website.order(eventId, [photoId]);
   await eventually(() => {
-    const sent = webhooks
+    const sent = receiver.taken
       .filter(({ data }) => data.eventId === eventId)
       .sort((a, b) => (a.type < b.type ? -1 : 1));
     expect(sent).toMatchObject([

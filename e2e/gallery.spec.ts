@@ -1,0 +1,88 @@
+import { ok } from '../backend/test/support/clients';
+import { expect, openSignedIn, openTab, test } from './support/fixtures';
+
+const button = (page, name) => page.getByRole('button', { name });
+const tiles = (page) => button(page, /^Photo \d/);
+
+/** Photo 1 has bib 412 and is sold. Photo n has bib n + 100. */
+async function openGrid(page, api, count) {
+  const race = await api.race();
+  for (let number = 2; number <= count; number++)
+    await api.website.photo(race.eventId, race.userId, {
+      bibs: String(number + 100),
+    });
+  await api.website.order(race.eventId, [race.photoId]);
+  await openSignedIn(page, api, race.userId);
+  await openTab(page, 'Events');
+  await button(page, 'Trail des Crêtes').click();
+  await button(page, /Photos$/).click();
+  return race;
+}
+
+test('the grid scrolls past its first page, filters and searches', async ({
+  page,
+  api,
+}) => {
+  await openGrid(page, api, 75);
+  await button(page, 'Photo 75,').hover();
+  expect(await tiles(page).count()).toBeLessThan(60);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    await expect(button(page, 'Photo 1, bib 412, Sold')).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
+
+  await page.getByRole('radio', { name: 'Sold', exact: true }).click();
+  await expect(tiles(page)).toHaveCount(1);
+  await page.getByRole('radio', { name: 'Liked' }).click();
+  await button(page, 'Show all photos').click();
+  await page.getByRole('searchbox').fill('0412');
+  await expect(tiles(page)).toHaveText(['Sold#1 · 412']);
+});
+
+test('a mixed selection loses its unsold photos, and says how many stayed', async ({
+  page,
+  api,
+}) => {
+  await openGrid(page, api, 4);
+  await button(page, 'Select').click();
+  for (const number of [1, 2, 3])
+    await page.getByRole('checkbox', { name: `Photo ${number},` }).click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Delete 3 photos?')).toBeVisible();
+  await button(page, /^Delete$/)
+    .last()
+    .click();
+  await expect(
+    page.getByText(
+      '2 photos deleted. Sold photos stay in the gallery: 1 stayed.',
+    ),
+  ).toBeVisible();
+  await expect(tiles(page)).toHaveCount(2);
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('event-detail')).toContainText('2Photos');
+});
+
+test('the viewer corrects bibs and deletes', async ({ page, api }) => {
+  const { app, eventId } = await openGrid(page, api, 2);
+  await button(page, 'Photo 2,').click();
+  await button(page, 'Correct bibs').click();
+  await button(page, 'Remove bib 102').click();
+  await page.getByLabel('Bib number').fill('07');
+  await button(page, 'Add this bib').click();
+  await page.getByLabel('Bib number').fill('88');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  expect(
+    (await ok(app.get(`/events/${eventId}/photos?filter=hand`))).photos,
+  ).toMatchObject([{ bibs: [7, 88] }]);
+
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Delete this photo?')).toBeVisible();
+  await button(page, /^Delete$/)
+    .last()
+    .click();
+  await expect(page.getByText('1 photo deleted.')).toBeVisible();
+  expect((await ok(app.get(`/events/${eventId}`))).photoCount).toBe(1);
+});

@@ -1,0 +1,62 @@
+import { ok } from '../backend/test/support/clients';
+import { expect, openSignedIn, openTab, test } from './support/fixtures';
+
+const button = (page, name) => page.getByRole('button', { name });
+
+test('Sales shows one race or all, day by day, in one column or two', async ({
+  page,
+  api,
+}) => {
+  const { userId, eventId, photoId } = await api.race();
+  const otherId = await api.website.event(
+    { [userId]: 'photographer' },
+    { name: 'Ultra du Jura' },
+  );
+  await ok(
+    api.website.put(`/website/events/${eventId}/runners`, {
+      runners: [1, 2, 3, 4].map((bib) => ({ bib })),
+    }),
+  );
+  await api.website.order(eventId, [photoId], {
+    createdAt: '2025-06-13T22:30Z',
+    bib: 1,
+    source: 'invite',
+  });
+  await api.website.order(eventId, [photoId], {
+    createdAt: '2025-06-12T10:00Z',
+    bib: 1,
+    gross: '15.00',
+  });
+  await api.website.order(otherId, [await api.website.photo(otherId, userId)], {
+    createdAt: '2025-03-01T10:00Z',
+  });
+  const summary = page.getByTestId('sales-summary');
+  const orders = page.getByTestId('money-row').filter({ visible: true });
+
+  await openSignedIn(page, api, userId);
+  await openTab(page, 'Events');
+  await button(page, 'Trail des Crêtes').click();
+  await button(page, /Sales$/).click();
+  await expect(summary).toContainText(
+    '€31.242Orders€20.00Average order25%Conversion',
+  );
+  await page.getByRole('radio', { name: 'Breakdown' }).click();
+  await expect(page.getByText('Invitation email · 1 sale')).toBeVisible();
+  await button(page, /Sat 14 Jun.*€20.62/).click();
+  await expect(orders).toHaveText([/14 Jun 00:30/]);
+
+  await page.setViewportSize({ width: 900, height: 700 });
+  await expect(page.getByText('By buyer source')).toBeAttached();
+  await expect(orders).toHaveCount(1);
+  expect((await orders.boundingBox()).x).toBeGreaterThan(450);
+  await orders.click();
+  await expect(page.getByRole('dialog')).toContainText('Platform commission');
+  await button(page, 'Close').click();
+
+  await button(page, 'Show sales of').click();
+  await page.getByRole('radio', { name: 'All events' }).click();
+  await expect(summary).toContainText('€51.86');
+  await expect(orders).toHaveCount(3);
+  await button(page, 'Earlier days').click();
+  await expect(button(page, /Sat 1 Mar.*€20.62/)).toBeVisible();
+});
