@@ -2,7 +2,6 @@ import { HOUR_MS } from '@event-photo-sales/contract';
 import { Database } from '../src/database/database';
 import { DemoKeeper } from '../src/demo/demo-keeper';
 import { DemoPulse } from '../src/demo/demo-pulse';
-import { LivePresence } from '../src/live/live-presence';
 import { startServer } from '../src/server';
 import { count } from './support/count';
 import { createSandbox, SERVER_URL } from './support/sandbox';
@@ -13,7 +12,6 @@ const AFTERNOON = '2027-06-13T15:00:00Z';
 test('with the demo off, nothing is made or shown', async () => {
   const api = await startApi();
   try {
-    api.get(LivePresence).enter('demo.user');
     expect((await api.nobody.post('/auth/demo')).body.code).toBe('demo_off');
     expect(
       (await api.nobody.get('/demo/galleries/demo.daily-2027-06-13')).status,
