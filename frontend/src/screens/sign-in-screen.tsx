@@ -64,7 +64,11 @@ export function SignInScreen() {
             <View style={styles.column}>
               {!typing && (
                 <View style={styles.heading}>
-                  <Text role="heading" variant="headlineMedium">
+                  <Text
+                    role="heading"
+                    variant="headlineMedium"
+                    maxFontSizeMultiplier={1.5}
+                  >
                     {t('signIn.name')}
                   </Text>
                   <QuietText>{t('signIn.tagline')}</QuietText>

@@ -14,6 +14,8 @@ export function EntryButton({ hint, children, ...props }: EntryButtonProps) {
       <PillButton
         {...props}
         accessibilityLabel={String(children)}
+        // Its label is one line, which must fit a small phone.
+        maxFontSizeMultiplier={1.6}
         style={{ borderColor: colors.primary }}
         contentStyle={styles.content}
         labelStyle={styles.label}
