@@ -46,6 +46,7 @@ test('every route names its rule, and only these are public', () => {
   ).toEqual([
     'GET /demo/galleries/{id}',
     'GET /files/photos/{id}/{size}',
+    'GET /files/street-photos/{id}/{size}',
     'GET /files/tiles/{eventId}/{userId}/{sourceId}',
     'GET /health',
     'POST /auth/demo',

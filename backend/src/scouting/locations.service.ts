@@ -1,5 +1,6 @@
 import {
   type LocationFix,
+  type LocationReceipt,
   type LocationShare,
   type TeamLocations,
   toInstant,
@@ -31,15 +32,16 @@ export class LocationsService {
     eventId: string,
     { id, sessionId, tokenEpoch }: Viewer,
     { lat, lng, at }: LocationFix,
-  ): Promise<void> {
+  ): Promise<LocationReceipt> {
     const now = this.clock.now();
     // A phone whose clock runs fast must not outrank its later positions.
     const takenAt = new Date(Math.min(Date.parse(at), now));
     return this.db.transaction(async () => {
-      const ended = await this.db.row(
-        sql`select from events where id = ${eventId} and ends_at <= ${new Date(now)}`,
-      );
-      if (ended) throw new ApiError('event_ended', 'The event has ended');
+      const { endsAt } = (await this.db.row<{ endsAt: Date }>(
+        sql`select ends_at as "endsAt" from events where id = ${eventId}`,
+      ))!;
+      if (endsAt.getTime() <= now)
+        throw new ApiError('event_ended', 'The event has ended');
       const stored = await this.db.run(sql`
         insert into location_shares as s values (${eventId}, ${id}, ${lat}, ${lng}, ${takenAt}, ${sessionId}, ${tokenEpoch})
         on conflict (event_id, user_id) do update set
@@ -47,6 +49,7 @@ export class LocationsService {
           session_id = excluded.session_id, token_epoch = excluded.token_epoch
         where s.at <= excluded.at`);
       if (stored) this.live.changed('location', eventId, id);
+      return { endsAt: toInstant(endsAt) };
     });
   }
 

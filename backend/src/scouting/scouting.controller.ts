@@ -1,4 +1,5 @@
 import type {
+  LocationReceipt,
   Plan,
   PlanEditReply,
   RunnerPositions,
@@ -68,13 +69,12 @@ export class ScoutingController {
 
   @Put('location')
   @Access('event')
-  async share(
+  share(
     @Param() { id }: IdParams,
     @CurrentViewer() viewer: Viewer,
     @Body() fix: LocationFixDto,
-  ) {
-    await this.locations.put(id, viewer, fix);
-    return { eventId: id, userId: viewer.id };
+  ): Promise<LocationReceipt> {
+    return this.locations.put(id, viewer, fix);
   }
 
   @Delete('location')

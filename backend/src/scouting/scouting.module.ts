@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
+import { SignedPhotoSender } from '../photos/signed-photo-sender';
 import { CoursesService } from './courses.service';
+import { DemoPlan } from './demo/demo-plan';
 import { LocationsService } from './locations.service';
 import { PlanChanges } from './plan-changes';
 import { PlanReader } from './plan-reader';
@@ -7,17 +9,24 @@ import { RunnerPositionsService } from './runner-positions.service';
 import { ScoutingController } from './scouting.controller';
 import { SpotStore } from './spot-store';
 import { SpotsService } from './spots.service';
+import { StreetPhotoFileController } from './street-photo-file.controller';
 import { StreetPhotosService } from './street-photos.service';
 import { WebsiteScoutingController } from './website-scouting.controller';
 
 @Module({
-  controllers: [ScoutingController, WebsiteScoutingController],
+  controllers: [
+    ScoutingController,
+    StreetPhotoFileController,
+    WebsiteScoutingController,
+  ],
   providers: [
     CoursesService,
+    DemoPlan,
     LocationsService,
     PlanChanges,
     PlanReader,
     RunnerPositionsService,
+    SignedPhotoSender,
     SpotsService,
     SpotStore,
     StreetPhotosService,

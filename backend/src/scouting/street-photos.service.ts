@@ -32,10 +32,10 @@ export class StreetPhotosService {
     }));
   }
 
-  async has(fileKey: string): Promise<boolean> {
-    return !!(await this.db.row(
-      sql`select from street_photos where file_key = ${fileKey} limit 1`,
-    ));
+  findFile(fileKey: string): Promise<{ fileKey: string } | undefined> {
+    return this.db.row(
+      sql`select file_key as "fileKey" from street_photos where file_key = ${fileKey} limit 1`,
+    );
   }
 
   async put(
@@ -58,7 +58,7 @@ export class StreetPhotosService {
         );
       });
     } catch (error) {
-      if (!(await this.has(fileKey))) await this.files.remove(fileKey);
+      if (!(await this.findFile(fileKey))) await this.files.remove(fileKey);
       throw error;
     }
   }

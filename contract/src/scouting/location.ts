@@ -15,3 +15,8 @@ export interface LocationShare extends LocationFix {
 export interface TeamLocations {
   locations: LocationShare[];
 }
+
+/** The reply to a position: when sharing must stop, as the website now has it. */
+export interface LocationReceipt {
+  endsAt: Instant;
+}

@@ -1,7 +1,7 @@
 import { type Day, dayOf, MINUTE_MS, toInstant } from '../days';
 import { kmBetween, type LatLng, leastBy, visitsTo } from './course-line';
 import { type Light, lightOf, sunAt } from './light';
-import type { Course, Pass, PlacedSpot, Spot, StreetPhoto } from './plan';
+import type { Course, Pass, PlacedSpot, Plan, Spot, StreetPhoto } from './plan';
 
 /** How far from a course a photographer can stand and still shoot it. */
 export const LENS_REACH_KM = 0.15;
@@ -29,18 +29,22 @@ export function passesAt(courses: Course[], point: LatLng): Pass[] {
     .sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
 }
 
-/** A window that crosses midnight belongs to each day that it touches. */
-const touchesDay = ({ from, to }: Pass, day: Day, timeZone: string) =>
-  dayOf(Date.parse(from), timeZone) <= day &&
-  day <= dayOf(Date.parse(to), timeZone);
+type Timetable = Pick<Plan, 'courses' | 'timeZone'>;
 
-export function timeSpot(
-  spot: PlacedSpot,
-  { courses, timeZone }: { courses: Course[]; timeZone: string },
-): Spot {
-  const passes = passesAt(courses, [spot.lat, spot.lng]).filter((pass) =>
-    touchesDay(pass, spot.day, timeZone),
+/** A window that crosses midnight belongs to each day that it touches. */
+export const passesOn = (
+  { courses, timeZone }: Timetable,
+  point: LatLng,
+  day: Day,
+): Pass[] =>
+  passesAt(courses, point).filter(
+    ({ from, to }) =>
+      dayOf(Date.parse(from), timeZone) <= day &&
+      day <= dayOf(Date.parse(to), timeZone),
   );
+
+export function timeSpot(spot: PlacedSpot, plan: Timetable): Spot {
+  const passes = passesOn(plan, [spot.lat, spot.lng], spot.day);
   const [first] = passes;
   return {
     ...spot,

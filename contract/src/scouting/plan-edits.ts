@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 import { timeSpot } from './passes';
 import type { PlacedSpot, Plan, Spot } from './plan';
-import { legsOf } from './round';
+import { legsOf, orderFor, roundOf } from './round';
 
 export interface NewSpot extends Omit<PlacedSpot, 'eventId' | 'assigneeId'> {
   assigneeId: string;
@@ -42,6 +42,54 @@ export const movedSpot = <Moved extends PlacedSpot>(
   day: day ?? spot.day,
   assigneeId: assigneeId ?? spot.assigneeId,
 });
+
+type Destination = Pick<SpotMove, 'day' | 'assigneeId'>;
+
+const moveOf = (spot: Spot, to: Destination): SpotMove => ({
+  ...to,
+  id: spot.id,
+  order: spot.order,
+  seenDay: spot.day,
+  seenAssigneeId: spot.assigneeId ?? undefined,
+});
+
+export function addSpotEdit(
+  plan: Plan,
+  spot: Omit<NewSpot, 'order'>,
+): PlanEdit {
+  const timed = timeSpot({ ...spot, eventId: plan.eventId, order: 0 }, plan);
+  return { add: { ...spot, order: orderFor(timed, plan.spots) } };
+}
+
+export function moveSpotEdit(
+  plan: Plan,
+  spot: Spot,
+  to: Destination,
+): PlanEdit {
+  const move = moveOf(spot, to);
+  const timed = timeSpot(movedSpot(spot, move), plan);
+  return { moves: [{ ...move, order: orderFor(timed, plan.spots) }] };
+}
+
+/** Exchanges a round with the same person's on another day, or with a teammate's on that day. */
+export function swapRoundsEdit(
+  { spots }: Plan,
+  { assigneeId, day }: Required<Destination>,
+  other: Destination,
+): PlanEdit {
+  const back = other.day ? { day } : { assigneeId };
+  const theirs = roundOf(
+    spots,
+    other.assigneeId ?? assigneeId,
+    other.day ?? day,
+  );
+  return {
+    moves: [
+      ...roundOf(spots, assigneeId, day).map((spot) => moveOf(spot, other)),
+      ...theirs.map((spot) => moveOf(spot, back)),
+    ],
+  };
+}
 
 export function overwritesUnseen(spot: PlacedSpot, move: SpotMove): boolean {
   const clash = (stored: unknown, seen: unknown, wanted: unknown) =>

@@ -2,7 +2,7 @@ import { type Day, dayOf, MINUTE_MS } from '../days';
 import { type LatLng, leastBy, pointAtKm, visitsTo } from './course-line';
 import type { LocationFix } from './location';
 import { LENS_REACH_KM } from './passes';
-import type { Course, Plan } from './plan';
+import type { Course } from './plan';
 
 /** A report this close to the time shown is drawn where it was made. */
 const FRESH_MS = 5 * MINUTE_MS;
@@ -37,7 +37,11 @@ const spanOf = (course: Course): TimeSpan => {
 };
 
 /** The courses that have runners on them that day. */
-export const coursesOn = ({ courses, timeZone }: Plan, day: Day): Course[] =>
+export const coursesOn = (
+  courses: Course[],
+  day: Day,
+  timeZone: string,
+): Course[] =>
   courses.filter((course) => {
     const { from, to } = spanOf(course);
     return dayOf(from, timeZone) <= day && day <= dayOf(to, timeZone);

@@ -1,1 +1,11 @@
-export function useScoutingSync(_userId: string): void {}
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { sendEditsInOrder } from '../services/scouting/edit-queue';
+import { watchSharing } from '../services/scouting/location-sharing';
+
+/** Keeps plan edits and location sharing going, whichever screen is open. */
+export function useScoutingSync(userId: string): void {
+  const client = useQueryClient();
+  useEffect(() => sendEditsInOrder(userId, client), [userId, client]);
+  useEffect(() => watchSharing(userId), [userId]);
+}

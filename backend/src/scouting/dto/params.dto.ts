@@ -1,6 +1,5 @@
-import { ChoiceField, IdField, WebsiteIdField } from '../../common/fields';
+import { WebsiteIdField } from '../../common/fields';
 import { IdParams, WebsiteIdParams } from '../../common/id-params.dto';
-import { PHOTO_SIZES, type PhotoSize } from '../../photos/photo-files';
 
 export class CourseParams extends WebsiteIdParams {
   @WebsiteIdField() courseId!: string;
@@ -16,9 +15,4 @@ export class StreetPhotoParams extends WebsiteIdParams {
 
 export class EditParams extends IdParams {
   @WebsiteIdField() editId!: string;
-}
-
-export class StreetFileParams {
-  @IdField() fileKey!: string;
-  @ChoiceField(PHOTO_SIZES) size!: PhotoSize;
 }

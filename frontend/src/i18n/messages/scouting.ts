@@ -1,3 +1,132 @@
 import { defineMessages } from '../define-messages';
+import { scoutingInFrench } from './scouting.fr';
 
-export const scouting = defineMessages({}, {});
+export const scouting = defineMessages(
+  {
+    title: 'Scouting',
+    myDay: 'My day',
+    day: 'Day',
+    whoseRound: 'Whose round',
+    you: 'You',
+    nobody: 'Unassigned',
+    timesIn: 'Times in %{zone}',
+    kmMark: 'km %{km}',
+    kmLong: '%{km} km',
+    noCourse: 'No course yet',
+    noCourseHint: 'Prepare the plan on the website, and it opens here.',
+    noStops: 'No stops on this day',
+    noStopsHint: 'Add a spot, or take one over from a teammate.',
+    spots: { one: '%{count} spot', other: '%{count} spots' },
+    tapHint: 'Tap the course to see pass times or add a spot.',
+    spotMarker: 'Spot %{label}: %{name}',
+    point: 'On the course',
+    noPass: 'No runners pass here on this day.',
+    morePasses: { one: '1 more pass', other: '%{count} more passes' },
+    light: { golden: 'Golden light', harsh: 'Harsh light', low: 'Low light' },
+    bestMoment: 'Best moment: %{time}',
+    sun: 'The sun is %{degrees}° high, %{side}.',
+    sunDown: 'The sun is below the horizon.',
+    compass: {
+      n: 'in the north',
+      ne: 'in the north-east',
+      e: 'in the east',
+      se: 'in the south-east',
+      s: 'in the south',
+      sw: 'in the south-west',
+      w: 'in the west',
+      nw: 'in the north-west',
+    },
+    streetPhoto: 'Street-level photo',
+    directions: {
+      title: 'Directions',
+      apple: 'Maps',
+      waze: 'Waze',
+      google: 'Google Maps',
+    },
+    leg: {
+      walk: 'Walk %{minutes} min · %{km} km (estimated)',
+      drive: 'Drive %{minutes} min · %{km} km (estimated)',
+      late: "Can't be reached in time: waiting for the last runner makes you %{minutes} min late. Leave by %{time}.",
+    },
+    spot: {
+      reassign: 'Assigned to',
+      move: 'Day',
+      remove: 'Remove spot',
+      removeTitle: 'Remove this spot?',
+      removeMessage: '“%{name}” leaves the whole team’s plan.',
+      removeConfirm: 'Remove',
+    },
+    add: {
+      title: 'Add a spot',
+      here: 'Add a spot here',
+      name: 'Name',
+      where: 'Where',
+      whereIAm: 'Where I am',
+      whereIAmHint: 'Uses this phone’s position.',
+      atKm: 'On the course',
+      km: 'Kilometre',
+      noName: 'Give the spot a name.',
+      badKm: 'Enter a number from 0 to %{km}.',
+      noPosition:
+        "Can't find your position. Allow location in your settings, or pick a place on the course.",
+    },
+    swap: {
+      open: 'Swap day',
+      title: 'Swap day',
+      hint: 'The stops of %{day} trade places with another round.',
+      withDay: 'With another day',
+      withTeammate: 'With a teammate',
+      confirm: 'Swap',
+    },
+    edits: {
+      unsent: {
+        one: '1 change waiting to sync',
+        other: '%{count} changes waiting to sync',
+      },
+      conflict:
+        'Someone else also changed %{names}. Your change replaced theirs.',
+      undone: 'Your change to the plan was refused, and has been undone.',
+      undoneGone:
+        'Your change was undone: that spot, teammate or race is no longer there.',
+      notStored:
+        "This phone couldn't save your change. Free some space and try again.",
+    },
+    watch: {
+      time: 'Race time',
+      now: 'Now',
+      earlier: '15 minutes earlier',
+      later: '15 minutes later',
+      start: 'starts %{time}',
+      reported: {
+        one: '1 position reported',
+        other: '%{count} positions reported',
+      },
+      estimated: {
+        one: '1 runner estimated from pace',
+        other: '%{count} runners estimated from pace',
+      },
+      noRunners: 'No runners on the start list yet',
+      restDay: 'No course is run on this day.',
+    },
+    sharing: {
+      switch: 'Share my location',
+      off: 'Only with your team, until the race ends.',
+      always: 'On until the race ends, even with the phone locked.',
+      whileOpen:
+        'Only while the app is open: background location is not allowed.',
+      stopping: 'Off. Your last position goes once the server is reached.',
+      ended: 'The race has ended.',
+      stoppedAtEnd: 'The race has ended, so location sharing stopped.',
+      unavailable:
+        'To share your location, turn it on and allow it for this app in your settings.',
+      noticeTitle: 'Sharing your location',
+      noticeBody: 'Your team sees where you are until the race ends.',
+    },
+    age: {
+      now: 'just now',
+      minutes: '%{minutes} min ago',
+      hours: '%{hours} h ago',
+    },
+  },
+  scoutingInFrench,
+);

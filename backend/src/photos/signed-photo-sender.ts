@@ -1,0 +1,51 @@
+import { Injectable, StreamableFile } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import { open } from 'node:fs/promises';
+import { ApiError, notFound } from '../common/api-error';
+import type { SignedLinkQuery } from './dto/photo-queries.dto';
+import { PhotoFiles, type PhotoSize } from './photo-files';
+import { PhotoLinkSigner } from './photo-link-signer';
+
+interface SignedLink extends SignedLinkQuery {
+  /** As it was signed, without the size. */
+  folder: `/${string}`;
+  size: PhotoSize;
+}
+
+/** Answers a signed link. The signature is the access check: an image view sends no token. */
+@Injectable()
+export class SignedPhotoSender {
+  constructor(
+    private readonly files: PhotoFiles,
+    private readonly signer: PhotoLinkSigner,
+  ) {}
+
+  async send(
+    { folder, size, expires = 0, signature = '' }: SignedLink,
+    reply: FastifyReply,
+    findFile: () => Promise<{ fileKey: string } | undefined>,
+  ): Promise<StreamableFile> {
+    const seconds = this.signer.secondsLeft(
+      `${folder}/${size}`,
+      expires,
+      signature,
+    );
+    if (!seconds)
+      throw new ApiError(
+        'link_expired',
+        'This link is not valid, or has expired',
+      );
+    const photo = await findFile();
+    if (!photo) throw notFound('photo');
+    const file = await open(await this.files.path(photo.fileKey, size)).catch(
+      (error: NodeJS.ErrnoException) => {
+        throw error.code === 'ENOENT' ? notFound('file') : error;
+      },
+    );
+    reply.header('cache-control', `private, max-age=${seconds}, immutable`);
+    return new StreamableFile(file.createReadStream(), {
+      type: 'image/jpeg',
+      length: (await file.stat()).size,
+    });
+  }
+}

@@ -1,0 +1,41 @@
+import type { Plan } from '@event-photo-sales/contract';
+import { getCalendars } from 'expo-localization';
+import type { ReactNode } from 'react';
+import { usePlan } from '../../hooks/scouting-queries';
+import { useT } from '../../i18n/locale';
+import { QueryState } from '../common/query-state';
+import { Screen } from '../common/screen';
+
+interface PlanScreenProps {
+  eventId: string;
+  title: string;
+  actions?: ReactNode;
+  children: (plan: Plan) => ReactNode;
+}
+
+/** The frame of Scouting and My day. Under the title: unsent edits, else a time zone that is not the phone's. */
+export function PlanScreen({
+  eventId,
+  title,
+  actions,
+  children,
+}: PlanScreenProps) {
+  const t = useT();
+  const query = usePlan(eventId);
+  const zone = query.data?.timeZone;
+  const abroad = zone && zone !== getCalendars()[0]?.timeZone;
+  const subtitle = query.unsent
+    ? t('scouting.edits.unsent', { count: query.unsent })
+    : abroad && t('scouting.timesIn', { zone: zone.replaceAll('_', ' ') });
+  return (
+    <Screen
+      stacked
+      title={title}
+      subtitle={subtitle || undefined}
+      actions={actions}
+      updatedAt={query.dataUpdatedAt || undefined}
+    >
+      <QueryState query={query}>{children}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Plan } from '@event-photo-sales/contract';
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useDemoRefusal, useUserId } from '../../hooks/scouting-queries';
+import { useMinute } from '../../hooks/use-minute';
+import type { Teammate } from '../../hooks/use-teammates';
+import { useT } from '../../i18n/locale';
+import {
+  startSharing,
+  stopSharing,
+} from '../../services/scouting/location-sharing';
+import { useSharing } from '../../stores/scouting.store';
+import { space, useColors } from '../../styles/theme';
+import { Card } from '../common/card';
+import { Icon } from '../common/icon';
+import { QuietText } from '../common/quiet-text';
+import { SwitchRow } from '../common/switch-row';
+
+interface SharingCardProps {
+  plan: Plan;
+  teammates: Teammate[];
+}
+
+export function SharingCard({ plan, teammates }: SharingCardProps) {
+  const t = useT();
+  const colors = useColors();
+  const userId = useUserId();
+  const refuseDemo = useDemoRefusal();
+  const ended = Date.parse(plan.endsAt) <= useMinute();
+  const { share, stopsOwed } = useSharing();
+  const reach = share?.eventId === plan.eventId ? share.reach : undefined;
+  const { mutate } = useMutation({
+    mutationFn: (on: boolean) =>
+      on ? startSharing(userId, plan) : stopSharing(userId),
+  });
+  const idle = stopsOwed.includes(plan.eventId) ? 'stopping' : 'off';
+  return (
+    <Card style={styles.card}>
+      <SwitchRow
+        label={t('scouting.sharing.switch')}
+        hint={t(`scouting.sharing.${reach ?? (ended ? 'ended' : idle)}`)}
+        value={!!reach}
+        disabled={ended && !reach}
+        onChange={(on) => refuseDemo() || mutate(on)}
+      />
+      {teammates.map(({ userId: id, name, age }) => (
+        <View key={id} style={styles.teammate}>
+          <Icon name="map-marker-account" size={20} color={colors.gain} />
+          <Text variant="bodyMedium" style={styles.name}>
+            {name}
+          </Text>
+          <QuietText>{age}</QuietText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingVertical: space.sm },
+  teammate: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flex: 1 },
+});
