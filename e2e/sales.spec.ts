@@ -44,6 +44,7 @@ test('Sales shows one race or all, day by day, in one column or two', async ({
   await expect(page.getByText('Invitation email · 1 sale')).toBeVisible();
   await button(page, /Sat 14 Jun.*€20.62/).click();
   await expect(orders).toHaveText([/14 Jun 00:30/]);
+  await expect(orders).toBeInViewport({ ratio: 1 });
 
   await page.setViewportSize({ width: 900, height: 700 });
   await expect(page.getByText('By buyer source')).toBeAttached();
@@ -59,4 +60,9 @@ test('Sales shows one race or all, day by day, in one column or two', async ({
   await expect(orders).toHaveCount(3);
   await button(page, 'Earlier days').click();
   await expect(button(page, /Sat 1 Mar.*€20.62/)).toBeVisible();
+
+  await openTab(page, 'Events');
+  await button(page, 'Trail des Crêtes').click();
+  await button(page, /Sales$/).click();
+  await expect(summary).toContainText('€31.24');
 });

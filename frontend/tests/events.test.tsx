@@ -37,7 +37,7 @@ async function openRace() {
   const race = await api.race();
   await api.website.order(race.eventId, [race.photoId]);
   await openEvents(race.userId);
-  await press(/Trail des Crêtes.*1 photo/);
+  await press(/Trail des Crêtes/);
   return race;
 }
 

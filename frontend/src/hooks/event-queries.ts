@@ -1,5 +1,11 @@
 import type { EventList, Visibility } from '@event-photo-sales/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   fetchEvent,
   fetchEvents,
@@ -14,12 +20,19 @@ const LIST_KEY = [...EVENTS_KEY, 'list'];
 const eventKey = (id: string) => [...EVENTS_KEY, 'event', id];
 const staleOn: LiveTopic[] = ['account', 'event', 'photo', 'sale', 'refund'];
 
-export const useEvents = () =>
-  useQuery({
-    queryKey: LIST_KEY,
-    queryFn: fetchEvents,
-    meta: { staleOn, store: 'first' },
-  });
+const listQuery = queryOptions({
+  queryKey: LIST_KEY,
+  queryFn: fetchEvents,
+  meta: { staleOn, store: 'first' },
+});
+
+export const useEvents = () => useQuery(listQuery);
+
+/** Stores the list when the app starts, so that a QR code is there offline even if Events was never opened. */
+export function useEventsPrefetch(): void {
+  const client = useQueryClient();
+  useEffect(() => void client.prefetchQuery(listQuery), [client]);
+}
 
 /** Starts from the list's copy, so that an event never opened before still opens offline. */
 export function useEvent(eventId: string) {
@@ -29,7 +42,6 @@ export function useEvent(eventId: string) {
     queryFn: () => fetchEvent(eventId),
     initialData: () => list?.data?.events.find((event) => event.id === eventId),
     initialDataUpdatedAt: list?.dataUpdatedAt,
-    refetchOnMount: 'always',
     meta: { staleOn, eventId },
   });
 }

@@ -6,10 +6,11 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { IconButton, Text, ThemeProvider } from 'react-native-paper';
+import { Text, ThemeProvider } from 'react-native-paper';
 import QRCode from 'react-native-qrcode-svg';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { QueryState } from '../components/common/query-state';
+import { RoundButton } from '../components/common/round-button';
 import { useEvent } from '../hooks/event-queries';
 import { useFullBrightness } from '../hooks/use-full-brightness';
 import { useT } from '../i18n/locale';
@@ -57,7 +58,7 @@ export function QrScreen({ route, navigation }: StackProps<'Qr'>) {
               )}
             </QueryState>
           </ScrollView>
-          <IconButton
+          <RoundButton
             icon="close"
             accessibilityLabel={t('common.close')}
             style={styles.close}
@@ -78,11 +79,5 @@ const styles = StyleSheet.create({
     gap: space.lg + space.sm,
   },
   text: { textAlign: 'center', paddingHorizontal: TOUCH_TARGET + space.sm },
-  close: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-  },
+  close: { position: 'absolute', top: space.xs, left: space.xs },
 });

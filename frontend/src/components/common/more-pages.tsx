@@ -1,5 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { QueryState } from './query-state';
+import { useT } from '../../i18n/locale';
+import { PillButton } from './pill-button';
+import { FailureNotice, Loading } from './query-state';
 
 interface MorePagesProps {
   query: UseInfiniteQueryResult<unknown>;
@@ -13,15 +15,16 @@ export async function loadMore(
   if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
 }
 
-/** The foot of a paged list: the next page is loading, or could not be read. */
+/** The foot of a paged list that has more. */
 export function MorePages({ query }: MorePagesProps) {
+  const t = useT();
   if (!query.hasNextPage) return null;
-  const error = query.isFetching ? null : query.error;
+  if (query.isFetching) return <Loading />;
+  if (query.error)
+    return <FailureNotice error={query.error} onRetry={query.fetchNextPage} />;
   return (
-    <QueryState
-      query={{ data: undefined, error, refetch: query.fetchNextPage }}
-    >
-      {() => null}
-    </QueryState>
+    <PillButton onPress={() => loadMore(query)}>
+      {t('events.showMore')}
+    </PillButton>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/use-large-text';
 import { useT } from '../../i18n/locale';
 import { space } from '../../styles/theme';
 import { PillButton } from '../common/pill-button';
@@ -11,6 +12,7 @@ interface EventActionsProps {
 export function EventActions({ eventId }: EventActionsProps) {
   const t = useT();
   const navigation = useNavigation();
+  const large = useLargeText();
   const params = { eventId };
   const destinations = [
     [
@@ -36,7 +38,7 @@ export function EventActions({ eventId }: EventActionsProps) {
       <PillButton
         mode="contained"
         icon="qrcode"
-        style={styles.main}
+        style={styles.whole}
         onPress={() => navigation.navigate('Qr', params)}
       >
         {t('events.showQr')}
@@ -46,7 +48,7 @@ export function EventActions({ eventId }: EventActionsProps) {
           key={name}
           mode="outlined"
           icon={icon}
-          style={styles.half}
+          style={large ? styles.whole : styles.half}
           onPress={open}
         >
           {t(`events.${name}`)}
@@ -58,6 +60,6 @@ export function EventActions({ eventId }: EventActionsProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  main: { width: '100%' },
-  half: { flexGrow: 1, minWidth: '45%' },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -68,7 +68,7 @@ export function LifetimeCard({ lifetime, currency }: LifetimeCardProps) {
         />
       ))}
       {races.length > FIRST_RACES && (
-        <PillButton onPress={() => setExpanded(!expanded)}>
+        <PillButton style={styles.more} onPress={() => setExpanded(!expanded)}>
           {expanded
             ? t('events.lifetime.showFewer')
             : t('events.lifetime.showAll', { count: races.length })}
@@ -80,6 +80,7 @@ export function LifetimeCard({ lifetime, currency }: LifetimeCardProps) {
 }
 
 const styles = StyleSheet.create({
+  more: { marginVertical: -space.xs },
   milestone: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,6 +24,7 @@ export function GalleryFilters({ view, onChange }: GalleryFiltersProps) {
     <View>
       <Searchbar
         {...numberField(view.digits, (digits) => onChange({ ...view, digits }))}
+        role="searchbox"
         placeholder={t('gallery.search')}
         accessibilityLabel={t('gallery.search')}
         searchAccessibilityLabel={t('gallery.search')}

@@ -20,30 +20,25 @@ export function PhotoActions({ photo, onDeleted }: PhotoActionsProps) {
   const colors = useColors();
   const userId = useSession((state) => state.session?.user.id ?? '');
   const role = useEvent(photo.eventId).data?.role ?? 'photographer';
-  const [correcting, setCorrecting] = useState<Photo>();
-  if (photo.status === 'deleted' || !mayEditPhoto({ userId, role }, photo))
-    return null;
+  const [correcting, setCorrecting] = useState(false);
+  if (!mayEditPhoto({ userId, role }, photo)) return null;
   return (
     <View style={styles.row}>
       <PillButton
         icon="pencil-outline"
         textColor={colors.onPhoto}
-        onPress={() => setCorrecting(photo)}
+        onPress={() => setCorrecting(true)}
       >
         {t('gallery.correct')}
       </PillButton>
       <DeleteButton
-        key={photo.id}
         eventId={photo.eventId}
         photoIds={[photo.id]}
         color={colors.onPhoto}
         onDone={(deleted) => deleted.length && onDeleted()}
       />
       {correcting && (
-        <BibDialog
-          photo={correcting}
-          onClose={() => setCorrecting(undefined)}
-        />
+        <BibDialog photo={photo} onClose={() => setCorrecting(false)} />
       )}
     </View>
   );
@@ -51,7 +46,6 @@ export function PhotoActions({ photo, onDeleted }: PhotoActionsProps) {
 
 const styles = StyleSheet.create({
   row: {
-    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

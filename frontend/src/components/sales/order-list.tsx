@@ -1,6 +1,6 @@
 import type { Day, MoneyItem } from '@event-photo-sales/contract';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRefreshSales, useSalesOrders } from '../../hooks/sales-queries';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
@@ -10,6 +10,9 @@ import { loadMore, MorePages } from '../common/more-pages';
 import { Notice } from '../common/notice';
 import { QueryState } from '../common/query-state';
 import { MoneyRow } from '../orders/money-row';
+
+/** How much of the header stays in sight above a chosen day's orders. */
+const HEADER_KEPT = 200;
 
 interface OrderListProps {
   eventId?: string;
@@ -32,8 +35,23 @@ export function OrderList({
 }: OrderListProps) {
   const t = useT();
   const query = useSalesOrders(eventId, date);
+  const list = useRef<FlashListRef<MoneyItem>>(null);
+  const loaded = !!query.data;
+
+  // On one page, a day's orders start below the fold.
+  useEffect(() => {
+    if (!date || !list.current) return;
+    const offset = Math.max(0, list.current.getFirstItemOffset() - HEADER_KEPT);
+    list.current.scrollToOffset({
+      offset,
+      animated: true,
+      skipFirstItemOffset: true,
+    });
+  }, [date, loaded]);
+
   return (
     <FlashList
+      ref={list}
       {...usePullToRefresh(useRefreshSales())}
       data={instead ? [] : query.data}
       keyExtractor={({ kind, id }) => `${kind}:${id}`}

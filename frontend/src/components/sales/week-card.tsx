@@ -1,6 +1,6 @@
 import type { Day } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { useSalesWeek } from '../../hooks/sales-queries';
 import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../i18n/locale';
@@ -8,6 +8,7 @@ import { TOUCH_TARGET } from '../../styles/theme';
 import { Card } from '../common/card';
 import { QueryState } from '../common/query-state';
 import { QuietText } from '../common/quiet-text';
+import { RoundButton } from '../common/round-button';
 import { DayBars } from './day-bars';
 
 export interface WeekView {
@@ -45,18 +46,16 @@ export function WeekCard({
               : ' '}
           </QuietText>
         </View>
-        <IconButton
+        <RoundButton
           icon="chevron-left"
           accessibilityLabel={t('sales.earlier')}
           disabled={!earlier}
-          style={styles.step}
           onPress={() => onChange({ trail: [...trail, earlier!] })}
         />
-        <IconButton
+        <RoundButton
           icon="chevron-right"
           accessibilityLabel={t('sales.later')}
           disabled={!trail.length}
-          style={styles.step}
           onPress={() => onChange({ trail: trail.slice(0, -1) })}
         />
       </View>
@@ -78,6 +77,5 @@ export function WeekCard({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  step: { margin: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
   week: { minHeight: 7 * TOUCH_TARGET, justifyContent: 'center' },
 });
