@@ -98,8 +98,25 @@ export class Jobs implements OnModuleDestroy {
 
   /** Creates the queues, so that jobs can be sent. */
   async open(): Promise<void> {
+    await this.inTurn(async () => {
+      const installed = await this.db.row(
+        sql`select where to_regclass('pgboss.version') is not null`,
+      );
+      if (!installed)
+        await this.db.execute(PgBoss.getConstructionPlans('pgboss'));
+    });
     await this.boss.start();
-    for (const create of this.creations) await create();
+    await this.inTurn(async () => {
+      for (const create of this.creations) await create();
+    });
+  }
+
+  /** pg-boss's own set-up fails when two processes start together. */
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    return this.db.transaction(async () => {
+      await this.db.run(sql`select pg_advisory_xact_lock(hashtext('jobs'))`);
+      await work();
+    });
   }
 
   async startWorking(): Promise<void> {

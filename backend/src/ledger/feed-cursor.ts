@@ -1,4 +1,3 @@
-import type { FeedItem } from '@event-photo-sales/contract';
 import { ApiError } from '../common/api-error';
 
 /** A place in the feed's order. Rows that arrive later cannot shift it. */
@@ -7,13 +6,6 @@ export interface FeedCursor {
   kind: string;
   id: string;
 }
-
-export const cursorAfter = ({
-  createdAt,
-  kind,
-  id,
-}: Pick<FeedItem, 'createdAt' | 'kind' | 'id'>): string =>
-  `${Date.parse(createdAt)}~${kind}~${id}`;
 
 /** Without a cursor, the place just before `end`. */
 export function readCursor(

@@ -1,4 +1,5 @@
 import {
+  cursorAfter,
   addDays,
   type Day,
   dayBounds,
@@ -16,7 +17,7 @@ import sql from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { toPage } from '../common/to-page';
 import { Database } from '../database/database';
-import { cursorAfter, readCursor } from '../ledger/feed-cursor';
+import { readCursor } from '../ledger/feed-cursor';
 import { FeedReader } from '../ledger/feed-reader';
 import { Settings } from '../settings/settings';
 import type { Scope } from './sales-scope';

@@ -1,16 +1,18 @@
 import {
   type ApplaudedPhoto,
+  cursorAfter,
   type DayBounds,
   type FeedPage,
   type FeedQuery,
   foldBravos,
   newestFirst,
+  TOP_PHOTOS,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../database/database';
 import type { Books } from '../ledger/books';
-import { cursorAfter, readCursor } from '../ledger/feed-cursor';
+import { readCursor } from '../ledger/feed-cursor';
 import { FeedReader } from '../ledger/feed-reader';
 import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import type { RaceFigures } from './day-figures';
@@ -18,7 +20,6 @@ import type { RaceFigures } from './day-figures';
 const PAGE_ROWS = 30;
 /** How far a page that folds looks into a run of applause. */
 const FOLDED_BRAVOS = 150;
-const TOP_PHOTOS = 10;
 
 const applauded = (races: RaceFigures[]) =>
   races.filter((race) => race.bravos).map((race) => race.eventId);

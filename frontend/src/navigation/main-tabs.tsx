@@ -2,6 +2,8 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/icon';
 import { usePendingRequestCount } from '../hooks/request-queries';
@@ -32,6 +34,8 @@ const tab = (
 export function MainTabs() {
   const t = useT();
   const colors = useColors();
+  const { fonts } = useTheme();
+  const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const pending = usePendingRequestCount();
   return (
@@ -42,6 +46,11 @@ export function MainTabs() {
         tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.activeTab,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelStyle: {
+          fontFamily: fonts.labelSmall.fontFamily,
+          fontSize: width < 360 ? 10 : 11,
+          marginHorizontal: -5,
+        },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarBadgeStyle: {
           backgroundColor: colors.activeTab,
