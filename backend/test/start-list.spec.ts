@@ -23,6 +23,10 @@ test.each([
     'No,Bib,Email,Emergency email\n1,412,lea@example.com,a@example.com\n2,1208,,\n',
   ],
   [
+    'a total row',
+    'Name,Bib,Email\nLéa,412,lea@example.com\nZoé,1208,\nTotal,1620,',
+  ],
+  [
     'a repeated row and heading',
     'bib,email\n412,lea@example.com\nbib,email\n412,lea@example.com\n1208\n',
   ],

@@ -81,6 +81,11 @@ function findHeader(file: Buffer, { bibColumn }: ColumnChoices) {
   );
 }
 
+/** An empty row, or a spreadsheet's sums: no words but "Total". */
+const isFiller = (cells: string[]) =>
+  !cells.some(Boolean) ||
+  /^(grand)?total(general)?\d*$/.test(letters(cells.join('')));
+
 function readBib(cell: string, row: number): number {
   const text = cell.replace(/[\s'’]/g, '').replace(/[.,]0{1,2}$/, '');
   if (/^\d{1,3}[.,]000$/.test(text))
@@ -130,7 +135,7 @@ export function readStartList(
     const bibCell = cells[header.bib] ?? '';
     if (
       index <= header.index ||
-      !cells.some(Boolean) ||
+      isFiller(cells) ||
       bibCell === header.cells[header.bib]
     )
       return;

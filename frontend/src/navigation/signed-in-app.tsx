@@ -2,6 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
 import { Portal } from 'react-native-paper';
+import { useEventsPrefetch } from '../hooks/event-queries';
 import { useLiveUpdates } from '../hooks/use-live-updates';
 import { useScoutingSync } from '../hooks/use-scouting-sync';
 import { useUploadResume } from '../hooks/use-upload-resume';
@@ -16,6 +17,7 @@ function RunningApp({ userId }: SignedInAppProps) {
   useLiveUpdates(userId);
   useUploadResume(userId);
   useScoutingSync(userId);
+  useEventsPrefetch();
   return (
     // Sheets and dialogs need this account's queries.
     <Portal.Host>
