@@ -3,6 +3,7 @@ import { build } from 'esbuild';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { tensorflowModels } from './build-models.mjs';
 
 const here = fileURLToPath(new URL('.', import.meta.url));
 const workers = readdirSync(join(here, 'src'), { recursive: true }).filter(
@@ -18,10 +19,11 @@ await build({
   platform: 'node',
   target: 'node20',
   keepNames: true,
-  // The contract is compiled in; every other package is loaded at run time.
+  // The contract and TensorFlow.js are compiled in; every other package is loaded at run time.
   packages: 'external',
   alias: { '@event-photo-sales/contract': '../contract/src/index.ts' },
   plugins: [
+    tensorflowModels(join(here, 'dist/models')),
     {
       // NestJS needs decorator metadata, which esbuild does not emit.
       name: 'swc',

@@ -16,7 +16,7 @@ export interface PreparedJpeg {
   height: number;
 }
 
-async function inspect(source: string | Buffer): Promise<Metadata> {
+export async function inspect(source: string | Buffer): Promise<Metadata> {
   const metadata = await sharp(source, { limitInputPixels: false })
     .metadata()
     .catch(() => {

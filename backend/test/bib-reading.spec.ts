@@ -1,0 +1,147 @@
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+import sql from 'sql-template-tag';
+import { PhotoFiles } from '../src/photos/photo-files';
+import { PhotoTagsService } from '../src/photos/photo-tags.service';
+import { BibReadingService } from '../src/vision/bib-reading.service';
+import { bibPhoto } from './support/bib-photo';
+import { ok } from './support/clients';
+import { eventually } from './support/eventually';
+import { useApi } from './support/test-api';
+import { holdModels, online, upload, withScript } from './support/vision';
+
+jest.setTimeout(180_000);
+
+const hooks = [];
+const website = createServer(async (request, response) => {
+  hooks.push(await json(request));
+  response.end();
+});
+const env = { WEBHOOK_URL: '' };
+beforeAll(async () => {
+  await once(website.listen(0, '127.0.0.1'), 'listening');
+  env.WEBHOOK_URL = `http://127.0.0.1:${website.address().port}`;
+});
+const api = useApi(env);
+afterAll(() => void website.close().closeAllConnections());
+
+const onlineEvents = (id) =>
+  api.db.rows(
+    sql`select from live_events where type = 'online' and subject_id = ${id}`,
+  );
+
+describe('reading bibs', () => {
+  it('takes an upload from processing to online with its bibs, and tells the app and the website', async () => {
+    const { app, eventId } = await api.race();
+    const photo = await upload(
+      app,
+      eventId,
+      await bibPhoto([412, 7093, 58, 16]),
+    );
+    expect(photo).toMatchObject({ status: 'processing', bibs: [] });
+    const bibs = [16, 58, 412, 7093];
+    expect(await online(app, photo.id)).toMatchObject({
+      bibs,
+      tagSource: 'ai',
+    });
+    expect(await onlineEvents(photo.id)).toHaveLength(1);
+    await eventually(() =>
+      expect(hooks).toContainEqual(
+        expect.objectContaining({
+          type: 'photo.online',
+          data: { eventId, photoId: photo.id, bibs },
+        }),
+      ),
+    );
+  });
+
+  it('puts a photo without a bib online, untagged', async () => {
+    const { app, eventId } = await api.race();
+    const { id } = await upload(app, eventId, await bibPhoto([]));
+    expect(await online(app, id)).toMatchObject({ bibs: [], tagSource: null });
+  });
+
+  it('keeps only the bibs that are on the start list', async () => {
+    const { app, eventId } = await api.race();
+    const runners = [412, 413].map((bib) => ({
+      bib,
+      email: `${bib}@example.com`,
+    }));
+    await ok(
+      api.website.put(`/website/events/${eventId}/runners`, { runners }),
+    );
+    const { id } = await upload(app, eventId, await bibPhoto([412, 7093]));
+    expect((await online(app, id)).bibs).toEqual([412]);
+  });
+
+  it('never overwrites a tag set by hand during the reading', async () => {
+    const { app, eventId } = await api.race();
+    const held = holdModels(api);
+    const { id } = await upload(app, eventId, await bibPhoto([412]));
+    await held.reached;
+    await api.get(PhotoTagsService).replace(id, [9]);
+    held.release();
+    expect(await online(app, id)).toMatchObject({
+      bibs: [9],
+      tagSource: 'hand',
+    });
+  });
+
+  it('leaves a photo deleted during the reading deleted, and reads it when an order brings it back', async () => {
+    const { app, eventId } = await api.race();
+    const held = holdModels(api);
+    const { id } = await upload(app, eventId, await bibPhoto([412]));
+    await held.reached;
+    await ok(app.delete(`/photos/${id}`));
+    held.release();
+    await online(app, (await upload(app, eventId, await bibPhoto([413]))).id);
+    expect(
+      await api.db.row(sql`select status, bibs from photos where id = ${id}`),
+    ).toEqual({ status: 'deleted', bibs: [] });
+    expect(await onlineEvents(id)).toHaveLength(0);
+
+    await api.website.order(eventId, [id]);
+    await eventually(async () =>
+      expect((await online(app, id)).bibs).toEqual([412]),
+    );
+  });
+
+  it('puts a photo whose file is damaged online without bibs', async () => {
+    const { app, eventId } = await api.race();
+    const held = holdModels(api);
+    const { id } = await upload(app, eventId, await bibPhoto([412]));
+    await held.reached;
+    const { key } = await api.db.row(
+      sql`select file_key as key from photos where id = ${id}`,
+    );
+    writeFileSync(await api.get(PhotoFiles).path(key, 'full'), 'damaged');
+    held.release();
+    expect((await online(app, id)).bibs).toEqual([]);
+    await ok(app.delete(`/photos/${id}`));
+  });
+
+  it('keeps working when the reader cannot load, and reads what it missed at the next start', async () => {
+    const { app, eventId } = await api.race();
+    const jpeg = await bibPhoto([412]);
+    const id = await withScript(api, 'process.exit(1)', async () => {
+      const { id } = await upload(app, eventId, jpeg);
+      expect((await online(app, id)).bibs).toEqual([]);
+      const analysis = await app.post(
+        `/events/${eventId}/photos/analysis`,
+        jpeg,
+      );
+      expect([analysis.status, analysis.body.code]).toEqual([
+        503,
+        'unavailable',
+      ]);
+      return id;
+    });
+    await api.get(BibReadingService).onApplicationBootstrap();
+    await eventually(async () =>
+      expect((await online(app, id)).bibs).toEqual([412]),
+    );
+    expect(await onlineEvents(id)).toHaveLength(1);
+  });
+});
