@@ -1,9 +1,10 @@
 import { DAY_MS } from '@event-photo-sales/contract';
 import { randomBytes } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import { readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { IncomingSweepService } from '../src/photos/incoming-sweep.service';
 import { ok, plainJpeg, sha256 } from './support/clients';
 import { eventually } from './support/eventually';
 import { useApi } from './support/test-api';
@@ -61,6 +62,58 @@ test('a photo that the app has prepared is not compressed again', async () => {
   expect(sha256(await ok(api.nobody.get((await ok(upload(source))).url)))).toBe(
     sha256(source),
   );
+});
+
+test.each([false, true])(
+  'it loses its tags and whatever trails it, and no pixel (progressive: %s)',
+  async (progressive) => {
+    const source = await noise()
+      .withExif({ IFD0: { Artist: 'secret' } })
+      .withIccProfile('srgb')
+      .jpeg({ progressive })
+      .toBuffer();
+    const photo = await ok(
+      upload(Buffer.concat([source, Buffer.from('secret')])),
+    );
+    const full = await ok(api.nobody.get(photo.url));
+    const pixels = async (jpeg) =>
+      sha256(await sharp(jpeg, { ignoreIcc: true }).raw().toBuffer());
+    expect(full.includes('secret')).toBe(false);
+    expect(await pixels(full)).toBe(await pixels(source));
+  },
+);
+
+test('a small upright photo in another colour space is converted', async () => {
+  const source = await sharp(await plainJpeg(64, 48, '#c03020'))
+    .withIccProfile('p3')
+    .jpeg()
+    .toBuffer();
+  const { channels } = await (
+    await served((await ok(upload(source))).url)
+  ).stats();
+  expect(Math.abs(channels[0].mean - 0xc0)).toBeLessThan(4);
+});
+
+test("a photo finer than the platform's quality is compressed to it", async () => {
+  const source = await noise().jpeg({ quality: 95 }).toBuffer();
+  const full = await ok(api.nobody.get((await ok(upload(source))).url));
+  expect(full.length).toBeLessThan(0.7 * source.length);
+});
+
+test("the operator's size and quality are published", async () => {
+  expect(await ok(race.app.get('/upload-settings'))).toEqual({
+    longEdge: 1000,
+    quality: 80,
+  });
+});
+
+test("a killed process's leftovers are swept, and a body under way is not", async () => {
+  const path = (name) => join(api.dataDir, 'incoming', name);
+  for (const name of ['old', 'new']) writeFileSync(path(name), 'half');
+  utimesSync(path('old'), 0, 0);
+  await api.get(IncomingSweepService).sweep();
+  expect(readdirSync(path(''))).toEqual(['new']);
+  rmSync(path('new'));
 });
 
 test('simultaneous copies make one photo and one set of files', async () => {

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { resolve } from 'node:path';
 import pLimit from 'p-limit';
@@ -43,10 +43,7 @@ export class PhotoFiles {
       );
       const fileKey = randomUUID();
       try {
-        await writeDurably(
-          this.place(fileKey, 'full'),
-          full ?? (await readFile(source)),
-        );
+        await writeDurably(this.place(fileKey, 'full'), full);
         await writeDurably(this.place(fileKey, 'thumbnail'), thumbnail);
       } catch (error) {
         await this.remove(fileKey);

@@ -7,6 +7,7 @@ import { PhotoReader } from './photo-reader';
 import { PhotoSettings } from './photo-settings';
 import { PhotoTagsService } from './photo-tags.service';
 import { PhotoEntity } from './photo.entity';
+import { SignedPhotoSender } from './signed-photo-sender';
 
 /** Files, links, reads and tags: what nearly every feature needs of photos. */
 @Global()
@@ -18,6 +19,7 @@ import { PhotoEntity } from './photo.entity';
     PhotoLinkSigner,
     PhotoReader,
     PhotoTagsService,
+    SignedPhotoSender,
   ],
   exports: [
     PhotoSettings,
@@ -25,6 +27,7 @@ import { PhotoEntity } from './photo.entity';
     PhotoLinkSigner,
     PhotoReader,
     PhotoTagsService,
+    SignedPhotoSender,
   ],
 })
 export class PhotoStoreModule {}

@@ -1,4 +1,8 @@
-import type { HashCheckReply, Photo } from '@event-photo-sales/contract';
+import type {
+  HashCheckReply,
+  Photo,
+  UploadSettings,
+} from '@event-photo-sales/contract';
 import {
   Body,
   Controller,
@@ -24,13 +28,22 @@ import {
 import { JpegBody } from './jpeg-body.decorator';
 import { PhotoIntakeService } from './photo-intake.service';
 import { PhotoReader } from './photo-reader';
+import { PhotoSettings } from './photo-settings';
 
 @Controller()
 export class PhotosController {
   constructor(
     private readonly intake: PhotoIntakeService,
     private readonly reader: PhotoReader,
+    private readonly settings: PhotoSettings,
   ) {}
+
+  @Get('upload-settings')
+  @Access('account')
+  uploadSettings(): UploadSettings {
+    const { PHOTO_LONG_EDGE, PHOTO_QUALITY } = this.settings;
+    return { longEdge: PHOTO_LONG_EDGE, quality: PHOTO_QUALITY };
+  }
 
   @Post('events/:id/photos/check')
   @HttpCode(200)

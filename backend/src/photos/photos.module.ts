@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { VisionModule } from '../vision/vision.module';
+import { IncomingSweepService } from './incoming-sweep.service';
 import { PhotoFileController } from './photo-file.controller';
 import { PhotoIntakeService } from './photo-intake.service';
 import { PhotoSalesService } from './photo-sales.service';
@@ -9,7 +10,7 @@ import { PhotosController } from './photos.controller';
 @Module({
   imports: [PhotoStoreModule, VisionModule],
   controllers: [PhotosController, PhotoFileController],
-  providers: [PhotoIntakeService, PhotoSalesService],
+  providers: [IncomingSweepService, PhotoIntakeService, PhotoSalesService],
   exports: [PhotoSalesService],
 })
 export class PhotosModule {}

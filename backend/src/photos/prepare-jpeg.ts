@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import sharp, { type Metadata } from 'sharp';
 import { ApiError } from '../common/api-error';
+import { bareJpeg } from './bare-jpeg';
 import type { PhotoSettings } from './photo-settings';
 
 const MAX_MEGAPIXELS = 120;
@@ -9,8 +11,7 @@ const THUMBNAIL_SHORT_EDGE = 360;
 sharp.cache(false);
 
 export interface PreparedJpeg {
-  /** Unset when the source is fit to serve, which spares it a second compression. */
-  full?: Buffer;
+  full: Buffer;
   thumbnail: Buffer;
   width: number;
   height: number;
@@ -36,18 +37,44 @@ export async function inspect(source: string | Buffer): Promise<Metadata> {
   return metadata;
 }
 
-/** Upright, in sRGB, within the platform's size and without metadata. */
+/** Browsers and phones attach an sRGB profile under many names, so it is judged by its effect. */
+async function isSrgb(
+  jpeg: Buffer,
+  { space, icc }: Metadata,
+): Promise<boolean> {
+  if (space !== 'srgb') return false;
+  if (!icc) return true;
+  const sample = (ignoreIcc: boolean) =>
+    sharp(jpeg, { ignoreIcc }).resize(64, 64, { fit: 'fill' }).raw().toBuffer();
+  return Promise.all([sample(true), sample(false)]).then(
+    ([plain, converted]) =>
+      plain.every((value, at) => Math.abs(value - converted[at]!) <= 2),
+    () => false,
+  );
+}
+
+/** What the app has prepared is spared a second compression. */
+async function asItIs(
+  source: string | Buffer,
+  metadata: Metadata,
+  settings: PhotoSettings,
+): Promise<Buffer | undefined> {
+  const { width, height, orientation = 1 } = metadata;
+  if (orientation !== 1 || Math.max(width, height) > settings.PHOTO_LONG_EDGE)
+    return undefined;
+  const jpeg = typeof source === 'string' ? await readFile(source) : source;
+  const bare = bareJpeg(jpeg, settings.PHOTO_QUALITY);
+  return bare && (await isSrgb(jpeg, metadata)) ? bare : undefined;
+}
+
+/** Upright, in sRGB, within the platform's size and quality, and without metadata. */
 export async function prepareJpeg(
   source: string | Buffer,
   settings: PhotoSettings,
 ): Promise<PreparedJpeg> {
-  const { width, height, exif, xmp, iptc, icc, comments, space } =
-    await inspect(source);
+  const metadata = await inspect(source);
   const edge = settings.PHOTO_LONG_EDGE;
-  const fit =
-    !(exif || xmp || iptc || icc || comments) &&
-    space === 'srgb' &&
-    Math.max(width, height) <= edge;
+  const fit = await asItIs(source, metadata, settings);
   const open = () => sharp(source, { autoOrient: true, failOn: 'truncated' });
   const [thumbnail, full] = await Promise.all([
     open()
@@ -68,8 +95,8 @@ export async function prepareJpeg(
   });
   return {
     thumbnail,
-    full: full?.data,
-    width: full?.info.width ?? width,
-    height: full?.info.height ?? height,
+    full: fit ?? full!.data,
+    width: full?.info.width ?? metadata.width,
+    height: full?.info.height ?? metadata.height,
   };
 }

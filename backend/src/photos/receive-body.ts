@@ -6,6 +6,9 @@ import { ApiError } from '../common/api-error';
 
 const MAX_MEGABYTES = 60;
 
+export const incomingFolder = (dataDir: string): string =>
+  join(dataDir, 'incoming');
+
 async function* limited(body: IncomingMessage): AsyncGenerator<Buffer> {
   const limit = MAX_MEGABYTES * 2 ** 20;
   const tooLarge = () =>
@@ -26,7 +29,7 @@ export async function receiveBody<T>(
   dataDir: string,
   use: (path: string) => Promise<T>,
 ): Promise<T> {
-  const folder = join(dataDir, 'incoming');
+  const folder = incomingFolder(dataDir);
   const path = join(folder, randomUUID());
   await mkdir(folder, { recursive: true });
   try {

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { SignedPhotoSender } from '../photos/signed-photo-sender';
 import { CoursesService } from './courses.service';
 import { DemoPlan } from './demo/demo-plan';
 import { LocationsService } from './locations.service';
@@ -26,7 +25,6 @@ import { WebsiteScoutingController } from './website-scouting.controller';
     PlanChanges,
     PlanReader,
     RunnerPositionsService,
-    SignedPhotoSender,
     SpotsService,
     SpotStore,
     StreetPhotosService,
