@@ -1,4 +1,34 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+
+const {
+  APP_ID = 'app.eventphotosales',
+  GOOGLE_MAPS_ANDROID_KEY,
+  GOOGLE_MAPS_IOS_KEY,
+} = process.env;
+
+const REASONS = {
+  en: {
+    NSPhotoLibraryUsageDescription:
+      'Choose the race photos to send to the gallery.',
+    NSPhotoLibraryAddUsageDescription:
+      'Save the picture of your season when you share it to Photos.',
+    NSLocationWhenInUseUsageDescription:
+      'Show your position to your team on the race map, while you share it.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'Keep sharing your position with your team while the phone is locked, until you stop or the race ends.',
+  },
+  fr: {
+    NSPhotoLibraryUsageDescription:
+      'Choisissez les photos de course à envoyer dans la galerie.',
+    NSPhotoLibraryAddUsageDescription:
+      'Enregistrez l’image de votre saison quand vous la partagez vers Photos.',
+    NSLocationWhenInUseUsageDescription:
+      'Montrez votre position à votre équipe sur la carte de la course, tant que vous la partagez.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'Continuez à partager votre position avec votre équipe, téléphone verrouillé, jusqu’à ce que vous arrêtiez ou que la course se termine.',
+  },
+};
 
 const config: ExpoConfig = {
   name: 'Event Photo Sales',
@@ -6,10 +36,86 @@ const config: ExpoConfig = {
   scheme: 'eventphotosales',
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.eventphotosales', supportsTablet: true },
-  android: { package: 'app.eventphotosales' },
-  web: { output: 'single' },
-  plugins: [],
+  icon: './assets/icon.png',
+  locales: { en: { ios: REASONS.en }, fr: { ios: REASONS.fr } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: REASONS.en,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // Earnings and saved maps stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+    },
+    // Background tasks are jobs that outlast a reboot.
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
+    // Asked for by libraries. The system's picker and the window's own brightness need none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  extra: {
+    hasGoogleMapsKey: {
+      android: !!GOOGLE_MAPS_ANDROID_KEY,
+      ios: !!GOOGLE_MAPS_IOS_KEY,
+    },
+  },
+  plugins: [
+    '@react-native-vector-icons/material-design-icons',
+    'expo-background-task',
+    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    ['expo-localization', { supportedLocales: Object.keys(REASONS) }],
+    [
+      'expo-location',
+      {
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification.png',
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#0B66CC' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 140,
+        backgroundColor: '#F6F8FA',
+        dark: { backgroundColor: '#0F1317' },
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+  ],
 };
 
-export default config;
+// Plugins always add remote push and the old background fetch, which the app does not use.
+const withoutPush = withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});
+
+export default withInfoPlist(withoutPush, (mod) => {
+  const modes = mod.modResults.UIBackgroundModes as string[];
+  mod.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+  return mod;
+});

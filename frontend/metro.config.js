@@ -1,0 +1,19 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.babelTransformerPath = require.resolve('./metro/transformer');
+
+// A release has no development server to guess the API's address from.
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (
+    name.endsWith('/api-address') &&
+    !context.dev &&
+    platform !== 'web' &&
+    !process.env.EXPO_PUBLIC_API_URL
+  )
+    throw new Error('Set EXPO_PUBLIC_API_URL when building a release');
+  return context.resolveRequest(context, name, platform);
+};
+
+module.exports = config;

@@ -1,0 +1,95 @@
+/** @jest-environment node */
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const app = join(__dirname, '..');
+const copy = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const read = (path) => readFileSync(join(copy, path), 'utf8');
+const matches = (text, pattern) =>
+  [...text.matchAll(pattern)].map(([, found]) => found).sort();
+
+beforeAll(() => {
+  for (const name of ['app.config.ts', 'package.json', 'assets'])
+    cpSync(join(app, name), join(copy, name), { recursive: true });
+  symlinkSync(join(app, '../node_modules'), join(copy, 'node_modules'), 'junction');
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve('expo/bin/cli'),
+      'prebuild',
+      '--no-install',
+      '--template',
+      join(app, '../node_modules/expo/template.tgz'),
+    ],
+    {
+      cwd: copy,
+      stdio: 'pipe',
+      env: {
+        PATH: process.env.PATH,
+        HOME: copy,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+        GOOGLE_MAPS_IOS_KEY: 'ios-key',
+      },
+    },
+  );
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+test('Android asks for what the app uses and nothing else, its libraries included', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const libraries = Object.keys(JSON.parse(read('package.json')).dependencies).map((name) => {
+    try {
+      return read(`node_modules/${name}/android/src/main/AndroidManifest.xml`);
+    } catch {
+      return '';
+    }
+  });
+  const asked = matches(
+    manifest + libraries.join(),
+    /<uses-permission\s+android:name="[\w.]+\.(\w+)"/g,
+  );
+  const removed = matches(
+    manifest,
+    /<uses-permission android:name="[\w.]+\.(\w+)"[^>]*tools:node="remove"/g,
+  );
+  expect([...new Set(asked)].filter((name) => !removed.includes(name))).toEqual([
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+  ]);
+  expect(libraries.join()).toContain('android:foregroundServiceType="location"');
+  expect(manifest).toMatch(/geo\.API_KEY" android:value="android-key"/);
+});
+
+test('iOS asks for what the app uses and nothing else, in both languages', () => {
+  const info = read('ios/EventPhotoSales/Info.plist');
+  const reasons = /(NS\w+UsageDescription)/g;
+  const [modes] = matches(info, /UIBackgroundModes<\/key>(.*?)<\/array>/gs);
+  const french = read('ios/EventPhotoSales/Supporting/fr.lproj/InfoPlist.strings');
+  expect(matches(info, reasons)).toEqual([
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  expect(info).not.toContain('Allow $(PRODUCT_NAME)');
+  expect(matches(french, reasons)).toEqual(matches(info, reasons));
+  expect(french).toContain('téléphone verrouillé');
+  expect(matches(modes, /<string>(\w+)/g)).toEqual(['location', 'processing']);
+  expect(info).toContain('BGTaskSchedulerPermittedIdentifiers');
+  expect(read('ios/EventPhotoSales/EventPhotoSales.entitlements')).not.toContain('<key>');
+  expect(read('ios/EventPhotoSales/AppDelegate.swift')).toContain('provideAPIKey("ios-key")');
+});

@@ -1,0 +1,193 @@
+import { pointToTile } from '@mapbox/tilebelt';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainer } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { PaperProvider, Portal } from 'react-native-paper';
+import { launchApi } from '../../backend/test/support/api-process';
+import { PASSWORD, plainJpeg } from '../../backend/test/support/clients';
+import { addLoop, ANNECY, GENEVA, startTileServer } from '../../backend/test/support/tile-server';
+import { RaceMap } from '../src/components/map/race-map';
+import { signIn } from '../src/services/auth-service';
+import '../src/services/maps/tile-shelf-wipe';
+import { createQueryClient, storedCacheOf } from '../src/services/query-cache';
+import { setOnline } from '../src/stores/connection.store';
+import { useSavedAreas } from '../src/stores/saved-area.store';
+import { endSession } from '../src/stores/session.store';
+import { skyUnder } from '../src/styles/map-colors';
+import { lightTheme } from '../src/styles/theme';
+import { MAX_DOTS } from '../src/utils/visible-dots';
+import { camera } from './__mocks__/react-native-maps';
+import { device } from './support/device';
+import { disk } from './support/map-disk';
+
+jest.mock('expo-file-system', () => require('./support/map-disk'));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+
+let api, upstream, noNetwork, photo;
+
+/** Any picture for the map, and no heights. */
+const serveTile = (response) =>
+  response.req.url.includes('BBOX') ? response.writeHead(404).end() : response.end(photo);
+
+beforeAll(async () => {
+  photo = await plainJpeg();
+  upstream = await startTileServer();
+  api = await launchApi(upstream.env);
+  noNetwork = await startTileServer();
+  noNetwork.answer = (response) => response.destroy();
+});
+beforeEach(() => {
+  device.apiUrl = api.url;
+  upstream.answer = serveTile;
+  disk.full = false;
+  Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true };
+  setOnline(true);
+});
+afterAll(() => (upstream.stop(), noNetwork.stop(), api.stop()));
+
+async function raceAt(place) {
+  const { userId, eventId } = await api.race();
+  await addLoop(api.website, eventId, place, 0.0002);
+  await signIn({ email: `${userId}@example.com`, password: PASSWORD });
+  const props = {
+    eventId,
+    courses: [{ id: 'loop', polyline: [place, [place[0] + 0.0002, place[1]]] }],
+    markers: [
+      { id: 'bridge', kind: 'spot', position: place, label: '1', color: 'red', accessibilityLabel: 'Bridge' },
+    ],
+    runners: [],
+    lightAt: Date.parse('2026-06-13T19:00Z'),
+    onPress: jest.fn(),
+    onPressMarker: jest.fn(),
+  };
+  /** As after a restart: only what the phone stored is left. */
+  function open(changes = {}) {
+    useSavedAreas.setState({}, true);
+    return render(
+      <PaperProvider theme={lightTheme} settings={{ icon: () => null }}>
+        <PersistQueryClientProvider client={createQueryClient()} persistOptions={storedCacheOf(userId)}>
+          <NavigationContainer>
+            <Portal.Host>
+              <RaceMap {...props} {...changes} />
+            </Portal.Host>
+          </NavigationContainer>
+        </PersistQueryClientProvider>
+      </PaperProvider>,
+    );
+  }
+  return { ...props, userId, open };
+}
+
+async function press(text) {
+  const button = await screen.findByText(text);
+  await act(async () => fireEvent.press(button));
+}
+const tileMap = () => screen.getByTestId('dom-component').props;
+
+async function startSaving() {
+  await screen.findByText(/IGN/);
+  fireEvent.press(screen.getByLabelText('Offline map'));
+  await screen.findByText(/About \d+ MB/);
+  await press('Save the map');
+}
+
+test('after a restart in airplane mode, the saved tiles and the spots are drawn, until sign-out', async () => {
+  const { open, userId } = await raceAt(ANNECY);
+  const firstRun = open();
+  await startSaving();
+  await screen.findByText(/Saved on this device/);
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(`account/${userId}/queries`)).toContain('IGN'),
+  );
+  firstRun.unmount();
+
+  device.apiUrl = noNetwork.url;
+  setOnline(false);
+  open();
+  await screen.findByLabelText('Offline map: saved');
+  const [x, y, z] = pointToTile(ANNECY[1], ANNECY[0], 16);
+  for (const layer of ['standard', 'aerial'])
+    expect(await tileMap().readSaved({ layer, z, x, y })).toBe(`data:;base64,${photo.toString('base64')}`);
+  expect(tileMap().markers).toMatchObject([{ id: 'bridge' }]);
+  expect(screen.queryByTestId('google-map')).toBeNull();
+
+  await act(() => endSession());
+  expect(disk.files.size).toBe(0);
+});
+
+test('a download that is cut short says why, resumes, and can be deleted', async () => {
+  (await raceAt([48.11, -1.68])).open();
+  disk.full = true;
+  await startSaving();
+  await screen.findByText(/Free some space/);
+
+  disk.full = false;
+  upstream.answer = (response) =>
+    response.req.url.includes('ORTHO') ? response.writeHead(500).end() : serveTile(response);
+  await press('Save the map');
+  await screen.findByText(/could not be fetched/);
+  expect(screen.getByText(/^\d\d% saved/)).toBeTruthy();
+
+  upstream.answer = serveTile;
+  device.apiUrl = noNetwork.url;
+  await press('Resume');
+  await screen.findByText(/Waiting for a connection/);
+  const kept = [...disk.files].filter(([path]) => path.includes('standard'));
+  device.apiUrl = api.url;
+  act(() => setOnline(true));
+  await screen.findByText(/Saved on this device/);
+  expect(kept.length).toBeGreaterThan(50);
+  expect(kept.filter(([path, data]) => disk.files.get(path) !== data)).toEqual([]);
+
+  await press('Delete');
+  await act(async () => fireEvent.press(screen.getAllByText("Delete").at(-1)));
+  await screen.findByText('Save the map');
+  expect(disk.files.size).toBe(0);
+});
+
+test("outside France the map is Google's alone, tilted under that hour's sky, and cannot be saved", async () => {
+  const { open, onPress, onPressMarker } = await raceAt(GENEVA);
+  open();
+  const map = await screen.findByTestId('google-map');
+  expect(screen.queryByTestId('dom-component')).toBeNull();
+  fireEvent.press(screen.getByLabelText('Bridge'));
+  expect(onPressMarker).toHaveBeenCalledWith('bridge');
+  await map.props.onPress({ nativeEvent: { coordinate: { latitude: 46.2, longitude: 6.1 } } });
+  expect(onPress).toHaveBeenCalledWith([46.2, 6.1], expect.closeTo(6.6, 1));
+
+  await press('3D');
+  expect(map.props.mapType).toBe('satellite');
+  expect(camera.pitch).toBe(60);
+  expect(screen.UNSAFE_getByProps({ testID: 'sky' }).props.colors[1]).toContain(skyUnder(4).horizon);
+
+  fireEvent.press(screen.getByLabelText('Offline map: not available here'));
+  expect(await screen.findByText(/cannot be saved/)).toBeTruthy();
+});
+
+test("5,000 runners are a few views on Google's map, and a dot each once zoomed in", async () => {
+  const runners = Array.from({ length: 5000 }, (_, index) => [46.1 + index / 25_000, 6.14]);
+  (await raceAt(GENEVA)).open({ runners });
+  const map = await screen.findByTestId('google-map');
+  async function dotsWithin(degrees) {
+    await act(() =>
+      map.props.onRegionChangeComplete({ ...camera.center, latitudeDelta: degrees, longitudeDelta: degrees }),
+    );
+    return screen.getAllByTestId('google-circle').map(({ props }) => props.center.latitude);
+  }
+  const all = await dotsWithin(0.3);
+  expect(all.length).toBeLessThanOrEqual(MAX_DOTS);
+  expect(Math.max(...all) - Math.min(...all)).toBeCloseTo(0.2, 2);
+  expect(await dotsWithin(0.00101)).toHaveLength(51);
+});
+
+test('without a Google key the app says so, and still draws the course and spots', async () => {
+  Constants.expoConfig.extra.hasGoogleMapsKey = { android: true };
+  const { open, courses } = await raceAt(GENEVA);
+  open();
+  await screen.findByText(/no Google Maps key/);
+  expect(screen.queryByTestId('google-map')).toBeNull();
+  expect(JSON.parse(tileMap().linesJson)[0][0]).toEqual(courses[0].polyline[0]);
+  expect(tileMap().markers).toMatchObject([{ id: 'bridge' }]);
+});
