@@ -177,6 +177,7 @@ test('a street-level photo is served by signed link, and leaves no file behind',
   const [old] = (await race.plan()).streetPhotos;
   await put(80);
   const [photo] = (await race.plan()).streetPhotos;
+  await put(80);
   expect(
     (await sharp(await ok(api.nobody.get(photo.url))).metadata()).width,
   ).toBe(80);
@@ -205,7 +206,8 @@ test("each runner's report nearest in time is read, with no email", async () => 
     report(1, 4, '06:20'),
     report(2, 1, '06:05'),
   ];
-  for (const _ of [1, 2]) await ok(api.website.put(path, { positions }));
+  for (let sent = 0; sent < 2; sent++)
+    await ok(api.website.put(path, { positions }));
   const refused = await api.website.put(path, {
     positions: [report(3, 1, '06:05'), report(9, 1, '06:05')],
   });

@@ -88,7 +88,7 @@ describe('an edit', () => {
       (await ok(send(hugo, { moves: [move({ day: SECOND_DAY })] }))).conflicts,
     ).toEqual([]);
     const edit = { moves: [move({ assigneeId: race.hugo })] };
-    for (const _ of [1, 2])
+    for (let sent = 0; sent < 2; sent++)
       expect((await ok(send(lea, edit, 'clash'))).conflicts).toEqual([
         'bridge',
       ]);

@@ -1,5 +1,7 @@
 import type { StreetPhoto } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import sql from 'sql-template-tag';
 import { Database } from '../database/database';
@@ -46,6 +48,13 @@ export class StreetPhotosService {
   ): Promise<void> {
     const { fileKey } = await this.files.receive(body);
     try {
+      const sha256 = createHash('sha256')
+        .update(await readFile(await this.files.path(fileKey, 'full')))
+        .digest('hex');
+      const repeated = await this.db.row(sql`
+        select from street_photos
+        where event_id = ${eventId} and id = ${id} and lat = ${lat} and lng = ${lng} and sha256 = ${sha256}`);
+      if (repeated) return;
       await this.replace(eventId, id, async () => {
         await this.changes.requireRoom(
           'street_photos',
@@ -54,12 +63,11 @@ export class StreetPhotosService {
           MAX_STREET_PHOTOS,
         );
         return this.db.run(
-          sql`insert into street_photos values (${eventId}, ${id}, ${lat}, ${lng}, ${fileKey})`,
+          sql`insert into street_photos values (${eventId}, ${id}, ${lat}, ${lng}, ${fileKey}, ${sha256})`,
         );
       });
-    } catch (error) {
+    } finally {
       if (!(await this.findFile(fileKey))) await this.files.remove(fileKey);
-      throw error;
     }
   }
 

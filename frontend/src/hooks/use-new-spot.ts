@@ -6,7 +6,7 @@ import {
   type Plan,
   pointAtKm,
 } from '@event-photo-sales/contract';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useT } from '../i18n/locale';
 import { locationSource } from '../services/scouting/location-source';
 import { newId } from '../utils/new-id';
@@ -35,6 +35,12 @@ export function useNewSpot(plan: Plan, draft: SpotDraft) {
   const [fields, setFields] = useState({ name: '', km: '', place: WHERE_I_AM });
   const [faults, setFaults] = useState<Faults>({});
   const [saving, setSaving] = useState(false);
+  // Finding the phone's position can outlast the form.
+  const cancelled = useRef(false);
+  useEffect(() => {
+    cancelled.current = false;
+    return () => void (cancelled.current = true);
+  }, []);
   const course = courses.find((each) => each.id === fields.place);
 
   /** A point, or the reason why there is none. */
@@ -56,7 +62,7 @@ export function useNewSpot(plan: Plan, draft: SpotDraft) {
       name: name ? undefined : t('scouting.add.noName'),
       place: typeof point === 'string' ? point : undefined,
     });
-    if (!Array.isArray(point)) return false;
+    if (!Array.isArray(point) || cancelled.current) return false;
     const [lat, lng] = point;
     const { day, assigneeId } = draft;
     return edit(addSpotEdit(plan, { id, name, lat, lng, day, assigneeId }));

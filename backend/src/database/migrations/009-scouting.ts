@@ -42,6 +42,7 @@ create table street_photos (
   lat double precision not null,
   lng double precision not null,
   file_key text not null,
+  sha256 text,
   primary key (event_id, id)
 );
 create index on street_photos (file_key);

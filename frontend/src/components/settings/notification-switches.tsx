@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { HelperText, Switch, Text } from 'react-native-paper';
+import { View } from 'react-native';
+import { HelperText } from 'react-native-paper';
 import { useT } from '../../i18n/locale';
 import { askToNotify } from '../../services/live/notification-permission';
 import {
   type NotificationPrefs,
   usePreferences,
 } from '../../stores/preferences.store';
-import { space, TOUCH_TARGET } from '../../styles/theme';
-import { QuietText } from '../common/quiet-text';
+import { SwitchRow } from '../common/switch-row';
 
 type AlertType = keyof NotificationPrefs;
 const TYPES: AlertType[] = ['sale', 'request', 'bravo', 'online'];
@@ -30,25 +29,13 @@ export function NotificationSwitches() {
   return (
     <View>
       {TYPES.map((type) => (
-        <View key={type} style={styles.row}>
-          {/* The words widen the switch's target; a screen reader meets the switch alone. */}
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            style={({ pressed }) => [styles.words, pressed && styles.pressed]}
-            onPress={() => choose(type, !notifications[type])}
-          >
-            <Text variant="bodyLarge">{t(`settings.types.${type}.title`)}</Text>
-            <QuietText>{t(`settings.types.${type}.hint`)}</QuietText>
-          </Pressable>
-          <Switch
-            aria-label={t(`settings.types.${type}.title`)}
-            accessibilityHint={t(`settings.types.${type}.hint`)}
-            hitSlop={space.md}
-            value={notifications[type]}
-            onValueChange={(on) => choose(type, on)}
-          />
-        </View>
+        <SwitchRow
+          key={type}
+          label={t(`settings.types.${type}.title`)}
+          hint={t(`settings.types.${type}.hint`)}
+          value={notifications[type]}
+          onChange={(on) => choose(type, on)}
+        />
       ))}
       {refused && (
         <HelperText type="error" role="alert" padding="none">
@@ -58,14 +45,3 @@ export function NotificationSwitches() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  words: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    paddingVertical: space.xs,
-    paddingRight: space.sm,
-  },
-  pressed: { opacity: 0.6 },
-});
