@@ -4,7 +4,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { useLive } from '../stores/live.store';
 
-const FRESH_MS = 3_000;
+export const FRESH_MS = 3_000;
 /** A rush of sales is felt as taps, not as a buzz. */
 const HAPTIC_GAP_MS = 700;
 
@@ -17,7 +17,8 @@ function useFresh<Key extends 'lastSale' | 'lastBravo'>(
   key: Key,
   watching: boolean,
 ) {
-  const [fresh, setFresh] = useState<ReturnType<typeof useLive.getState>[Key]>();
+  const [fresh, setFresh] =
+    useState<ReturnType<typeof useLive.getState>[Key]>();
   useEffect(() => {
     if (!watching) return;
     return useLive.subscribe((live, before) => {

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    paddingVertical: 3,
     justifyContent: 'center',
   },
   pressed: { opacity: 0.6 },

@@ -6,6 +6,7 @@ import { figures, radius, space, useColors } from '../../styles/theme';
 import { Bone, TextBone } from '../common/bone';
 import { Card } from '../common/card';
 import { QuietText } from '../common/quiet-text';
+import { ArrivalWash } from './arrival-wash';
 import { STACK_WIDTH, TILE } from './photo-stack';
 
 const NARROW = 360;
@@ -46,10 +47,10 @@ export function FeedRow({
           style={[
             styles.row,
             large && styles.stacked,
-            !!tint && { backgroundColor: tint },
             pressed && { backgroundColor: colors.surfaceVariant },
           ]}
         >
+          {tint && <ArrivalWash color={tint} />}
           <View style={styles.picture}>{picture}</View>
           <View style={!large && styles.fill}>
             <View style={line}>

@@ -50,7 +50,7 @@ export function OrderPhotos({ photos, count, onOpen }: OrderPhotosProps) {
             {photo && (
               <PhotoImage
                 photo={photo}
-                blurRadius={alone ? 30 : 0}
+                blurRadius={alone ? 15 : 0}
                 style={styles.fill}
               />
             )}

@@ -64,7 +64,7 @@ export function CalendarSheet({
           onPress={() => setMonth(firstOfMonth(addDays(month, 31)))}
         />
       </View>
-      <View style={styles.grid}>
+      <View role="radiogroup" style={styles.grid}>
         {days.slice(0, 7).map((day) => (
           <QuietText
             key={`weekday ${day}`}
@@ -79,9 +79,9 @@ export function CalendarSheet({
           <View key={day} style={[styles.cell, styles.slot]}>
             {firstOfMonth(day) === month && (
               <Pressable
-                role="button"
+                role="radio"
                 aria-label={format.day(day, 'EEEE d MMMM yyyy')}
-                aria-selected={day === date}
+                aria-checked={day === date}
                 disabled={day > today}
                 onPress={() => onPick(day)}
                 style={({ pressed }) => [

@@ -1,5 +1,6 @@
 import type { TodayView } from '@event-photo-sales/contract';
-import { type ReactNode, useMemo, useState } from 'react';
+import { selectionAsync } from 'expo-haptics';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
@@ -35,6 +36,9 @@ export function DayChart({ day, isToday, onPress, summary }: DayChartProps) {
     box && finger !== undefined
       ? nearestHour(curve.readings, finger / box.width)
       : undefined;
+  useEffect(() => {
+    if (hour) selectionAsync().catch(() => undefined);
+  }, [hour]);
   const otherDay = t(isToday ? 'today.yesterday' : 'today.dayBefore');
   const lastTime = curve.readings.at(-1)!.time;
   const nowLabel = live ? t('today.curve.now') : lastTime;
