@@ -44,7 +44,8 @@ export function useDay(date: Day): DayQuery {
   const online = useConnection((connection) => connection.online);
   const connected = useLive((live) => live.connected);
   const query = useQuery(dayQuery(timeZone, date));
-  const { data, error, dataUpdatedAt, refetch } = query;
+  const { data, error, dataUpdatedAt } = query;
+  const refetch = () => query.refetch({ cancelRefetch: false });
 
   // When the day turns, it starts at zero with no wait for a network that may be gone.
   const turned = !data && date === today && (!online || connected);
