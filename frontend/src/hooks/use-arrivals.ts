@@ -1,7 +1,7 @@
 import type { BravoItem, MoneyItem } from '@event-photo-sales/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useState } from 'react';
+import { feelTap } from '../services/haptics';
 import { useLive } from '../stores/live.store';
 
 export const FRESH_MS = 3_000;
@@ -44,8 +44,7 @@ export function useArrivals(isToday: boolean): Arrivals {
     if (sale?.kind !== 'sale') return;
     if (performance.now() - lastHaptic < HAPTIC_GAP_MS) return;
     lastHaptic = performance.now();
-    // Some phones have no motor.
-    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    feelTap();
   }, [sale]);
   return watching ? { sale, bravo } : {};
 }

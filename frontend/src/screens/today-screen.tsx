@@ -20,6 +20,7 @@ import { useFormat } from '../hooks/use-format';
 import { useTwoPanes } from '../hooks/use-two-panes';
 import { useT } from '../i18n/locale';
 import type { TabRoutes } from '../navigation/routes';
+import { useConnection } from '../stores/connection.store';
 import { useLocalDay } from '../stores/local-day.store';
 import { space } from '../styles/theme';
 
@@ -35,6 +36,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
   const date = earlier && earlier < today ? earlier : today;
   const isToday = date === today;
   const { data: day, error, updatedAt, refetch } = useDay(date);
+  const online = useConnection((connection) => connection.online);
   const arrivals = useArrivals(isToday);
   const [explaining, setExplaining] = useState(false);
   const [tapped, setTapped] = useState<FeedItem>();
@@ -74,7 +76,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
       title={isToday ? t('common.tabs.today') : earlierTitle}
       updatedAt={updatedAt}
     >
-      {!day && error ? (
+      {!day && (error || !online) ? (
         <ScrollView contentContainerStyle={styles.summary}>
           {dayBar}
           <FailureNotice error={error} onRetry={refetch} />

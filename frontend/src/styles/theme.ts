@@ -31,7 +31,6 @@ const shared = {
   brandGradient: ['#208AFE', '#4EBEBB', '#7EE06A'],
   heroGradient: ['#0B5FC4', '#0C7478', '#237A3A'],
   onHero: '#FFFFFF',
-  onHeroMuted: '#EEF7F8',
   heroLine: 'rgba(255, 255, 255, 0.3)',
   heroBand: 'rgba(0, 0, 0, 0.16)',
   heroChip: 'rgba(0, 0, 0, 0.25)',

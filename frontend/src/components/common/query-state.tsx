@@ -22,17 +22,20 @@ export function Loading() {
 }
 
 interface FailureNoticeProps {
+  /** With none, the phone is offline and there is no use in waiting for one. */
   error: unknown;
   onRetry: () => unknown;
 }
 
 export function FailureNotice({ error, onRetry }: FailureNoticeProps) {
   const t = useT();
-  const unreachable = toFailure(error).code === 'unreachable';
+  const unreachable = !error || toFailure(error).code === 'unreachable';
   return (
     <Notice
       icon={unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
-      title={describeFailure(error, t)}
+      title={
+        error ? describeFailure(error, t) : t('common.failure.unreachable')
+      }
       action={{ label: t('common.retry'), onPress: () => onRetry() }}
     />
   );

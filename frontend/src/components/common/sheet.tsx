@@ -63,7 +63,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
         accessibilityLabel={null}
         onClose={onClose}
         topInset={insets.top}
-        maxDynamicContentSize={height * 0.88}
+        maxDynamicContentSize={height * 0.92}
         backdropComponent={Backdrop}
         style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
         backgroundStyle={[

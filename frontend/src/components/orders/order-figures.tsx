@@ -5,6 +5,7 @@ import {
 } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useFormat } from '../../hooks/use-format';
 import { useLargeText } from '../../hooks/use-large-text';
 import { useT } from '../../i18n/locale';
 import { useSession } from '../../stores/session.store';
@@ -12,7 +13,7 @@ import { radius, space, useColors } from '../../styles/theme';
 import { paymentLabel } from '../../utils/order-labels';
 import { QuietText } from '../common/quiet-text';
 import { ShareList } from './share-list';
-import { Statement } from './statement';
+import { Statement, StatementLine } from './statement';
 
 interface OrderFiguresProps {
   order: OrderDetail;
@@ -21,11 +22,14 @@ interface OrderFiguresProps {
 /** Where an order's money went, and how it was bought. */
 export function OrderFigures({ order }: OrderFiguresProps) {
   const t = useT();
+  const format = useFormat();
   const colors = useColors();
   const large = useLargeText();
   const readerId = useSession((state) => state.session?.user.id);
   const { currency, shares } = order;
   const refunded = toMinor(order.refunded, currency);
+  const own = shares.find((share) => share.userId === readerId);
+  const shared = shares.some((share) => share !== own);
   const facts = [
     [t('order.paidWith'), paymentLabel(order.paymentMethod, t)],
     [t('order.cameFrom'), t(`order.source.${order.source}`)],
@@ -46,7 +50,13 @@ export function OrderFigures({ order }: OrderFiguresProps) {
             : undefined
         }
       />
-      {shares.some((share) => share.userId !== readerId) && (
+      {shared && own && !refunded && (
+        <StatementLine
+          label={t('order.yourShare')}
+          value={format.money(own.net, currency)}
+        />
+      )}
+      {shared && (
         <ShareList
           title={t(refunded ? 'order.sharesBeforeRefunds' : 'order.shares')}
           currency={currency}

@@ -2,12 +2,19 @@ import type { PhotoLinks } from '@event-photo-sales/contract';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFormat } from '../../hooks/use-format';
+import { useTwoPanes } from '../../hooks/use-two-panes';
 import { useT } from '../../i18n/locale';
 import { radius, space, useColors } from '../../styles/theme';
 import { PhotoImage } from '../common/photo-image';
 
 const MAX_TILES = 12;
 const GUTTER = space.xs / 2;
+
+/** Few enough rows that the amounts show without scrolling. */
+function columnsFor(count: number, wide: boolean): number {
+  if (wide) return Math.min(count, 6);
+  return count === 5 || count === 6 ? 3 : Math.min(count, 4);
+}
 
 interface OrderPhotosProps {
   photos: PhotoLinks[];
@@ -21,7 +28,7 @@ export function OrderPhotos({ photos, count, onOpen }: OrderPhotosProps) {
   const t = useT();
   const format = useFormat();
   const colors = useColors();
-  const columns = count <= 4 ? count : count <= 6 ? 3 : 4;
+  const columns = columnsFor(count, useTwoPanes());
   const alone = count === 1;
   const cell = [styles.cell, { width: `${100 / columns}%` as const }];
   const tiles = Array.from(

@@ -34,6 +34,11 @@ export function OrderSheet({ orderId, known, onClose }: OrderSheetProps) {
   const order = query.data
     ? { ...query.data, photoCount: query.data.photos.length }
     : known?.sale;
+  // A share's amounts are not the order's: they stand in only once it cannot load.
+  const standIn =
+    !query.data && (query.error || known?.sale.scope !== 'share')
+      ? known
+      : undefined;
 
   return (
     <Sheet
@@ -75,19 +80,19 @@ export function OrderSheet({ orderId, known, onClose }: OrderSheetProps) {
           {t('order.openRequests')}
         </PillButton>
       )}
-      {known && !query.data && !!query.error && (
+      {standIn && (
         <Statement
-          amounts={known.sale}
-          currency={known.currency}
+          amounts={standIn.sale}
+          currency={standIn.currency}
           grossLabel={t('order.gross')}
           netLabel={t(
-            known.sale.scope === 'share' ? 'order.yourShare' : 'order.net',
+            standIn.sale.scope === 'share' ? 'order.yourShare' : 'order.net',
           )}
         />
       )}
       <QueryState
         query={query}
-        skeleton={SKELETON_LINES.map((width, line) => (
+        skeleton={SKELETON_LINES.slice(standIn ? -2 : 0).map((width, line) => (
           <TextBone key={line} variant="bodyLarge" width={width} />
         ))}
       >

@@ -7,7 +7,7 @@ import Animated, {
 import { useOneShot } from '../../hooks/use-one-shot';
 import { Icon } from '../common/icon';
 
-const DEGREES = [-160, -115, -70, -25, 25, 155];
+const DEGREES = [-170, -140, -110, -75, -45, -15];
 const HAND = 14;
 
 interface ApplauseBurstProps {
@@ -48,7 +48,7 @@ export function ApplauseBurst({ color }: ApplauseBurstProps) {
           color={color}
           progress={progress}
           degrees={degrees}
-          reach={index % 2 ? 34 : 27}
+          reach={index % 2 ? 40 : 30}
         />
       ))}
     </View>

@@ -1,5 +1,11 @@
 import type { ApplaudedPhoto } from '@event-photo-sales/contract';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFormat } from '../../hooks/use-format';
 import { useOpenPhoto } from '../../hooks/use-open-photo';
@@ -13,6 +19,8 @@ import { QuietText } from '../common/quiet-text';
 import { SectionTitle } from '../common/section-title';
 
 const TILE = 96;
+const GAP_PERCENT = 2;
+const FIVE_ACROSS_FROM = 950;
 const SKELETON_TILES = [0, 1, 2, 3];
 
 interface ApplauseStripProps {
@@ -28,7 +36,11 @@ export function ApplauseStrip({ photos, isToday }: ApplauseStripProps) {
   const colors = useColors();
   const wide = useTwoPanes();
   const openPhoto = useOpenPhoto();
-  const shape = [styles.tile, wide ? styles.gridTile : styles.stripTile];
+  const columns = useWindowDimensions().width < FIVE_ACROSS_FROM ? 3 : 5;
+  // A hair under their share, so that rounding never wraps the last of a row.
+  const width =
+    `${(100 + GAP_PERCENT) / columns - GAP_PERCENT - 0.05}%` as const;
+  const shape = [styles.tile, wide ? { width } : styles.stripTile];
 
   const tiles =
     photos?.map((photo) => (
@@ -91,17 +103,17 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: '2%',
+    columnGap: `${GAP_PERCENT}%`,
     rowGap: space.sm,
   },
   tile: {
+    aspectRatio: 1,
     borderRadius: radius.tile,
     overflow: 'hidden',
     justifyContent: 'flex-end',
     alignItems: 'flex-start',
   },
-  stripTile: { width: TILE, height: TILE },
-  gridTile: { width: '18.3%', minWidth: TILE, aspectRatio: 1 },
+  stripTile: { width: TILE },
   pressed: { opacity: 0.7 },
   count: {
     flexDirection: 'row',

@@ -1,5 +1,4 @@
 import type { TodayView } from '@event-photo-sales/contract';
-import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import { useFormat } from '../../hooks/use-format';
 import { useIsLive } from '../../hooks/use-is-live';
 import { useScrub } from '../../hooks/use-scrub';
 import { useT } from '../../i18n/locale';
+import { feelTick } from '../../services/haptics';
 import { radius, space, useColors } from '../../styles/theme';
 import { isRunning, nearestHour, readDay } from '../../utils/day-curve';
 import { describeCurve } from '../../utils/day-words';
@@ -37,7 +37,7 @@ export function DayChart({ day, isToday, onPress, summary }: DayChartProps) {
       ? nearestHour(curve.readings, finger / box.width)
       : undefined;
   useEffect(() => {
-    if (hour) selectionAsync().catch(() => undefined);
+    if (hour) feelTick();
   }, [hour]);
   const otherDay = t(isToday ? 'today.yesterday' : 'today.dayBefore');
   const lastTime = curve.readings.at(-1)!.time;
