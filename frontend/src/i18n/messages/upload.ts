@@ -1,3 +1,168 @@
 import { defineMessages } from '../define-messages';
 
-export const upload = defineMessages({}, {});
+export const upload = defineMessages(
+  {
+    empty: 'Send photos to the gallery',
+    emptyHint:
+      'Photos already online are skipped, and the bibs are read for you.',
+    pick: 'Pick photos',
+    add: 'Add photos',
+    notPicked: "The photos couldn't be picked. Try again.",
+    pickedTwice: '%{name} is already in the list.',
+    notAdded: {
+      one: "1 photo couldn't be added. Free some space and pick it again.",
+      other:
+        "%{count} photos couldn't be added. Free some space and pick them again.",
+    },
+    notStored:
+      "The list couldn't be saved. Keep the app open, and free some space.",
+    switch: {
+      crop: 'Crop to the runners',
+      straighten: 'Straighten the horizon',
+      skipBlurry: 'Set blurry photos aside',
+    },
+    hint: {
+      crop: 'Heads and bibs stay in the frame',
+      straighten: 'Only when the tilt is clear',
+      skipBlurry: 'You can put them back',
+    },
+    editsOffline:
+      'This edit needs a connection. You can still send photos as they are.',
+    settings: 'Sent as JPEG, up to %{count} px, at quality %{quality}',
+    status: {
+      preparing: 'Preparing…',
+      editWaits: 'Needs a connection to be edited',
+      ready: 'Ready',
+      aside: 'Blurry: set aside',
+      queued: 'Queued',
+      waiting: 'Queued, waiting for a connection',
+      retrying: 'Server error, trying again…',
+      uploading: 'Sending, %{percent}%',
+      done: 'Sent',
+      duplicate: 'Already online',
+      failed: 'Failed',
+    },
+    cause: {
+      unreadable: "This file can't be opened here. Export it as a JPEG.",
+      device: "It couldn't be prepared. Free some space, or pick it again.",
+      analysis: "It couldn't be analysed. Try again, or turn the edits off.",
+      too_large: 'The server refuses a photo this large.',
+      unsupported_format: 'The server takes only JPEG photos.',
+      unreadable_image: 'The server found this photo damaged.',
+      not_found: "The race is gone, or you're no longer on its team.",
+      storage_full: "The server's storage is full.",
+      internal: 'The server failed three times.',
+      unavailable: 'The server is unavailable.',
+      other: 'The server refused this photo.',
+    },
+    cropped: 'Cropped',
+    straightened: 'Straightened',
+    preview: 'View %{name}',
+    asSent: 'The photo as it will be sent',
+    remove: 'Remove %{name}',
+    putBack: 'Put back',
+    clear: 'Clear list',
+    clearTitle: {
+      one: 'Remove 1 unsent photo?',
+      other: 'Remove %{count} unsent photos?',
+    },
+    clearHint: 'The originals stay in your library.',
+    send: { one: 'Send 1 photo', other: 'Send %{count} photos' },
+    stop: 'Stop sending',
+    retryAll: 'Retry all',
+    seePhotos: 'See the photos',
+    count: {
+      done: { one: '%{count} sent', other: '%{count} sent' },
+      left: { one: '%{count} to go', other: '%{count} to go' },
+      duplicate: {
+        one: '%{count} already online',
+        other: '%{count} already online',
+      },
+      aside: { one: '%{count} set aside', other: '%{count} set aside' },
+      failed: { one: '%{count} failed', other: '%{count} failed' },
+    },
+  },
+  {
+    empty: 'Envoyez des photos à la galerie',
+    emptyHint:
+      'Les photos déjà en ligne sont ignorées, et les dossards sont lus pour vous.',
+    pick: 'Choisir des photos',
+    add: 'Ajouter',
+    notPicked: 'Impossible de choisir les photos. Réessayez.',
+    pickedTwice: '%{name} est déjà dans la liste.',
+    notAdded: {
+      one: '1 photo n’a pas pu être ajoutée. Libérez de l’espace et recommencez.',
+      other:
+        '%{count} photos n’ont pas pu être ajoutées. Libérez de l’espace et recommencez.',
+    },
+    notStored:
+      'La liste n’a pas pu être enregistrée. Gardez l’app ouverte et libérez de l’espace.',
+    switch: {
+      crop: 'Recadrer sur les coureurs',
+      straighten: 'Redresser l’horizon',
+      skipBlurry: 'Écarter les photos floues',
+    },
+    hint: {
+      crop: 'Têtes et dossards restent dans le cadre',
+      straighten: 'Seulement si l’inclinaison est nette',
+      skipBlurry: 'Vous pourrez les remettre',
+    },
+    editsOffline:
+      'Cette retouche demande une connexion. Vous pouvez envoyer les photos telles quelles.',
+    settings: 'Envoi en JPEG, jusqu’à %{count} px, qualité %{quality}',
+    status: {
+      preparing: 'Préparation…',
+      editWaits: 'La retouche attend une connexion',
+      ready: 'Prête',
+      aside: 'Floue : écartée',
+      queued: 'En attente',
+      waiting: 'En attente d’une connexion',
+      retrying: 'Erreur du serveur, nouvel essai…',
+      uploading: 'Envoi, %{percent} %',
+      done: 'Envoyée',
+      duplicate: 'Déjà en ligne',
+      failed: 'Échec',
+    },
+    cause: {
+      unreadable: 'Ce fichier ne s’ouvre pas ici. Exportez-le en JPEG.',
+      device:
+        'Préparation impossible. Libérez de l’espace, ou choisissez-la à nouveau.',
+      analysis: 'Analyse impossible. Réessayez, ou désactivez les retouches.',
+      too_large: 'Le serveur refuse une photo aussi lourde.',
+      unsupported_format: 'Le serveur n’accepte que des photos JPEG.',
+      unreadable_image: 'Le serveur a trouvé cette photo endommagée.',
+      not_found:
+        'La course n’existe plus, ou vous n’êtes plus dans son équipe.',
+      storage_full: 'Le stockage du serveur est plein.',
+      internal: 'Le serveur a échoué trois fois.',
+      unavailable: 'Le serveur est indisponible.',
+      other: 'Le serveur a refusé cette photo.',
+    },
+    cropped: 'Recadrée',
+    straightened: 'Redressée',
+    preview: 'Voir %{name}',
+    asSent: 'La photo telle qu’elle sera envoyée',
+    remove: 'Retirer %{name}',
+    putBack: 'Remettre',
+    clear: 'Vider la liste',
+    clearTitle: {
+      one: 'Retirer 1 photo non envoyée ?',
+      other: 'Retirer %{count} photos non envoyées ?',
+    },
+    clearHint: 'Les originaux restent dans votre photothèque.',
+    send: { one: 'Envoyer 1 photo', other: 'Envoyer %{count} photos' },
+    stop: 'Arrêter l’envoi',
+    retryAll: 'Tout réessayer',
+    seePhotos: 'Voir les photos',
+    count: {
+      done: { one: '%{count} envoyée', other: '%{count} envoyées' },
+      left: { one: '%{count} restante', other: '%{count} restantes' },
+      duplicate: {
+        one: '%{count} déjà en ligne',
+        other: '%{count} déjà en ligne',
+      },
+      aside: { one: '%{count} écartée', other: '%{count} écartées' },
+      failed: { one: '%{count} en échec', other: '%{count} en échec' },
+    },
+  },
+);

@@ -1,0 +1,25 @@
+import type { PickedPhoto } from './device.types';
+import { shelve } from './shelf.web';
+
+/** Not expo-image-picker, whose browser version loads every picked file at once. */
+export async function pickPhotos(): Promise<PickedPhoto[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: true,
+    hidden: true,
+  });
+  // Safari tells a detached input nothing.
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.onchange = input.oncancel = resolve;
+    input.click();
+  });
+  input.remove();
+  // Asks the browser not to evict the queue when space runs low.
+  void navigator.storage?.persist();
+  return Array.from(input.files ?? [], (file) => ({
+    name: file.name,
+    keepAs: (name) => shelve(name, file),
+  }));
+}

@@ -1,0 +1,5 @@
+import { clear, createStore } from 'idb-keyval';
+
+export const shelfStore = createStore('uploads', 'files');
+
+export const emptyShelf = (): Promise<void> => clear(shelfStore);

@@ -1,0 +1,108 @@
+import type {
+  ErrorCode,
+  PhotoAnalysis,
+  PhotoLinks,
+  PixelSize,
+  UploadSettings,
+} from '@event-photo-sales/contract';
+
+export interface Switches {
+  crop: boolean;
+  straighten: boolean;
+  skipBlurry: boolean;
+}
+
+export const ALL_OFF: Switches = {
+  crop: false,
+  straighten: false,
+  skipBlurry: false,
+};
+
+/** The JPEG that will be sent, and a small copy of that very file. */
+export interface Prepared extends PixelSize {
+  recipe: string;
+  file: string;
+  thumbnail: string;
+  cropped: boolean;
+  straightened: boolean;
+}
+
+/** `unreadable` and `device` are the device's own. */
+export type UploadFailure = ErrorCode | 'unreadable' | 'device' | 'analysis';
+
+export interface UploadItem {
+  id: string;
+  eventId: string;
+  name: string;
+  position: number;
+  state: 'picked' | 'queued' | 'uploading' | 'done' | 'duplicate' | 'failed';
+  /** Of the picked original, whatever is done to it afterwards. */
+  sha256?: string;
+  /** The API was asked whether it has this hash. */
+  checked?: boolean;
+  analysis?: PhotoAnalysis;
+  prepared?: Prepared;
+  /** The switches as they were when Send was pressed. */
+  edits?: Switches;
+  /** Blurry, and wanted all the same. */
+  putBack?: boolean;
+  /** A transfer was begun, so the photo may be online though no reply came. */
+  tried?: boolean;
+  serverErrors?: number;
+  failure?: UploadFailure;
+  photo?: PhotoLinks;
+}
+
+/** What decides how photos are prepared. */
+export interface Choices {
+  settings: UploadSettings;
+  /** By event. */
+  switches: Record<string, Switches>;
+}
+
+export const originalOf = ({ id }: Pick<UploadItem, 'id'>) => `${id}.original`;
+
+export const isFinished = ({ state }: UploadItem) =>
+  state === 'done' || state === 'duplicate';
+export const isWaiting = ({ state }: UploadItem) =>
+  state === 'picked' || state === 'queued';
+export const isOnItsWay = ({ state }: UploadItem) =>
+  state === 'queued' || state === 'uploading';
+
+export const switchesOf = (item: UploadItem, { switches }: Choices): Switches =>
+  item.edits ?? switches[item.eventId] ?? ALL_OFF;
+
+export const needsAnalysis = (item: UploadItem, choices: Choices): boolean =>
+  !item.analysis && Object.values(switchesOf(item, choices)).includes(true);
+
+export const isSetAside = (item: UploadItem, choices: Choices): boolean =>
+  !item.putBack &&
+  Boolean(item.analysis?.blurry) &&
+  switchesOf(item, choices).skipBlurry;
+
+/** The same for two preparations that give the same JPEG. */
+export function recipeOf(item: UploadItem, choices: Choices): string {
+  const { crop, straighten } = switchesOf(item, choices);
+  return [
+    choices.settings.longEdge,
+    choices.settings.quality,
+    crop && Boolean(item.analysis?.runners),
+    straighten && Boolean(item.analysis?.tilt),
+  ].join();
+}
+
+/** Its prepared JPEG is the one asked for. Nothing else is ever sent. */
+export const isReady = (item: UploadItem, choices: Choices): boolean =>
+  !needsAnalysis(item, choices) &&
+  item.prepared?.recipe === recipeOf(item, choices);
+
+export const isSendable = (item: UploadItem, choices: Choices): boolean =>
+  item.state === 'picked' && !isSetAside(item, choices);
+
+/** Back among the previews, where the switches apply to it again. */
+export const TAKEN_BACK = {
+  state: 'picked',
+  edits: undefined,
+  failure: undefined,
+  serverErrors: 0,
+} as const satisfies Partial<UploadItem>;
