@@ -43,7 +43,8 @@ const STEPS = {
       'frontend/app.config.ts',
     ],
     output: 'frontend/dist',
-    command: 'npm run build:web --workspace frontend --silent',
+    command:
+      'npm run build:web --workspace frontend --silent && node scripts/compress-web.mjs',
   },
 };
 

@@ -76,6 +76,7 @@ export async function configureHttp(
     await app.register(serveStatic, {
       root: WEB_BUILD_DIR,
       cacheControl: false,
+      preCompressed: true,
       setHeaders: (reply, path) =>
         reply.header(
           'cache-control',

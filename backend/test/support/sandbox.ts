@@ -39,6 +39,9 @@ export async function createSandbox({ embedded = !SERVER_URL } = {}) {
       DEMO: 'false',
       // No test may call the real tile service.
       IGN_TILES: 'false',
+      // Nor a developer's own mail server or website.
+      SMTP_URL: '',
+      WEBHOOK_URL: '',
       LOG_LEVEL: 'error',
     },
     async remove() {

@@ -51,6 +51,7 @@ export function MainTabs() {
           fontSize: width < 360 ? 10 : 11,
           marginHorizontal: -5,
         },
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarBadgeStyle: {
           backgroundColor: colors.activeTab,
