@@ -9,6 +9,7 @@ import { useDayFeed } from '../../hooks/today-queries';
 import type { Arrivals } from '../../hooks/use-arrivals';
 import { useHeldFeed } from '../../hooks/use-held-feed';
 import { useT } from '../../i18n/locale';
+import { useLocalDay } from '../../stores/local-day.store';
 import { space } from '../../styles/theme';
 import { feedKey } from '../../utils/held-feed';
 import { MoneyRow } from '../orders/money-row';
@@ -81,7 +82,8 @@ export function DayFeed({
   const [refreshing, setRefreshing] = useState(false);
   const feed = useDayFeed(date, filter);
   const data = currency ? feed.data : undefined;
-  const { rows, unseen, reveal } = useHeldFeed(data, date + filter, scrolled);
+  const listId = [useLocalDay().timeZone, date, filter].join();
+  const { rows, unseen, reveal } = useHeldFeed(data, listId, scrolled);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [date]);
 
