@@ -15,6 +15,10 @@ import { SHOWN_PHOTO_IDS } from '../ledger/feed-reader';
 import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import { Settings } from '../settings/settings';
 
+/** Those that approved requests added to the pack `o`. */
+const ADDED_PHOTO_IDS = sql`
+  array(select distinct photo_id collate "default" from requests where pack_order_id = o.id and photo_id <> all(o.photo_ids))`;
+
 type OrderRow = Pick<
   OrderDetail,
   'eventId' | 'eventName' | 'type' | 'paymentMethod' | 'source' | 'toReview'
@@ -43,7 +47,8 @@ export class OrderDetailService {
   async get(id: string, userId: string): Promise<OrderDetail> {
     const order = await this.db.row<OrderRow>(sql`
       select o.event_id as "eventId", e.name as "eventName", o.created_at as at, o.type, o.source,
-        o.payment_method as "paymentMethod", o.photo_ids = '{}' as "toReview", ${SHOWN_PHOTO_IDS} as shown,
+        o.payment_method as "paymentMethod", o.photo_ids = '{}' as "toReview",
+        ${SHOWN_PHOTO_IDS} || ${ADDED_PHOTO_IDS} as shown,
         (select role from members where event_id = e.id and user_id = ${userId})
       from orders o join events e on e.id = o.event_id where o.id = ${id}`);
     const lines = await this.db.rows<LineRow>(sql`

@@ -1,10 +1,15 @@
 import { Module } from '@nestjs/common';
+import { MailModule } from '../mail/mail.module';
+import { PhotosModule } from '../photos/photos.module';
+import { RequestDecisionService } from './request-decision.service';
 import { RequestIntakeService } from './request-intake.service';
+import { RequestReader } from './request-reader';
+import { RequestsController } from './requests.controller';
 import { WebsiteRequestsController } from './website-requests.controller';
 
 @Module({
-  controllers: [WebsiteRequestsController],
-  providers: [RequestIntakeService],
-  exports: [RequestIntakeService],
+  imports: [MailModule, PhotosModule],
+  controllers: [RequestsController, WebsiteRequestsController],
+  providers: [RequestDecisionService, RequestIntakeService, RequestReader],
 })
 export class RequestsModule {}

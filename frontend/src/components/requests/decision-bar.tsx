@@ -1,0 +1,76 @@
+import type { RunnerRequest } from '@event-photo-sales/contract';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useDecision } from '../../hooks/request-queries';
+import { useT } from '../../i18n/locale';
+import { useConnection } from '../../stores/connection.store';
+import { space, useColors } from '../../styles/theme';
+import { PillButton } from '../common/pill-button';
+import { QuietText } from '../common/quiet-text';
+
+interface DecisionBarProps {
+  request: RunnerRequest;
+  onHandled?: () => void;
+}
+
+function effectOf({ approvable, photo, kind }: RunnerRequest) {
+  if (!approvable) return 'blocked';
+  return photo.status === 'deleted' ? 'restores' : kind;
+}
+
+/** Approve and Reject while the request is pending, and then its outcome. */
+export function DecisionBar({ request, onHandled }: DecisionBarProps) {
+  const t = useT();
+  const colors = useColors();
+  const online = useConnection((connection) => connection.online);
+  const { sending, decide } = useDecision(request, onHandled);
+  const { state, bib } = request;
+  if (state !== 'pending')
+    return (
+      <Text role="status" variant="titleMedium" style={styles.outcome}>
+        {t(`requests.state.${state}`)}
+      </Text>
+    );
+  const waiting = !online || !!sending;
+  return (
+    <>
+      <View style={styles.buttons}>
+        <PillButton
+          mode="outlined"
+          icon="close"
+          textColor={colors.error}
+          style={styles.button}
+          loading={sending === 'rejected'}
+          disabled={waiting}
+          accessibilityLabel={t('requests.reject')}
+          onPress={() => decide('rejected')}
+        >
+          {t('requests.reject')}
+        </PillButton>
+        <PillButton
+          mode="contained"
+          icon="check"
+          style={styles.button}
+          loading={sending === 'approved'}
+          disabled={waiting || !request.approvable}
+          accessibilityLabel={t('requests.approve')}
+          onPress={() => decide('approved')}
+        >
+          {t('requests.approve')}
+        </PillButton>
+      </View>
+      <QuietText variant="bodySmall" style={styles.effect}>
+        {t(`requests.effect.${online ? effectOf(request) : 'offline'}`, {
+          bib,
+        })}
+      </QuietText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+  effect: { textAlign: 'center' },
+  outcome: { textAlign: 'center', paddingVertical: space.sm },
+});
