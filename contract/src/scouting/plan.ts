@@ -58,8 +58,11 @@ export interface Leg {
   /** Estimated from the distance. */
   minutes: number;
   km: number;
-  /** Set when leaving after the last runner misses the next spot's first. */
-  late: { minutes: number; leaveBy: Instant } | null;
+  /**
+   * Set when leaving after the last runner misses the next spot's first.
+   * `leaveBy` is null if it would come before any runner has been seen.
+   */
+  late: { minutes: number; leaveBy: Instant | null } | null;
 }
 
 export interface StreetPhoto extends PhotoLinks {

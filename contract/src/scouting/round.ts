@@ -60,17 +60,19 @@ function legsOfRound(round: Spot[]): Leg[] {
     const from = round[index]!;
     const way = travel(from, to);
     const arrival = freeAt + way.minutes * MINUTE_MS;
+    const firstSeen = shot ? Date.parse(shot.from) : -Infinity;
     // Where the course comes by again, a later pass will do.
     shot =
       to.passes.find((pass) => Date.parse(pass.from) >= arrival) ??
       to.passes.at(-1);
     const due = shot ? Date.parse(shot.from) : Infinity;
     freeAt = Math.max(arrival, shot ? Date.parse(shot.to) : -Infinity);
+    const leaveBy = due - way.minutes * MINUTE_MS;
     const late =
       arrival > due
         ? {
             minutes: Math.ceil((arrival - due) / MINUTE_MS),
-            leaveBy: toInstant(due - way.minutes * MINUTE_MS),
+            leaveBy: leaveBy > firstSeen ? toInstant(leaveBy) : null,
           }
         : null;
     return { fromSpotId: from.id, toSpotId: to.id, ...way, late };

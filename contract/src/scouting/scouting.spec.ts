@@ -171,10 +171,19 @@ describe('a round', () => {
         toSpotId: 'b',
         mode: 'walk',
         minutes: 19,
-        late: { minutes: 23, leaveBy: `${DAY}T05:53:00.000Z` },
+        late: { minutes: 23, leaveBy: null },
       },
       { toSpotId: 'c', mode: 'drive', minutes: 62, late: null },
     ]);
+  });
+
+  test('says when to leave, where some runners can still be shot first', () => {
+    const { spots } = planOf(straight(), [
+      ['a', 20],
+      ['b', 29.5],
+    ]);
+    // 25 minutes' drive before the first runner is at b, at 07:58.
+    expect(legsOf(spots)[0].late.leaveBy).toBe(`${DAY}T07:33:00.000Z`);
   });
 
   test('counts on the way back when the way out is missed', () => {

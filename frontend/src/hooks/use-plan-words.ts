@@ -1,5 +1,6 @@
 import {
   type Course,
+  coursesOn,
   type Day,
   dayOf,
   type Instant,
@@ -28,11 +29,13 @@ export function usePlanWords(plan: Plan, day: Day) {
     day: (each: Day) => format.day(each, 'EEE d MMM'),
     window: ({ from, to }: Pass) =>
       time(from) === time(to) ? time(from) : `${time(from)} – ${time(to)}`,
-    /** Names the course where there are several. */
+    /** Names the course where the day has several. */
     km({ km, courseId }: Pass) {
       const mark = t('scouting.kmMark', { km: format.count(km) });
       const its = plan.courses.find(({ id }) => id === courseId);
-      return its && plan.courses.length > 1 ? `${mark} · ${course(its)}` : mark;
+      return its && coursesOn(plan.courses, day, plan.timeZone).length > 1
+        ? `${mark} · ${course(its)}`
+        : mark;
     },
     person: (id: string | null) =>
       id === userId

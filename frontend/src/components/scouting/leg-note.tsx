@@ -43,10 +43,9 @@ export function LegNote({ plan, day, leg }: LegNoteProps) {
         >
           <Icon name="clock-alert-outline" size={20} color={warning} />
           <Text variant="bodyMedium" style={[styles.text, { color: warning }]}>
-            {t('scouting.leg.late', {
-              minutes: late.minutes,
-              time: words.time(late.leaveBy),
-            })}
+            {t('scouting.leg.late', { minutes: late.minutes })}
+            {late.leaveBy &&
+              ` ${t('scouting.leg.leaveBy', { time: words.time(late.leaveBy) })}`}
           </Text>
         </View>
       )}

@@ -7,11 +7,11 @@ import {
   type Plan,
   streetPhotoAt,
 } from '@event-photo-sales/contract';
-import { openURL } from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { usePlanWords } from '../../hooks/use-plan-words';
 import { useT } from '../../i18n/locale';
+import { openLink } from '../../services/open-link';
 import { showFailure } from '../../stores/toast.store';
 import { radius, space, useColors } from '../../styles/theme';
 import { directionLinks } from '../../utils/directions';
@@ -86,7 +86,7 @@ export function PlaceFacts({
             compact
             mode="outlined"
             style={styles.app}
-            onPress={() => openURL(links[app]).catch(showFailure)}
+            onPress={() => openLink(links[app]).catch(showFailure)}
           >
             {t(`scouting.directions.${app}`)}
           </PillButton>

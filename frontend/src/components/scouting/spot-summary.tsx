@@ -31,13 +31,15 @@ export function SpotSummary({
     >
       {leading}
       <View style={styles.text}>
-        <Text variant="titleMedium">
-          {spot.name}
-          {owner && <QuietText>{` · ${owner}`}</QuietText>}
-        </Text>
+        <View style={styles.head}>
+          <Text variant="titleMedium" style={styles.name}>
+            {spot.name}
+            {owner && <QuietText>{` · ${owner}`}</QuietText>}
+          </Text>
+          <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+        </View>
         <PassList plan={plan} day={spot.day} passes={spot.passes} limit={3} />
       </View>
-      <Icon name="chevron-right" color={colors.onSurfaceVariant} />
     </Pressable>
   );
 }
@@ -46,4 +48,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm, minHeight: TOUCH_TARGET },
   pressed: { opacity: 0.6 },
   text: { flex: 1, gap: 2 },
+  head: { flexDirection: 'row' },
+  name: { flex: 1 },
 });

@@ -46,7 +46,8 @@ export const scoutingInFrench = {
   leg: {
     walk: '%{minutes} min à pied · %{km} km (estimation)',
     drive: '%{minutes} min en voiture · %{km} km (estimation)',
-    late: 'Impossible d’arriver à temps : attendre le dernier coureur vous retarde de %{minutes} min. Partez avant %{time}.',
+    late: 'Impossible d’arriver à temps : attendre le dernier coureur vous retarde de %{minutes} min.',
+    leaveBy: 'Partez avant %{time}.',
   },
   spot: {
     reassign: 'Attribué à',

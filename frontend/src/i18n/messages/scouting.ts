@@ -46,7 +46,8 @@ export const scouting = defineMessages(
     leg: {
       walk: 'Walk %{minutes} min · %{km} km (estimated)',
       drive: 'Drive %{minutes} min · %{km} km (estimated)',
-      late: "Can't be reached in time: waiting for the last runner makes you %{minutes} min late. Leave by %{time}.",
+      late: "Can't be reached in time: waiting for the last runner makes you %{minutes} min late.",
+      leaveBy: 'Leave by %{time}.',
     },
     spot: {
       reassign: 'Assigned to',
