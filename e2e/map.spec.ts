@@ -1,8 +1,18 @@
 import sharp from 'sharp';
 import { ok } from '../backend/test/support/clients';
 import { launchApi } from '../backend/test/support/api-process';
-import { addLoop, ANNECY, GENEVA, startTileServer } from '../backend/test/support/tile-server';
-import { test as base, expect, openSignedIn, openTab } from './support/fixtures';
+import {
+  addLoop,
+  ANNECY,
+  GENEVA,
+  startTileServer,
+} from '../backend/test/support/tile-server';
+import {
+  test as base,
+  expect,
+  openSignedIn,
+  openTab,
+} from './support/fixtures';
 
 const test = base.extend<object, { upstream }>({
   upstream: [
@@ -25,13 +35,23 @@ const test = base.extend<object, { upstream }>({
 });
 
 // Of the test server's landscape, and of the course.
-const MAP_GROUND = [[205, 228, 185], [246, 242, 228]];
-const AERIAL_GROUND = [[52, 92, 48], [104, 130, 66], [150, 144, 134]];
+const MAP_GROUND = [
+  [205, 228, 185],
+  [246, 242, 228],
+];
+const AERIAL_GROUND = [
+  [52, 92, 48],
+  [104, 130, 66],
+  [150, 144, 134],
+];
 const COURSE = [[41, 128, 185]];
 
 async function openScouting(page) {
   await openTab(page, 'Events');
-  await page.getByRole('button', { name: /^Trail des Crêtes/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Trail des Crêtes/ })
+    .last()
+    .click();
   await page.getByRole('button', { name: 'Scouting' }).click();
 }
 
@@ -52,16 +72,26 @@ async function openRaceAt(page, api, [lat, lng], degrees = 0.002) {
 }
 
 const mapOf = (page) => page.getByLabel('Map of the course');
-const spotOf = (page) => page.locator('.maplibregl-marker').getByLabel(/Bridge/);
+const spotOf = (page) =>
+  page.locator('.maplibregl-marker').getByLabel(/Bridge/);
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 
 /** How much of the map's picture is in those colours. */
 const expectShare = (page, colors) =>
   expect.poll(async () => {
-    const pixels = await sharp(await mapOf(page).screenshot()).removeAlpha().raw().toBuffer();
+    const pixels = await sharp(await mapOf(page).screenshot())
+      .removeAlpha()
+      .raw()
+      .toBuffer();
     let found = 0;
     for (let at = 0; at < pixels.length; at += 3)
-      if (colors.some((color) => color.every((value, index) => Math.abs(pixels[at + index] - value) < 11)))
+      if (
+        colors.some((color) =>
+          color.every(
+            (value, index) => Math.abs(pixels[at + index] - value) < 11,
+          ),
+        )
+      )
         found++;
     return (3 * found) / pixels.length;
   });
@@ -77,20 +107,29 @@ test('acceptance check 8: a saved area and its spots are drawn after a restart w
     const request = route.request();
     hosts.add(new URL(request.url()).origin);
     const ownFile = /^\/($|_expo|assets)/.test(new URL(request.url()).pathname);
-    return airplaneMode && !ownFile ? route.abort('internetdisconnected') : route.continue();
+    return airplaneMode && !ownFile
+      ? route.abort('internetdisconnected')
+      : route.continue();
   });
   await openRaceAt(page, api, ANNECY);
   await expect(page.getByText('© IGN')).toBeVisible();
   await page.getByRole('button', { name: 'Offline map' }).click();
   await page.getByRole('button', { name: 'Save the map' }).click();
-  await expect(page.getByText(/Saved on this device/)).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByText(/Saved on this device/)).toBeVisible({
+    timeout: 90_000,
+  });
 
   airplaneMode = true;
   await page.reload();
   await openScouting(page);
-  await expect(page.getByRole('alert').filter({ hasText: 'Offline' }).last()).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'Offline' }).last(),
+  ).toBeVisible();
   await expect(spotOf(page)).toBeVisible();
   await expectShare(page, MAP_GROUND).toBeGreaterThan(0.6);
+  // Past the saved zooms, wider tiles stand in.
+  await mapOf(page).press('Shift+Equal');
+  await expect(spotOf(page)).not.toBeInViewport();
   await choose(page, 'Aerial');
   await expectShare(page, AERIAL_GROUND).toBeGreaterThan(0.6);
   expect([...hosts]).toEqual([api.url]);
@@ -106,13 +145,21 @@ test('when the tile server fails the course and spots still draw, and 3D asks fo
   await expectShare(page, COURSE).toBeGreaterThan(0.005);
   await expect(spotOf(page)).toBeVisible();
 
+  await expect(page.getByText(/could not be loaded/)).toBeVisible();
+
   upstream.answer = undefined;
-  const relief = page.waitForResponse((reply) => reply.url().includes('layer=relief') && reply.ok());
+  const relief = page.waitForResponse(
+    (reply) => reply.url().includes('layer=relief') && reply.ok(),
+  );
   await choose(page, '3D');
   await relief;
+  await expect(page.getByText('© IGN')).toBeVisible();
 });
 
-test('where the API has no tiles the map says so, and its spots can be pressed', async ({ page, api }) => {
+test('where the API has no tiles the map says so, and its spots can be pressed', async ({
+  page,
+  api,
+}) => {
   await openRaceAt(page, api, GENEVA);
   await expect(page.getByText(/no background map for this area/)).toBeVisible();
   await expectShare(page, COURSE).toBeGreaterThan(0.005);
@@ -127,12 +174,16 @@ test('the first screen loads no map or upload code', async ({ page, api }) => {
   });
   const found = async () => {
     const code = (await Promise.all(loaded)).join();
-    return ['maplibregl-canvas', 'launchImageLibraryAsync'].filter((name) => code.includes(name));
+    return ['maplibregl-canvas', 'launchImageLibraryAsync'].filter((name) =>
+      code.includes(name),
+    );
   };
   const { userId, eventId } = await api.race();
   await addLoop(api.website, eventId, GENEVA);
   await openSignedIn(page, api, userId);
-  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Today', exact: true }),
+  ).toBeVisible();
   expect(await found()).toEqual([]);
 
   await openScouting(page);

@@ -9,14 +9,24 @@ export const mapColors = {
   ink,
   shadow: cardShadow,
   courses: [route, '#8E44AD', '#C0392B', '#0C7478', '#B04600'],
-  runner: '#FF6347',
+  runner: '#F0482A',
   hillShadow: 'rgba(10, 18, 40, 0.7)',
 };
 
 const SKIES = {
-  night: { sky: '#070D24', horizon: '#232C52', haze: '#161D36', daylight: 0.45 },
+  night: {
+    sky: '#070D24',
+    horizon: '#232C52',
+    haze: '#161D36',
+    daylight: 0.45,
+  },
   low: { sky: '#22336E', horizon: '#C98A8F', haze: '#6B6A94', daylight: 0.65 },
-  golden: { sky: '#5E8FCB', horizon: '#FFC477', haze: '#F3CF9E', daylight: 0.9 },
+  golden: {
+    sky: '#5E8FCB',
+    horizon: '#FFC477',
+    haze: '#F3CF9E',
+    daylight: 0.9,
+  },
   harsh: { sky: '#3F94EE', horizon: '#D8ECFC', haze: '#DFEAF3', daylight: 1 },
 };
 const NIGHT_BELOW_DEGREES = -10;

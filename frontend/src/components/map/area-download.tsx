@@ -60,14 +60,19 @@ export function AreaDownload({ area }: AreaDownloadProps) {
       )}
       <View style={styles.actions}>
         {(begun || savedBytes > 0) && (
-          <PillButton textColor={colors.error} onPress={() => setDeleting(true)}>
+          <PillButton
+            textColor={colors.error}
+            onPress={() => setDeleting(true)}
+          >
             {t('maps.offline.delete')}
           </PillButton>
         )}
         {missing > 0 && (
           <PillButton
             mode={saving ? 'outlined' : 'contained'}
-            onPress={() => (saving ? pauseArea(area.eventId) : void saveArea(area))}
+            onPress={() =>
+              saving ? pauseArea(area.eventId) : void saveArea(area)
+            }
           >
             {t(`maps.offline.${saving ? 'pause' : begun ? 'resume' : 'save'}`)}
           </PillButton>
@@ -94,6 +99,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.sm,
     marginTop: space.xs,

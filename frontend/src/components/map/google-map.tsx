@@ -1,7 +1,14 @@
 import type { LatLng } from '@event-photo-sales/contract';
 import Constants from 'expo-constants';
 import { LinearGradient } from 'expo-linear-gradient';
-import { Fragment, memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  Fragment,
+  memo,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
@@ -31,15 +38,27 @@ export const googleStatus = (): 'ready' | 'noKey' | 'unsupported' =>
     ? 'ready'
     : 'noKey';
 
-const toCoordinate = ([latitude, longitude]: LatLng) => ({ latitude, longitude });
+const toCoordinate = ([latitude, longitude]: LatLng) => ({
+  latitude,
+  longitude,
+});
 
 const Courses = memo(({ lines }: Pick<MapScene, 'lines'>) =>
   lines.map((line, index) => {
     const coordinates = line.map(toCoordinate);
     return (
       <Fragment key={index}>
-        <Polyline coordinates={coordinates} strokeColor={mapColors.paper} strokeWidth={COURSE_WIDTH + 3} />
-        <Polyline coordinates={coordinates} strokeColor={courseColor(index)} strokeWidth={COURSE_WIDTH} zIndex={1} />
+        <Polyline
+          coordinates={coordinates}
+          strokeColor={mapColors.paper}
+          strokeWidth={COURSE_WIDTH + 3}
+        />
+        <Polyline
+          coordinates={coordinates}
+          strokeColor={courseColor(index)}
+          strokeWidth={COURSE_WIDTH}
+          zIndex={1}
+        />
       </Fragment>
     );
   }),
@@ -58,7 +77,10 @@ export function GoogleMap(scene: MapScene) {
   const fit = useEffectEvent(() => {
     const places = placesOf(lines, markers).map(toCoordinate);
     if (places.length)
-      map.current?.fitToCoordinates(places, { edgePadding: FIT_PADDING, animated: false });
+      map.current?.fitToCoordinates(places, {
+        edgePadding: FIT_PADDING,
+        animated: false,
+      });
   });
   useEffect(() => {
     if (ready && laidOut) fit();
@@ -87,11 +109,17 @@ export function GoogleMap(scene: MapScene) {
         moveOnMarkerPress={false}
         onMapReady={() => setReady(true)}
         onRegionChangeComplete={async (region) =>
-          setViewport({ ...region, dotMetres: RUNNER_RADIUS * (await readScale()) })
+          setViewport({
+            ...region,
+            dotMetres: RUNNER_RADIUS * (await readScale()),
+          })
         }
         onPress={async ({ nativeEvent: { action, coordinate } }) => {
           if (action !== 'marker-press')
-            scene.onPress([coordinate.latitude, coordinate.longitude], await readScale());
+            scene.onPress(
+              [coordinate.latitude, coordinate.longitude],
+              await readScale(),
+            );
         }}
       >
         <Courses lines={lines} />
@@ -102,7 +130,7 @@ export function GoogleMap(scene: MapScene) {
               center={toCoordinate(dot)}
               radius={viewport.dotMetres}
               fillColor={mapColors.runner}
-              strokeColor={mapColors.paper}
+              strokeColor={mapColors.runner}
               zIndex={2}
             />
           ))}
@@ -122,7 +150,12 @@ export function GoogleMap(scene: MapScene) {
       {tilted && (
         <LinearGradient
           testID="sky"
-          colors={[`${sky.sky}E6`, `${sky.horizon}B3`, `${sky.haze}59`, `${sky.haze}00`]}
+          colors={[
+            `${sky.sky}E6`,
+            `${sky.horizon}B3`,
+            `${sky.haze}59`,
+            `${sky.haze}00`,
+          ]}
           locations={[0, 0.3, 0.55, 1]}
           style={styles.sky}
         />

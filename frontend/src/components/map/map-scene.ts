@@ -34,8 +34,7 @@ export interface MapScene {
 
 /** The API's layer that serves as the ground of a view, if it has one. */
 export function groundOf(view: MapViewName, maxZooms: EventTiles['maxZooms']) {
-  const choices =
-    view === '3d' ? (['aerial', 'standard'] as const) : [view];
+  const choices = view === '3d' ? (['aerial', 'standard'] as const) : [view];
   return choices.find((layer) => maxZooms[layer] !== undefined);
 }
 

@@ -8,7 +8,9 @@ interface MarkerDiscProps {
 }
 
 /** For both maps. It uses no theme hook, since a web view has no provider. */
-export function MarkerDisc({ marker: { kind, label, color } }: MarkerDiscProps) {
+export function MarkerDisc({
+  marker: { kind, label, color },
+}: MarkerDiscProps) {
   return (
     <View collapsable={false} style={styles.target}>
       <View style={[styles.disc, styles[kind], { borderColor: color }]}>

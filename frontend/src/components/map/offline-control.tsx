@@ -20,7 +20,11 @@ const BUTTONS = {
   unsaved: { icon: 'download', label: 'title', color: 'onSurface' },
   saving: { icon: 'progress-download', label: 'title', color: 'primary' },
   saved: { icon: 'cloud-check-outline', label: 'saved', color: 'gain' },
-  unavailable: { icon: 'download-off', label: 'unavailable', color: 'applause' },
+  unavailable: {
+    icon: 'download-off',
+    label: 'unavailable',
+    color: 'applause',
+  },
 } as const;
 
 export function OfflineControl({ eventId, area, tiles }: OfflineControlProps) {

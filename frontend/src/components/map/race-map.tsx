@@ -46,7 +46,13 @@ export function RaceMap({ eventId, courses, lightAt, ...drawn }: RaceMapProps) {
 
   const [lat, lng] = lines[0]?.[0] ?? drawn.markers[0]?.position ?? [0, 0];
   const sun = sunAt(lightAt, lat, lng);
-  const scene = { ...drawn, view, lines, recentres, sky: skyUnder(sun.altitude) };
+  const scene = {
+    ...drawn,
+    view,
+    lines,
+    recentres,
+    sky: skyUnder(sun.altitude),
+  };
   const choosing = isPending && online && !failureCount;
   // A view is Google's or the API's, never both: Google's terms forbid mixing them.
   const ours = tiles && groundOf(view, tiles.maxZooms);
@@ -64,7 +70,13 @@ export function RaceMap({ eventId, courses, lightAt, ...drawn }: RaceMapProps) {
       ) : google ? (
         <GoogleMap {...scene} />
       ) : (
-        <TileMap {...scene} eventId={eventId} tiles={tiles} sun={sun} />
+        <TileMap
+          {...scene}
+          eventId={eventId}
+          tiles={tiles}
+          sun={sun}
+          whyBlank={t(whyBlank)}
+        />
       )}
       <View style={styles.top}>
         <LayerSwitch view={view} onChange={setView} />
@@ -77,9 +89,7 @@ export function RaceMap({ eventId, courses, lightAt, ...drawn }: RaceMapProps) {
           <OfflineControl eventId={eventId} area={area} tiles={tiles} />
         </View>
       </View>
-      {!choosing && !google && (
-        <MapNote text={ours ? tiles.credit : t(whyBlank)} />
-      )}
+      {google && data && <MapNote text={t('maps.onlineOnly')} />}
     </View>
   );
 }

@@ -10,6 +10,7 @@ export const maps = defineMessages(
       'No background map here: this build of the app has no Google Maps key.',
     noTiles: 'The server has no background map for this area.',
     tilesFailed: 'The background map could not be loaded.',
+    onlineOnly: 'This map needs a signal',
     cannotDraw: 'This device cannot draw the map.',
     offline: {
       title: 'Offline map',
@@ -46,6 +47,7 @@ export const maps = defineMessages(
       'Pas de fond de carte ici : cette version de l’app n’a pas de clé Google Maps.',
     noTiles: 'Le serveur n’a pas de fond de carte pour cette zone.',
     tilesFailed: 'Le fond de carte n’a pas pu être chargé.',
+    onlineOnly: 'Carte indisponible sans réseau',
     cannotDraw: 'Cet appareil ne peut pas afficher la carte.',
     offline: {
       title: 'Carte hors ligne',
@@ -55,7 +57,8 @@ export const maps = defineMessages(
         'Enregistrez la carte le long du parcours pour l’utiliser sans réseau. Environ %{size}.',
       nothing:
         'La carte de cette zone ne peut pas être enregistrée : le serveur n’en a pas ici, et celle de Google ne peut pas être stockée. Sans réseau, vous verrez les parcours et les spots sur un fond uni.',
-      unknown: 'Connectez-vous au réseau pour voir ce qui peut être enregistré.',
+      unknown:
+        'Connectez-vous au réseau pour voir ce qui peut être enregistré.',
       partial:
         'Une partie du parcours sort de la zone couverte par cette carte : elle aura peu ou pas de détails.',
       progress: '%{percent} % enregistrés · encore %{size} environ',

@@ -2,19 +2,24 @@
 
 import type { EventTiles, LatLng } from '@event-photo-sales/contract';
 import type { DOMProps } from 'expo/dom';
-import { LngLatBounds, Map, setWorkerUrl } from 'maplibre-gl';
+import { Map, setWorkerUrl } from 'maplibre-gl';
 import workerText from 'maplibre-gl/dist/maplibre-gl-worker.mjs';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { FIT_PADDING, type MapScene, metresPerPointAt, placesOf } from '../map-scene';
+import { type MapScene, metresPerPointAt, placesOf } from '../map-scene';
+import { fitCamera, tiltCamera } from './map-camera';
 import { MapPin } from './map-pin';
-import { buildStyle, showCourses, showLight, showRunners, showView, toLngLat } from './map-style';
+import {
+  buildStyle,
+  showCourses,
+  showLight,
+  showRunners,
+  showView,
+} from './map-style';
 import { openTileProtocol, type TileSupply } from './tile-protocol';
 
-setWorkerUrl(URL.createObjectURL(new Blob([workerText], { type: 'text/javascript' })));
-
-/** Together these leave a band of sky above the horizon. */
-const TILT_DEGREES = 70;
-const FIELD_OF_VIEW_DEGREES = 60;
+setWorkerUrl(
+  URL.createObjectURL(new Blob([workerText], { type: 'text/javascript' })),
+);
 
 // The few rules of MapLibre's style sheet that apply. Imported, it would load with the first screen.
 const CSS = `
@@ -25,7 +30,8 @@ const CSS = `
 .maplibregl-marker button:active { opacity: 0.6 }`;
 
 /** On a phone every prop arrives as a new copy on each render, so the large ones are text. */
-interface MapLibreViewProps extends Omit<MapScene, 'lines' | 'runners'>, TileSupply {
+interface MapLibreViewProps
+  extends Omit<MapScene, 'lines' | 'runners'>, TileSupply {
   dom: DOMProps;
   label: string;
   plainColor: string;
@@ -37,7 +43,15 @@ interface MapLibreViewProps extends Omit<MapScene, 'lines' | 'runners'>, TileSup
 }
 
 export default function MapLibreView(props: MapLibreViewProps) {
-  const { view, markers, recentres, online, plainColor, linesJson, runnersJson } = props;
+  const {
+    view,
+    markers,
+    recentres,
+    online,
+    plainColor,
+    linesJson,
+    runnersJson,
+  } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
   const latest = useEffectEvent(() => props);
@@ -53,16 +67,19 @@ export default function MapLibreView(props: MapLibreViewProps) {
         container: container.current!,
         style: buildStyle(latest().tiles, protocol.templateOf),
         attributionControl: false,
-        maxPitch: 80,
+        maxPitch: 0,
         maxZoom: 19,
         locale: { 'Map.Title': latest().label },
       });
-      made.setVerticalFieldOfView(FIELD_OF_VIEW_DEGREES);
+
       made.once('style.load', () => setMap(made));
       made.on('click', ({ lngLat: { lat, lng }, originalEvent, target }) => {
         // MapLibre's world is 512 points wide at zoom 0.
         if (originalEvent.target === target.getCanvas())
-          latest().onPress([lat, lng], metresPerPointAt(lat, target.getZoom() + 1));
+          latest().onPress(
+            [lat, lng],
+            metresPerPointAt(lat, target.getZoom() + 1),
+          );
       });
     } catch {
       // No WebGL.
@@ -75,16 +92,13 @@ export default function MapLibreView(props: MapLibreViewProps) {
   }, []);
 
   useEffect(() => {
-    const bounds = new LngLatBounds();
-    for (const place of placesOf(lines, latest().markers)) bounds.extend(toLngLat(place));
-    if (!bounds.isEmpty())
-      map?.fitBounds(bounds, { padding: FIT_PADDING, maxZoom: 15, animate: false });
+    if (map) fitCamera(map, placesOf(lines, latest().markers));
   }, [map, lines, recentres]);
 
   useEffect(() => {
     if (!map) return;
     showView(map, view, latest().tiles);
-    map.jumpTo({ pitch: view === '3d' ? TILT_DEGREES : 0 });
+    tiltCamera(map, view === '3d');
   }, [map, view]);
 
   useEffect(() => {
@@ -97,14 +111,17 @@ export default function MapLibreView(props: MapLibreViewProps) {
 
   useEffect(() => void (map && showCourses(map, lines)), [map, lines]);
 
-  useEffect(() => void (map && showRunners(map, JSON.parse(runnersJson))), [map, runnersJson]);
+  useEffect(
+    () => void (map && showRunners(map, JSON.parse(runnersJson))),
+    [map, runnersJson],
+  );
 
-  // Tiles that failed are asked for again when the network or a new template comes.
+  // Tiles that failed are asked for again with a new network or template, and on recentring.
   useEffect(() => {
     if (!map || !online) return;
     for (const id of ['standard', 'aerial', 'relief', 'shade'])
       if (map.getSource(id)) map.refreshTiles(id);
-  }, [map, online, template]);
+  }, [map, online, template, recentres]);
 
   return (
     <>
@@ -112,7 +129,12 @@ export default function MapLibreView(props: MapLibreViewProps) {
       <div ref={container} />
       {map &&
         markers.map((marker) => (
-          <MapPin key={marker.id} map={map} marker={marker} onPress={props.onPressMarker} />
+          <MapPin
+            key={marker.id}
+            map={map}
+            marker={marker}
+            onPress={props.onPressMarker}
+          />
         ))}
     </>
   );
