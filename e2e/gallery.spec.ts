@@ -32,6 +32,10 @@ test('the grid scrolls past its first page, filters and searches', async ({
       timeout: 500,
     });
   }).toPass();
+  await button(page, 'Photo 1,').click();
+  await expect(button(page, 'Correct bibs')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Photo 1,')).toBeInViewport();
 
   await page.getByRole('radio', { name: 'Sold', exact: true }).click();
   await expect(tiles(page)).toHaveCount(1);

@@ -27,6 +27,11 @@ export function StatRow({ stats, onHero }: StatRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.sm,
+    columnGap: space.lg,
+  },
   stat: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { useT } from '../../i18n/locale';
 import { useSession } from '../../stores/session.store';
 import { useColors } from '../../styles/theme';
 import { PillButton } from '../common/pill-button';
+import { QuietText } from '../common/quiet-text';
 import { BibDialog } from './bib-dialog';
 import { DeleteButton } from './delete-button';
 
@@ -19,9 +20,12 @@ export function PhotoActions({ photo, onDeleted }: PhotoActionsProps) {
   const t = useT();
   const colors = useColors();
   const userId = useSession((state) => state.session?.user.id ?? '');
-  const role = useEvent(photo.eventId).data?.role ?? 'photographer';
+  const role = useEvent(photo.eventId).data?.role;
   const [correcting, setCorrecting] = useState(false);
-  if (!mayEditPhoto({ userId, role }, photo)) return null;
+  if (!mayEditPhoto({ userId, role: role ?? 'photographer' }, photo))
+    return (
+      role && <QuietText style={styles.note}>{t('gallery.notYours')}</QuietText>
+    );
   return (
     <View style={styles.row}>
       <PillButton
@@ -45,6 +49,7 @@ export function PhotoActions({ photo, onDeleted }: PhotoActionsProps) {
 }
 
 const styles = StyleSheet.create({
+  note: { textAlign: 'center' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,7 +9,7 @@ import { loadMore, MorePages } from '../common/more-pages';
 import { QueryState } from '../common/query-state';
 import { PhotoTile, TILE_MARGIN } from './photo-tile';
 
-const TILE_WIDTH = 140;
+const TILE_WIDTH = 125;
 
 interface PhotoGridProps {
   query: ReturnType<typeof useGallery>;
@@ -27,9 +27,10 @@ export function PhotoGrid({
 }: PhotoGridProps) {
   const openPhoto = useOpenPhoto();
   const refresh = usePullToRefresh(query.refetch);
+  const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(
-    3,
-    Math.floor(useWindowDimensions().width / TILE_WIDTH),
+    2,
+    Math.round(width / (TILE_WIDTH * Math.max(1, fontScale))),
   );
   return (
     <QueryState query={query}>

@@ -45,7 +45,6 @@ export function OrderList({
     list.current.scrollToOffset({
       offset,
       animated: true,
-      skipFirstItemOffset: true,
     });
   }, [date, loaded]);
 

@@ -1,0 +1,6 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+
+export const cardOptions: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+};
