@@ -1,6 +1,6 @@
 import { transformFile } from '@swc/core';
 import { build } from 'esbuild';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { tensorflowModels } from './build-models.mjs';
@@ -9,6 +9,14 @@ const here = fileURLToPath(new URL('.', import.meta.url));
 const workers = readdirSync(join(here, 'src'), { recursive: true }).filter(
   (file) => file.endsWith('.worker.ts'),
 );
+
+const contract = JSON.parse(
+  readFileSync(join(here, '../contract/package.json'), 'utf8'),
+);
+const contractPackages = Object.keys(contract.dependencies).map((name) => [
+  name,
+  fileURLToPath(import.meta.resolve(name)),
+]);
 
 await build({
   absWorkingDir: here,
@@ -19,9 +27,12 @@ await build({
   platform: 'node',
   target: 'node20',
   keepNames: true,
-  // The contract and TensorFlow.js are compiled in; every other package is loaded at run time.
+  // The contract, its packages and TensorFlow.js are compiled in; the rest is loaded at run time.
   packages: 'external',
-  alias: { '@event-photo-sales/contract': '../contract/src/index.ts' },
+  alias: {
+    '@event-photo-sales/contract': '../contract/src/index.ts',
+    ...Object.fromEntries(contractPackages),
+  },
   plugins: [
     tensorflowModels(join(here, 'dist/models')),
     {

@@ -23,6 +23,7 @@ module.exports = {
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
         caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
       },
     ],

@@ -27,6 +27,7 @@ const STEPS = {
       'backend/src',
       'backend/build.mjs',
       'backend/build-models.mjs',
+      'backend/build-models.mjs',
     ],
     output: 'backend/dist',
     command: 'node backend/build.mjs',

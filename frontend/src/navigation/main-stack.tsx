@@ -11,6 +11,7 @@ import { EventScreen } from '../screens/event-screen';
 import { PhotoScreen } from '../screens/photo-screen';
 import { PhotosScreen } from '../screens/photos-screen';
 import { QrScreen } from '../screens/qr-screen';
+import { cardOptions } from './card-options';
 import { MainTabs } from './main-tabs';
 import { navigationRef, type StackRoutes } from './routes';
 
@@ -47,7 +48,7 @@ export function MainStack() {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenOptions={cardOptions}
         screenLayout={({ children }) => (
           <Suspense fallback={<Loading />}>{children}</Suspense>
         )}

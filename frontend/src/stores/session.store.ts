@@ -7,6 +7,7 @@ import {
   wipeAccountStorage,
 } from '../services/account-storage';
 import { sessionVault } from '../services/session-vault';
+import { createTurns } from '../utils/in-turn';
 import { showToast, useToast } from './toast.store';
 
 interface SignedOut {
@@ -30,14 +31,8 @@ export const useIsDemo = (): boolean =>
 
 const become = (state: SessionState) => useSession.setState(state, true);
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** Stored state changes in order, so that a slow sign-out cannot erase the next sign-in. */
-export function inSessionTurn<T>(work: () => Promise<T>): Promise<T> {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+export const inSessionTurn = createTurns();
 
 const endListeners = new Set<() => unknown>();
 
