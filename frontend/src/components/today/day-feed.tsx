@@ -1,7 +1,14 @@
 import type { Day, FeedFilter, FeedItem } from '@event-photo-sales/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -84,6 +91,8 @@ export function DayFeed({
   const data = currency ? feed.data : undefined;
   const listId = [useLocalDay().timeZone, date, filter].join();
   const { rows, unseen, reveal } = useHeldFeed(data, listId, scrolled);
+  // The list lays out its rows before it paints: a frame without them shows the total sooner.
+  const painted = useDeferredValue(true, false);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [date]);
 
@@ -103,7 +112,7 @@ export function DayFeed({
       <FlashList
         ref={list}
         testID="day-feed"
-        data={rows}
+        data={painted ? rows : undefined}
         keyExtractor={feedKey}
         getItemType={(item) => item.kind}
         renderItem={({ item }) => (
