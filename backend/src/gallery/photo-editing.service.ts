@@ -79,6 +79,8 @@ export class PhotoEditingService {
         await this.vision.photosDeleted(photoIds);
         await this.webhooks.send('photos.deleted', { eventId, photoIds });
         this.live.changed('photo', eventId, photoIds[0]);
+        // Today's applause strip follows this topic, not the busier one above.
+        this.live.changed('event', eventId);
       }
       return outcome;
     });
