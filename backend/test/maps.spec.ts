@@ -201,24 +201,6 @@ test('a template is for one member of one event, and expires', async () => {
   expect(upstream.asked).toEqual([]);
 });
 
-test('the demo gets tiles of its own area only', async () => {
-  const withDemo = await startApi({ ...upstream.env, DEMO: 'true' });
-  try {
-    const demo = await withDemo.demo();
-    const { events } = await ok(demo.get('/events'));
-    const { id } = events.find(({ name }) => name === 'Trail des Crêtes');
-    const { tiles } = await ok(demo.get(`/events/${id}/map`));
-    const get = (place) =>
-      withDemo.nobody.get(
-        fillTemplate(tiles.template, tileAt(place, 'aerial', 15)),
-      );
-    await get(ANNECY).expect(200);
-    await get([48.85, 2.35]).expect(404);
-  } finally {
-    await withDemo.stop();
-  }
-});
-
 test('a tile is fetched once however many ask, and so is its absence', async () => {
   const tile = unseenTile();
   await Promise.all(
@@ -295,4 +277,23 @@ test('the cache stays within its limit, and keeps the newest tiles', async () =>
   });
   await race.get(tiles.at(-1));
   expect(upstream.asked).toHaveLength(25);
+});
+
+// Last, because Passport's one registry then belongs to this second API.
+test('the demo gets tiles of its own area only', async () => {
+  const withDemo = await startApi({ ...upstream.env, DEMO: 'true' });
+  try {
+    const demo = await withDemo.demo();
+    const { events } = await ok(demo.get('/events'));
+    const { id } = events.find(({ name }) => name === 'Trail des Crêtes');
+    const { tiles } = await ok(demo.get(`/events/${id}/map`));
+    const get = (place) =>
+      withDemo.nobody.get(
+        fillTemplate(tiles.template, tileAt(place, 'aerial', 15)),
+      );
+    await get(ANNECY).expect(200);
+    await get([48.85, 2.35]).expect(404);
+  } finally {
+    await withDemo.stop();
+  }
 });
