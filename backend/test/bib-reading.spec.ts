@@ -1,7 +1,4 @@
-import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
 import sql from 'sql-template-tag';
 import { PhotoFiles } from '../src/photos/photo-files';
 import { PhotoTagsService } from '../src/photos/photo-tags.service';
@@ -9,23 +6,20 @@ import { BibReadingService } from '../src/vision/bib-reading.service';
 import { bibPhoto } from './support/bib-photo';
 import { ok } from './support/clients';
 import { eventually } from './support/eventually';
+import { startReceiver } from './support/receiver';
 import { useApi } from './support/test-api';
 import { holdModels, online, upload, withScript } from './support/vision';
 
 jest.setTimeout(180_000);
 
-const hooks = [];
-const website = createServer(async (request, response) => {
-  hooks.push(await json(request));
-  response.end();
-});
-const env = { WEBHOOK_URL: '' };
+let website;
+const env = {};
 beforeAll(async () => {
-  await once(website.listen(0, '127.0.0.1'), 'listening');
-  env.WEBHOOK_URL = `http://127.0.0.1:${website.address().port}`;
+  website = await startReceiver();
+  Object.assign(env, website.env, { LOG_LEVEL: 'silent' });
 });
 const api = useApi(env);
-afterAll(() => void website.close().closeAllConnections());
+afterAll(() => website.stop());
 
 const onlineEvents = (id) =>
   api.db.rows(
@@ -48,7 +42,7 @@ describe('reading bibs', () => {
     });
     expect(await onlineEvents(photo.id)).toHaveLength(1);
     await eventually(() =>
-      expect(hooks).toContainEqual(
+      expect(website.taken).toContainEqual(
         expect.objectContaining({
           type: 'photo.online',
           data: { eventId, photoId: photo.id, bibs },

@@ -11,12 +11,12 @@ import { ModelProcess } from './model-process';
 import type { FaceRead } from './vision-tasks';
 
 /** Of an event `e`. The demo's photos are drawings. */
-export const MATCHING_IS_ON = sql`(e.face_matching and not starts_with(e.id, ${DEMO_PREFIX}))`;
+export const IS_SCANNED = sql`(e.face_matching and not starts_with(e.id, ${DEMO_PREFIX}))`;
 
 /** The event's photos, as `p`, whose faces are still to be found. */
 export const unscannedPhotos = (eventId: string): Sql => sql`
   from photos p join events e on e.id = p.event_id
-  where e.id = ${eventId} and ${MATCHING_IS_ON} and p.status <> 'deleted'
+  where e.id = ${eventId} and ${IS_SCANNED} and p.status <> 'deleted'
     and not exists (select from face_scans where photo_id = p.id)`;
 
 /** Keeps the faces of an event's photos for as long as it has face matching. */
@@ -49,7 +49,7 @@ export class FaceIndexService implements OnApplicationBootstrap {
   /** In an open transaction, for the events `e` that meet the condition. */
   async request(which: Sql): Promise<void> {
     const events = await this.db.rows<{ id: string }>(
-      sql`select e.id from events e where ${which} and ${MATCHING_IS_ON}`,
+      sql`select e.id from events e where ${which} and ${IS_SCANNED}`,
     );
     for (const { id } of events)
       await this.queue.send({ eventId: id }, { singletonKey: randomUUID() });

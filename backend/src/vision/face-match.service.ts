@@ -15,7 +15,7 @@ import { Database } from '../database/database';
 import { PhotoReader } from '../photos/photo-reader';
 import { PhotoTagsService } from '../photos/photo-tags.service';
 import { faceDistance, SAME_FACE } from './face-descriptor';
-import { MATCHING_IS_ON, unscannedPhotos } from './face-index.service';
+import { IS_SCANNED, unscannedPhotos } from './face-index.service';
 
 const PAGE = 1_000;
 
@@ -93,8 +93,8 @@ export class FaceMatchService {
     }>(sql`
       select e.id as "eventId",
         case
-          when not ${MATCHING_IS_ON} then 'off'
-          when p.status = 'deleted' or exists (select from face_scans where photo_id = p.id) then 'ready'
+          when not e.face_matching then 'off'
+          when not ${IS_SCANNED} or p.status = 'deleted' or exists (select from face_scans where photo_id = p.id) then 'ready'
           else 'pending'
         end as matching
       from photos p join events e on e.id = p.event_id where p.id = ${photoId}`);

@@ -2,6 +2,7 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { constants, getPriority, setPriority } from 'node:os';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
+import { log } from '../common/log';
 import { BACKEND_DIR } from '../paths';
 import type { TaskReply, TaskRequest, TaskResults } from './vision-tasks';
 
@@ -18,10 +19,6 @@ export class ModelProcess {
   private child?: ChildProcess;
   private idle?: NodeJS.Timeout;
   private closed = false;
-
-  get pid(): number | undefined {
-    return this.child?.pid;
-  }
 
   run<Task extends keyof TaskResults>(
     task: Task,
@@ -80,6 +77,7 @@ export class ModelProcess {
         child.pid,
         Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
       );
+    log.debug({ modelPid: child.pid }, 'Started the model process');
     return child;
   }
 

@@ -34,7 +34,7 @@ const faceReader = lazy(async () =>
 const bibsIn = async (picture: Picture) =>
   findBibs(await textReader(), peopleFinder, picture);
 const peopleIn = async (picture: Picture) =>
-  (await peopleFinder()).find(picture);
+  (await peopleFinder()).findAll(picture);
 
 const TASKS: {
   [Task in keyof TaskResults]: (picture: Picture) => Promise<TaskResults[Task]>;

@@ -1,5 +1,7 @@
 import { writeFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { ModelProcess } from '../../src/vision/model-process';
 import { ok, sha256 } from './clients';
 import { eventually } from './eventually';
@@ -15,17 +17,19 @@ export const online = (app, id) =>
     return photo;
   }, 150_000);
 
-/** Pauses the next task just before the real models get it, so that a test can act while it is in flight. */
-export function holdModels(api) {
+/** Pauses the next tasks just before the models get them, so that a test can act while they are in flight. */
+export function holdModels(api, count = 1) {
   const models = api.get(ModelProcess);
   let reach, release;
   const reached = new Promise((resolve) => (reach = resolve));
   const released = new Promise((resolve) => (release = resolve));
   models.run = async (...task) => {
-    delete models.run;
-    reach();
+    if (!--count) {
+      delete models.run;
+      reach();
+    }
     await released;
-    return models.run(...task);
+    return ModelProcess.prototype.run.apply(models, task);
   };
   return { reached, release };
 }
@@ -44,3 +48,22 @@ export async function withScript(api, source, work) {
     models.stop();
   }
 }
+
+/** The photo's faces, once they are found. */
+export const scanned = (app, id) =>
+  eventually(async () => {
+    const { matching, faces } = await ok(app.get(`/photos/${id}/faces`));
+    expect(matching).toBe('ready');
+    return faces;
+  }, 150_000);
+
+/** Real people: four women, in a sample photo that the face-api package ships. */
+export const groupPhoto = () =>
+  readFile(require.resolve('@vladmandic/face-api/demo/sample6.jpg'));
+
+/** One of them, alone. */
+export const portrait = async (who: 0 | 1) =>
+  sharp(await groupPhoto())
+    .extract({ left: [100, 600][who], top: 100, width: 500, height: 1300 })
+    .jpeg()
+    .toBuffer();

@@ -1,5 +1,5 @@
 import type { PhotoAnalysis } from '@event-photo-sales/contract';
-import { around, heightOf, holds, toBox, union, widen } from './area';
+import { around, heightOf, holds, toBox, union, widen, widthOf } from './area';
 import type { NumberRead } from './number-reader';
 import { MOST_PEOPLE, type Person } from './people-finder';
 import { type Picture, pointIn } from './picture';
@@ -40,13 +40,13 @@ export async function analyse(
     ...bibs.map(cardOf),
   ];
   return {
-    tilt: await findTilt(
-      picture,
-      people.map(({ body }) => body),
-    ),
+    tilt: await findTilt(picture, people),
     blurry: await isBlurry(
       picture,
-      runners.map(({ core }) => core),
+      runners.flatMap(({ core, head }) => [
+        core,
+        widen(head, -widthOf(head) / 5, -heightOf(head) / 5),
+      ]),
     ),
     runners: framed
       ? toBox(

@@ -4,12 +4,19 @@ import { MOST_PEOPLE, type PeopleFinder } from './people-finder';
 import { part, type Picture } from './picture';
 import type { TextReader } from './text-reader';
 
-const WHOLE_EDGE = 960;
 const TORSO_EDGE = 288;
 /** Bounds the time spent on a photo of a results board. */
 const MOST_LINES = 60;
 const LEAST_CONFIDENCE = 0.3;
 const SURE = 0.85;
+
+/** A small photo is enlarged, since the detector misses digits of a few pixels. */
+const searchEdge = ({ width, height }: Picture) =>
+  Math.max(960, width * 0.6, height * 0.6);
+
+/** The rest of the number may lie outside the picture. */
+const isCutOff = (picture: Picture, { frame }: NumberRead) =>
+  Math.min(frame.x, picture.width - frame.x) < frame.width / 2;
 
 async function numbersIn(reader: TextReader, picture: Picture, edge: number) {
   const lines = (await reader.find(picture, edge))
@@ -18,7 +25,8 @@ async function numbersIn(reader: TextReader, picture: Picture, edge: number) {
   const reads: NumberRead[] = [];
   for (const line of lines) {
     const read = await readNumber(reader, picture, line);
-    if (read && read.confidence >= LEAST_CONFIDENCE) reads.push(read);
+    if (read && read.confidence >= LEAST_CONFIDENCE && !isCutOff(picture, read))
+      reads.push(read);
   }
   return reads;
 }
@@ -40,13 +48,12 @@ const mayBeScenery = (picture: Picture, { digits, frame }: NumberRead) =>
   frame.y < picture.height / 4 ||
   onBlack(picture, frame);
 
-/** The rest of the number may lie outside the photo. */
-const isCutOff = (picture: Picture, { frame }: NumberRead) =>
-  Math.min(frame.x, picture.width - frame.x) < frame.width / 2;
-
-/** A worse read of the same bib, or the small print beside it. */
+/** A part of the same bib, the small print beside it, or a worse read of it. */
 function yieldsTo(read: NumberRead, other: NumberRead): boolean {
   const gap = distance(read.frame, other.frame);
+  if (read.digits !== other.digits && other.digits.includes(read.digits))
+    return gap < other.frame.width && other.confidence >= read.confidence / 2;
+  if (read.digits.includes(other.digits)) return false;
   if (read.frame.height < other.frame.height * 0.65)
     return gap < other.frame.width && other.confidence >= SURE;
   return gap < other.frame.height / 2 && other.confidence > read.confidence;
@@ -61,7 +68,7 @@ export async function findBibs(
   peopleFinder: () => Promise<PeopleFinder>,
   picture: Picture,
 ): Promise<NumberRead[]> {
-  let reads = await numbersIn(reader, picture, WHOLE_EDGE);
+  let reads = await numbersIn(reader, picture, searchEdge(picture));
   const suspects = reads.filter((read) => mayBeScenery(picture, read));
   const sure = reads.filter(
     (read) => read.confidence >= SURE && !suspects.includes(read),
@@ -81,8 +88,5 @@ export async function findBibs(
         reads.push(...(await numbersOn(reader, picture, torso)));
     }
   }
-  return reads.filter(
-    (read) =>
-      !isCutOff(picture, read) && !reads.some((other) => yieldsTo(read, other)),
-  );
+  return reads.filter((read) => !reads.some((other) => yieldsTo(read, other)));
 }

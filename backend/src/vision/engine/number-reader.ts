@@ -9,13 +9,13 @@ export interface NumberRead {
   frame: Frame;
 }
 
-/** Margins around the detected core, and how much to widen narrow digits. */
+/** Margins around the detected core, how much to widen narrow digits, and the votes that end the search. */
 const LOOKS = [
-  { across: 3, down: 2, stretch: 1.5 },
-  { across: 4.5, down: 1.6, stretch: 1.1 },
-  { across: 2, down: 1.5, stretch: 1.9 },
+  { across: 3, down: 2, stretch: 1.5, enough: 0.99 },
+  { across: 4.5, down: 1.6, stretch: 1.1, enough: 1.7 },
+  { across: 2, down: 1.5, stretch: 1.9, enough: 0 },
 ];
-const LONGEST_SHAPE = 8;
+const LONGEST_SHAPE = 7;
 
 /** Up to six digits, perhaps after a wave's letter. A time, a date or "10K" is none. */
 export const digitsIn = (text: string): string | undefined =>
@@ -34,7 +34,7 @@ function padded(core: Frame, across: number, down: number): Frame {
   };
 }
 
-/** Reads a line of text as a number, looking again until two looks agree. */
+/** Reads a line of text as a number, looking again while in doubt. */
 export async function readNumber(
   reader: TextReader,
   picture: Picture,
@@ -43,13 +43,13 @@ export async function readNumber(
   if (core.width > core.height * LONGEST_SHAPE) return;
   const votes = new Map<string, number>();
   let looks = 0;
-  for (const { across, down, stretch } of LOOKS) {
+  for (const { across, down, stretch, enough } of LOOKS) {
     const frame = padded(core, across, down);
     const { text, confidence } = await reader.read(picture, frame, stretch);
     if (!looks++ && text.replace(/\D/g, '').length * 2 <= text.length) return;
     const digits = digitsIn(text);
     if (digits) votes.set(digits, (votes.get(digits) ?? 0) + confidence);
-    if (Math.max(...votes.values()) > 1.8) break;
+    if (Math.max(...votes.values()) >= enough) break;
   }
   const [best] = [...votes].sort((a, b) => b[1] - a[1]);
   return (

@@ -61,10 +61,14 @@ export async function scaled(
 /** The whole pixels of an area that lies in the picture. */
 export function part(picture: Picture, area: Area): Picture {
   const [left, top] = [Math.floor(area.left), Math.floor(area.top)];
-  const width = Math.max(2, Math.floor(widthOf(area)));
-  const height = Math.max(2, Math.floor(heightOf(area)));
-  const [x, y] = [left + width / 2, top + height / 2];
-  return cut(picture, { x, y, width, height, angle: 0 }, width, height);
+  const width = Math.max(1, Math.floor(widthOf(area)));
+  const height = Math.max(1, Math.floor(heightOf(area)));
+  const data = new Uint8Array(width * height * 3);
+  for (let row = 0; row < height; row++) {
+    const start = ((top + row) * picture.width + left) * 3;
+    data.set(picture.data.subarray(start, start + width * 3), row * width * 3);
+  }
+  return { data, width, height };
 }
 
 /** The point that lies `across` and `down` a frame, from -0.5 to 0.5. */

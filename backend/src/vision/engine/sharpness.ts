@@ -1,8 +1,8 @@
 import type { Area } from './area';
 import { brightness, type Picture } from './picture';
 
-/** The share of an edge's rise that its steepest pixel makes, below which it is blurred. */
-export const SOFTEST = 0.235;
+/** The share of an edge's rise that one pixel makes. This much is a blur of about 1.5 pixels. */
+const SOFTEST = 0.235;
 const EDGE_PIXELS = 6;
 const LEAST_CONTRAST = 10;
 const TILES = 4;
@@ -14,7 +14,7 @@ const DIRECTIONS = [
 ] as const;
 
 /** In the softest direction, since motion blurs one only. Unset where there is no edge to judge. */
-export function crispness(
+function crispness(
   grey: Buffer,
   width: number,
   area: Area,

@@ -3,7 +3,7 @@ import { blobs } from './blobs';
 import type { Frame } from './picture';
 
 const TEXT_PIXEL = 0.2;
-const FEWEST_PIXELS = 24;
+const FEWEST_PIXELS = 48;
 const STEEPEST = Math.PI / 4;
 
 /** The smallest rectangle around the points, tried every two degrees. */
