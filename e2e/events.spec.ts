@@ -94,10 +94,12 @@ test("a demo race's QR code opens a page, and its visibility stays", async ({
   await button(page, 'Trail des Crêtes').first().click();
   await page.getByRole('radio', { name: 'Unlisted' }).click();
   await expect(page.getByText('Not available in demo')).toBeVisible();
+  const opening = page.context().waitForEvent('page');
+  await button(page, /Open$/).click();
+  const gallery = await opening;
+  await expect(gallery.locator('body')).toContainText('Trail des Crêtes');
   await button(page, 'Show QR code').click();
-  await expect.poll(() => scan(page)).toContain(api.url);
-  await page.goto(await scan(page));
-  await expect(page.locator('body')).toContainText('Trail des Crêtes');
+  await expect.poll(() => scan(page)).toBe(gallery.url());
 });
 
 test('folding and unfolding keep the chosen race', async ({ page, api }) => {

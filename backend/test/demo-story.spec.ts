@@ -7,6 +7,7 @@ import {
 } from '@event-photo-sales/contract';
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { DEMO_USER_ID } from '../src/common/demo-ids';
 import { faceOf, paint } from '../src/demo/art/picture';
 import { PICTURE } from '../src/demo/art/shot';
 import { times } from '../src/demo/dice';
@@ -79,6 +80,19 @@ test('the turn of the calendar changes no sale of the last 24 hours', () => {
         .map(({ id }) => id)
         .sort();
     expect(recent(midnight)).toEqual(recent(midnight - 1));
+  }
+});
+
+test("no zone's today holds money of a race that the user organizes", () => {
+  // Seven fortnights: each of the season's races is once the latest.
+  for (const day of times(98, (index) => addDays('2027-06-01', index))) {
+    const now = dayBounds(day, DEMO_ZONE).start;
+    const late = calendarAt(now)
+      .slice(0, 5)
+      .filter(({ roles }) => roles[DEMO_USER_ID] === 'organizer')
+      .flatMap((race) => scriptOf(race))
+      .filter(({ at }) => at >= now - DAY_MS);
+    expect([day, late]).toEqual([day, []]);
   }
 });
 

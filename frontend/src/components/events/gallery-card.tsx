@@ -1,11 +1,11 @@
 import { type RaceEvent, VISIBILITIES } from '@event-photo-sales/contract';
-import { openURL } from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 import { useSetVisibility } from '../../hooks/event-queries';
 import { useT } from '../../i18n/locale';
 import { fullAddress } from '../../services/event-service';
 import { shareLink } from '../../services/link-sharing';
+import { openLink } from '../../services/open-link';
 import { showFailure, showToast } from '../../stores/toast.store';
 import { space } from '../../styles/theme';
 import { Card } from '../common/card';
@@ -63,7 +63,7 @@ export function GalleryCard({ event }: GalleryCardProps) {
         </PillButton>
         <PillButton
           icon="open-in-new"
-          onPress={() => openURL(address).catch(showFailure)}
+          onPress={() => openLink(address).catch(showFailure)}
         >
           {t('events.openGallery')}
         </PillButton>
