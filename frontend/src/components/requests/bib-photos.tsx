@@ -55,7 +55,11 @@ export function BibPhotos({ query, onOpen }: BibPhotosProps) {
       })}
       onPress={() => onOpen(photo)}
     >
-      <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+      <PhotoImage
+        photo={photo}
+        contentPosition="top"
+        style={StyleSheet.absoluteFill}
+      />
       {index === SHOWN - 1 && total > SHOWN && (
         <Text
           variant="labelLarge"

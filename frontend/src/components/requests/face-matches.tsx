@@ -43,7 +43,9 @@ export function FaceMatches({ request, face, onDone }: FaceMatchesProps) {
         />
         <FaceDisc photo={request.photo} box={face.box} />
         <Text role="heading" variant="titleMedium" style={styles.title}>
-          {t('requests.face.title')}
+          {chosen.length
+            ? t('requests.face.tag', { count: chosen.length, bib })
+            : t('requests.face.title')}
         </Text>
       </View>
       <QueryState query={query}>
@@ -68,7 +70,7 @@ export function FaceMatches({ request, face, onDone }: FaceMatchesProps) {
                   disabled={tagging.isPending || !chosen.length}
                   onPress={() => tagging.mutate(chosen, { onSuccess: onDone })}
                 >
-                  {t('requests.face.tag', { count: chosen.length, bib })}
+                  {t('requests.face.confirm')}
                 </PillButton>
               </>
             ) : (

@@ -83,6 +83,7 @@ export function OpenRequest({
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1 },
+  // Any wider, and the photos would push the buttons out of sight.
+  pane: { flex: 1, maxWidth: 520 },
   content: { paddingRight: space.md, paddingBottom: space.md },
 });

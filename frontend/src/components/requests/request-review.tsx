@@ -22,6 +22,12 @@ import { PhotoCaption } from './photo-caption';
 import { RingedPhoto } from './ringed-photo';
 import { SquareTile } from './square-tile';
 
+const COLUMN_TITLE = {
+  variant: 'labelLarge',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.3,
+} as const;
+
 interface RequestReviewProps {
   request: RunnerRequest;
   detail: UseQueryResult<RequestDetail>;
@@ -60,9 +66,7 @@ export function RequestReview({
     <>
       <View style={styles.pair}>
         <View style={styles.claimed}>
-          <Text variant="labelLarge" numberOfLines={1}>
-            {t('requests.claimed')}
-          </Text>
+          <Text {...COLUMN_TITLE}>{t('requests.claimed')}</Text>
           {deleted ? (
             <SquareTile>
               <Icon name="image-off-outline" color={colors.onSurfaceVariant} />
@@ -85,9 +89,7 @@ export function RequestReview({
           )}
         </View>
         <View style={styles.known}>
-          <Text variant="labelLarge" numberOfLines={1}>
-            {t('requests.bibPhotos', { bib })}
-          </Text>
+          <Text {...COLUMN_TITLE}>{t('requests.bibPhotos', { bib })}</Text>
           <BibPhotos query={detail} onOpen={open} />
         </View>
       </View>

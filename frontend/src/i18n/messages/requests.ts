@@ -62,6 +62,7 @@ export const requests = defineMessages(
         other: '%{count} photos are not searched yet.',
       },
       again: 'Search again',
+      confirm: 'Confirm',
       tag: {
         one: 'Tag %{count} other photo with bib %{bib}',
         other: 'Tag %{count} other photos with bib %{bib}',
@@ -136,6 +137,7 @@ export const requests = defineMessages(
         other: '%{count} photos restent à analyser.',
       },
       again: 'Relancer la recherche',
+      confirm: 'Confirmer',
       tag: {
         one: 'Attribuer le dossard %{bib} à %{count} autre photo',
         other: 'Attribuer le dossard %{bib} à %{count} autres photos',
