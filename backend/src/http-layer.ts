@@ -8,12 +8,23 @@ import {
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { existsSync } from 'node:fs';
+import type { IncomingMessage } from 'node:http';
 import { ErrorFilter } from './common/error.filter';
 import { JsonBodyInterceptor } from './common/json-body.interceptor';
 import { log } from './common/log';
 import { validationPipe } from './common/validation';
 import { WEB_BUILD_DIR } from './paths';
 import type { Settings } from './settings/settings';
+
+/**
+ * For a reply that comes before its request's body has. Closing on unread bytes
+ * resets the connection, and a client that reads only once it has sent
+ * everything would lose the reply. So only our side is closed.
+ */
+function discardRest(request: IncomingMessage): void {
+  const { socket } = request.resume();
+  socket.destroySoon = () => socket.end();
+}
 
 export function createAdapter(settings: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
@@ -36,6 +47,10 @@ export function createAdapter(settings: Settings): FastifyAdapter {
       .header('x-content-type-options', 'nosniff')
       .header('cache-control', 'no-store');
     done();
+  });
+  fastify.addHook('onSend', ({ raw }, _reply, payload, done) => {
+    if (!raw.complete) discardRest(raw);
+    done(null, payload);
   });
   fastify.addHook(
     'onResponse',

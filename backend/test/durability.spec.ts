@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import fs from 'node:fs';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import { openEmbeddedPostgres } from '../src/database/embedded-postgres';
@@ -125,6 +127,15 @@ onEmbedded('a second process on the embedded database is refused', async () => {
     'Another process is using the embedded database',
   );
   expect((await api.nobody.get('/health')).status).toBe(200);
+});
+
+test('a busy port is named, with what to do', async () => {
+  const taken = createServer().listen(0, '127.0.0.1');
+  await once(taken, 'listening');
+  const { port } = taken.address();
+  await expect(start({ PORT: String(port) }))
+    .rejects.toThrow(`error: Port ${port} is in use`)
+    .finally(() => taken.close());
 });
 
 onEmbedded('the embedded database syncs each commit to disk', async () => {

@@ -135,6 +135,9 @@ test('a fault in a list names its place', async () => {
 
 test('bodies that are broken, too deep or too large are refused', async () => {
   const send = (text) => api.nobody.post('/auth/login').type('json').send(text);
+  expect((await send('{}').type('form')).body.message).toMatch(
+    'Content-Type: application/json',
+  );
   expect((await send('{"email":')).body.message).toBe(
     'The body is not valid JSON',
   );

@@ -189,6 +189,13 @@ export const BooleanField = (options?: FieldOptions) =>
     options,
   );
 
+const NESTED_LISTS = Symbol('nested lists');
+
+export const nestedListsOf = (
+  owner: object,
+): { field: string; type: Class; maxLength: number }[] =>
+  Reflect.getMetadata(NESTED_LISTS, owner) ?? [];
+
 export const NestedField = (type: Class, options: FieldOptions = {}) =>
   applyDecorators(
     Field(
@@ -201,4 +208,10 @@ export const NestedField = (type: Class, options: FieldOptions = {}) =>
     ),
     Type(() => type),
     ValidateNested(),
+    (target: object, field?: string | symbol) => {
+      if (!options.list) return;
+      const list = { field, type, maxLength: options.list };
+      const lists = [...nestedListsOf(target.constructor), list];
+      Reflect.defineMetadata(NESTED_LISTS, lists, target.constructor);
+    },
   );

@@ -7,18 +7,10 @@ import {
 import type { FastifyRequest } from 'fastify';
 import readBody from 'raw-body';
 import { ApiError } from './api-error';
+import { requireModestShape } from './json-shape';
 
 const APP_LIMIT_MB = 1;
 const WEBSITE_LIMIT_MB = 20;
-const MAX_DEPTH = 8;
-
-function tooDeep(value: unknown, depth = 0): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return (
-    depth >= MAX_DEPTH ||
-    Object.values(value).some((child) => tooDeep(child, depth + 1))
-  );
-}
 
 async function readJson(request: FastifyRequest): Promise<unknown> {
   const megabytes = request.routeOptions.url?.startsWith('/website/')
@@ -31,12 +23,12 @@ async function readJson(request: FastifyRequest): Promise<unknown> {
   };
   const text = await readBody(request.raw, options).catch(
     (error: readBody.RawBodyError) => {
-      request.raw.resume();
       throw error.status === 413
         ? new ApiError('too_large', `The body is over ${megabytes} MB`)
         : error;
     },
   );
+  requireModestShape(text);
   let body: unknown;
   try {
     body = JSON.parse(text || '{}');
@@ -45,11 +37,6 @@ async function readJson(request: FastifyRequest): Promise<unknown> {
   }
   if (typeof body !== 'object' || Array.isArray(body))
     throw new ApiError('invalid', 'The body must be a JSON object');
-  if (tooDeep(body))
-    throw new ApiError(
-      'invalid',
-      `The body is nested over ${MAX_DEPTH} levels deep`,
-    );
   return body;
 }
 

@@ -8,7 +8,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Viewer } from '../access/access.decorator';
-import { ApiError } from '../common/api-error';
+import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { Jobs } from '../jobs/jobs';
@@ -37,9 +37,7 @@ export class LocationsService {
     // A phone whose clock runs fast must not outrank its later positions.
     const takenAt = new Date(Math.min(Date.parse(at), now));
     return this.db.transaction(async () => {
-      const { endsAt } = (await this.db.row<{ endsAt: Date }>(
-        sql`select ends_at as "endsAt" from events where id = ${eventId}`,
-      ))!;
+      const { endsAt } = await this.holdMember(eventId, id);
       if (endsAt.getTime() <= now)
         throw new ApiError('event_ended', 'The event has ended');
       const stored = await this.db.run(sql`
@@ -55,6 +53,7 @@ export class LocationsService {
 
   stop(eventId: string, userId: string): Promise<void> {
     return this.db.transaction(async () => {
+      await this.holdMember(eventId, userId);
       await this.db.run(sql`
         insert into location_shares (event_id, user_id, at) values (${eventId}, ${userId}, ${new Date(this.clock.now())})
         on conflict (event_id, user_id) do update set lat = null, lng = null, at = excluded.at`);
@@ -79,6 +78,18 @@ export class LocationsService {
     return this.db.run(
       sql`delete from location_shares s where ${this.lapsed()}`,
     );
+  }
+
+  /** The website may have removed them since the access check. From here, that waits. */
+  private async holdMember(
+    eventId: string,
+    userId: string,
+  ): Promise<{ endsAt: Date }> {
+    const event = await this.db.row<{ endsAt: Date }>(sql`
+      select e.ends_at as "endsAt" from members m join events e on e.id = m.event_id
+      where m.event_id = ${eventId} and m.user_id = ${userId} for key share of m`);
+    if (!event) throw notFound('event');
+    return event;
   }
 
   /** The event is over, or the session that shared has ended. */

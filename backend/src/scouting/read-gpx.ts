@@ -5,6 +5,7 @@ import { ApiError } from '../common/api-error';
 
 export const MAX_COURSE_POINTS = 100_000;
 const MAX_DEPTH = 32;
+const MAX_TAG_LENGTH = 1_000_000;
 const CHUNK_LENGTH = 2 ** 16;
 
 export const isPoint = (value: unknown): value is LatLng =>
@@ -43,6 +44,8 @@ export async function readGpx(text: string): Promise<LatLng[]> {
   };
   for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
     parser.write(text.slice(start, start + CHUNK_LENGTH));
+    if (parser.position - parser.startTagPosition > MAX_TAG_LENGTH)
+      throw refusal(`a tag and its text are over ${MAX_TAG_LENGTH} characters`);
     // Sales keep flowing while a long file is read.
     await setImmediate();
   }
