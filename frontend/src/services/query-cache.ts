@@ -41,7 +41,7 @@ export const createQueryClient = (): QueryClient =>
         gcTime: Infinity,
         retry: (failures, error) => failures < 1 && toFailure(error).transient,
       },
-      mutations: { networkMode: 'always', onError: showFailure },
+      mutations: { networkMode: 'always', gcTime: 0, onError: showFailure },
     },
   });
 
