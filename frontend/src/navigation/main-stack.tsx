@@ -7,6 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, Suspense } from 'react';
 import { useTheme } from 'react-native-paper';
 import { Loading } from '../components/common/query-state';
+import { Screen } from '../components/common/screen';
 import { EventScreen } from '../screens/event-screen';
 import { PhotoScreen } from '../screens/photo-screen';
 import { PhotosScreen } from '../screens/photos-screen';
@@ -50,7 +51,15 @@ export function MainStack() {
       <Stack.Navigator
         screenOptions={cardOptions}
         screenLayout={({ children }) => (
-          <Suspense fallback={<Loading />}>{children}</Suspense>
+          <Suspense
+            fallback={
+              <Screen stacked title="">
+                <Loading />
+              </Screen>
+            }
+          >
+            {children}
+          </Suspense>
         )}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />

@@ -54,6 +54,8 @@ export function MainTabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarBadgeStyle: {
+          fontFamily: fonts.labelSmall.fontFamily,
+          fontSize: 11,
           backgroundColor: colors.activeTab,
           color: colors.surface,
         },

@@ -1,4 +1,8 @@
-import type { Photo, PhotoLinks } from '@event-photo-sales/contract';
+import type {
+  Photo,
+  PhotoFilter,
+  PhotoLinks,
+} from '@event-photo-sales/contract';
 import {
   createNavigationContainerRef,
   type NavigatorScreenParams,
@@ -24,7 +28,13 @@ export type StackRoutes = {
   Qr: OfEvent;
   Photos: OfEvent;
   /** The full-screen viewer, opened on `photoId` among `photoIds`. */
-  Photo: { photoId: string; photoIds?: string[]; known?: KnownPhoto[] };
+  Photo: {
+    photoId: string;
+    photoIds?: string[];
+    known?: KnownPhoto[];
+    /** The grid that it was opened from, to go on past the loaded photos. */
+    gallery?: OfEvent & { filter: PhotoFilter; search?: number };
+  };
   Upload: OfEvent;
   Scouting: OfEvent;
   MyDay: OfEvent;
