@@ -2,7 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { shelf } from '../services/upload/device/shelf';
 import { openUploads } from '../services/upload/running-queue';
+import type { UploadState } from '../services/upload/upload-list';
+import type { UploadQueue } from '../services/upload/upload-queue';
 import { useSession } from '../stores/session.store';
+
+const REDRAW_MS = 200;
 
 export function useUploadQueue() {
   const userId = useSession((state) => state.session?.user.id);
@@ -13,6 +17,27 @@ export function useUploadQueue() {
     structuralSharing: false,
     meta: { store: 'never' },
   });
+}
+
+/** The list changes several times for each photo: drawing every change would hold the queue back. */
+export function useUploadState({ list }: UploadQueue): UploadState {
+  const [state, setState] = useState(list.state);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const redrawSoon = () => {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        setState(list.state);
+      }, REDRAW_MS);
+    };
+    redrawSoon();
+    const unsubscribe = list.store.subscribe(redrawSoon);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [list]);
+  return state;
 }
 
 /** An address for that file of the queue, for as long as it is shown. */

@@ -13,7 +13,7 @@ import {
 import type { UploadQueue } from '../../services/upload/upload-queue';
 import { useIsDemo } from '../../stores/session.store';
 import { showToast } from '../../stores/toast.store';
-import { space, useColors } from '../../styles/theme';
+import { HEADING_MAX_SCALE, space, useColors } from '../../styles/theme';
 import { PillButton } from '../common/pill-button';
 import { Meter } from '../events/meter';
 
@@ -79,7 +79,12 @@ export function SendBar({
       ]}
     >
       {summary !== '' && (
-        <Text role="status" variant="bodyMedium" style={styles.summary}>
+        <Text
+          role="status"
+          maxFontSizeMultiplier={HEADING_MAX_SCALE}
+          variant="bodyMedium"
+          style={styles.summary}
+        >
           {summary}
         </Text>
       )}

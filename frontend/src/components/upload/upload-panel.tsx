@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useUploadState } from '../../hooks/upload-queries';
 import { useOpenPhoto } from '../../hooks/use-open-photo';
 import { useTwoPanes } from '../../hooks/use-two-panes';
 import { useT } from '../../i18n/locale';
@@ -35,7 +35,7 @@ export function UploadPanel({ queue, eventId, onSeePhotos }: UploadPanelProps) {
   const twoPanes = useTwoPanes();
   const openPhoto = useOpenPhoto();
   const online = useConnection((connection) => connection.online);
-  const state = useStore(queue.list.store);
+  const state = useUploadState(queue);
   const items = state.items.filter((item) => item.eventId === eventId);
   const [previewId, setPreviewId] = useState<string>();
   const previewed = items.find(

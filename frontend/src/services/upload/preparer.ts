@@ -26,6 +26,8 @@ import { analysePhoto, findOnline } from './upload-service';
 
 /** Marks show as they are found, without a request for each photo. */
 const HASHES_PER_CHECK = 50;
+/** A screenful does not wait for a thousand others to be hashed. */
+const FIRST_PREVIEWS = 10;
 
 /** Takes picked photos to their previews: hash, check, analyse, render. */
 export class Preparer {
@@ -47,17 +49,20 @@ export class Preparer {
     );
     if (unchecked.length >= (unhashed ? HASHES_PER_CHECK : 1))
       return () => this.check(unchecked);
-    if (unhashed) return this.task(unhashed, () => this.hash(unhashed));
 
-    const doable = waiting.filter((item) =>
-      needsAnalysis(item, state) ? online : !isReady(item, state),
+    const doable = (
+      unhashed ? waiting.slice(0, FIRST_PREVIEWS) : waiting
+    ).filter(
+      (item) =>
+        item.sha256 &&
+        (item.checked || !online) &&
+        (needsAnalysis(item, state) ? online : !isReady(item, state)),
     );
     const item = doable.find(({ state }) => state === 'queued') ?? doable[0];
-    return (
-      item &&
-      this.task(item, () =>
-        needsAnalysis(item, state) ? this.analyse(item) : this.render(item),
-      )
+    if (!item)
+      return unhashed && this.task(unhashed, () => this.hash(unhashed));
+    return this.task(item, () =>
+      needsAnalysis(item, state) ? this.analyse(item) : this.render(item),
     );
   }
 

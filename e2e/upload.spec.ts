@@ -1,0 +1,163 @@
+import sharp from 'sharp';
+import { bibPhoto } from '../backend/test/support/bib-photo';
+import { ok, plainJpeg, sha256 } from '../backend/test/support/clients';
+import { inspectScene, LEVEL } from '../backend/test/support/level-scene';
+import { expect, openSignedIn, openTab, test } from './support/fixtures';
+
+const button = (page, name) => page.getByRole('button', { name });
+const status = (page, text) =>
+  page.getByTestId('upload-row').getByText(text, { exact: true });
+const storedFiles = (page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const open = indexedDB.open('uploads');
+        open.onsuccess = () => {
+          const count = open.result
+            .transaction('files')
+            .objectStore('files')
+            .count();
+          count.onsuccess = () => resolve(count.result);
+        };
+      }),
+  );
+
+async function openUpload(page, api) {
+  const race = await api.race();
+  await openSignedIn(page, api, race.userId);
+  await openTab(page, 'Events');
+  await button(page, 'Trail des Crêtes').click();
+  await button(page, /Upload$/).click();
+  return race;
+}
+
+async function pick(page, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /(Pick|Add) photos/).click();
+  await (
+    await chooser
+  ).setFiles(
+    Object.entries(files).map(([name, buffer]) => ({
+      name,
+      buffer,
+      mimeType: 'image/jpeg',
+    })),
+  );
+}
+
+async function served(api, race, original) {
+  const { photos } = await ok(race.app.get(`/events/${race.eventId}/photos`));
+  return ok(
+    api.nobody.get(
+      photos.find((photo) => photo.sha256 === sha256(original)).url,
+    ),
+  );
+}
+
+test('picked files are sent, and one is then found by its bib', async ({
+  page,
+  api,
+}) => {
+  const race = await openUpload(page, api);
+  const known = await plainJpeg(80, 60);
+  await api.website.photo(race.eventId, race.userId, { sha256: sha256(known) });
+  const sideways = await sharp(await bibPhoto([7093], { width: 4200 }))
+    .rotate(-90)
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  await pick(page, {
+    'a.jpg': sideways,
+    'b.jpg': await bibPhoto([258]),
+    'known.jpg': known,
+  });
+  await expect(status(page, 'Already online')).toHaveCount(1);
+  await expect(status(page, '3500 × 2333')).toBeVisible();
+  await expect(status(page, '1200 × 800')).toBeVisible();
+
+  await button(page, 'Send 2 photos').click();
+  await expect(page.getByText('2 sent · 1 already online')).toBeVisible();
+  await expect.poll(() => storedFiles(page)).toBe(0);
+  await button(page, 'See the photos').click();
+  await page.getByRole('searchbox').fill('7093');
+  await expect(button(page, 'Photo 3, bib 7093')).toBeVisible();
+  await expect(button(page, /^Photo \d/)).toHaveCount(1);
+});
+
+test('the gallery gets the very pixels of the edited preview', async ({
+  page,
+  api,
+}) => {
+  const race = await openUpload(page, api);
+  const tilted = await bibPhoto([412], { tilt: 5 });
+  await pick(page, {
+    'tilted.jpg': tilted,
+    'soft.jpg': await bibPhoto([77], { blur: 8 }),
+  });
+  await page.getByRole('switch', { name: 'Straighten the horizon' }).click();
+  await page.getByRole('switch', { name: 'Set blurry photos aside' }).click();
+  await expect(status(page, 'Blurry: set aside')).toHaveCount(1);
+  await expect(page.getByText(/· Straightened/)).toHaveCount(1);
+
+  await button(page, 'View tilted.jpg').click();
+  const preview = await page
+    .getByRole('img', { name: 'The photo as it will be sent' })
+    .evaluate(async (image: HTMLImageElement) => [
+      ...new Uint8Array(await (await fetch(image.src)).arrayBuffer()),
+    ]);
+  await page.keyboard.press('Escape');
+  await button(page, 'Send 1 photo').click();
+  await expect(page.getByText('1 sent · 1 set aside')).toBeVisible();
+
+  const pixels = async (jpeg) =>
+    sha256(await sharp(jpeg, { ignoreIcc: true }).raw().toBuffer());
+  const online = await served(api, race, tilted);
+  expect(await pixels(online)).toBe(await pixels(Buffer.from(preview)));
+  expect(await inspectScene(online)).toEqual(LEVEL);
+  await button(page, 'Put back, soft.jpg').click();
+  await expect(button(page, 'Send 1 photo')).toBeVisible();
+});
+
+test('a queue made offline survives a reload, and only then does the first screen load upload code', async ({
+  page,
+  api,
+}) => {
+  const race = await openUpload(page, api);
+  await expect(button(page, 'Pick photos')).toBeVisible();
+  await page.context().setOffline(true);
+  await pick(page, {
+    'a.jpg': await plainJpeg(90, 60),
+    'b.jpg': await plainJpeg(91, 60),
+  });
+  await button(page, 'Send 2 photos').click();
+  await expect(status(page, 'Queued, waiting for a connection')).toHaveCount(2);
+  await expect(status(page, '91 × 60')).toBeVisible();
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+
+  await page.goto(api.url);
+  await expect
+    .poll(
+      async () =>
+        (await ok(race.app.get(`/events/${race.eventId}`))).photoCount,
+    )
+    .toBe(3);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('uploads-waiting');
+
+  const scripts = [];
+  page.on(
+    'response',
+    (response) =>
+      response.url().endsWith('.js') && scripts.push(response.text()),
+  );
+  await page.reload();
+  await expect(page.getByText('No sales yet today')).toBeVisible();
+  expect(scripts).not.toEqual([]);
+  expect(
+    (await Promise.all(scripts)).some((script) =>
+      script.includes('/upload-settings'),
+    ),
+  ).toBe(false);
+});
