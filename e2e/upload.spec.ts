@@ -1,3 +1,5 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import sharp from 'sharp';
 import { bibPhoto } from '../backend/test/support/bib-photo';
 import { ok, plainJpeg, sha256 } from '../backend/test/support/clients';
@@ -31,18 +33,15 @@ async function openUpload(page, api) {
   return race;
 }
 
+/** From a memory card that is then taken out. */
 async function pick(page, files) {
+  const paths = Object.keys(files).map((name) => test.info().outputPath(name));
+  for (const path of paths) await writeFile(path, files[basename(path)]);
   const chooser = page.waitForEvent('filechooser');
-  await button(page, /(Pick|Add) photos/).click();
-  await (
-    await chooser
-  ).setFiles(
-    Object.entries(files).map(([name, buffer]) => ({
-      name,
-      buffer,
-      mimeType: 'image/jpeg',
-    })),
-  );
+  await button(page, 'Pick photos').click();
+  await (await chooser).setFiles(paths);
+  await expect(button(page, 'Add photos')).toBeEnabled();
+  for (const path of paths) await rm(path);
 }
 
 async function served(api, race, original) {

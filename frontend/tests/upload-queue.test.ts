@@ -233,7 +233,7 @@ test('through drops, lost replies, server errors and kills, each photo arrives o
           kills.shift();
           atKill = [
             new Map(phone.disk),
-            { ...(AsyncStorage as any).__INTERNAL_MOCK_STORAGE__ },
+            { ...AsyncStorage['__INTERNAL_MOCK_STORAGE__'] },
           ];
         }
       };
@@ -243,8 +243,7 @@ test('through drops, lost replies, server errors and kills, each photo arrives o
         await new Promise((resolve) => setTimeout(resolve, 5));
         if (atKill) {
           await closeUploads();
-          [phone.disk, (AsyncStorage as any).__INTERNAL_MOCK_STORAGE__] =
-            atKill;
+          [phone.disk, AsyncStorage['__INTERNAL_MOCK_STORAGE__']] = atKill;
           atKill = undefined;
           if (shelvedFiles().length && !(await hasStoredWork(race.userId)))
             expect(

@@ -20,6 +20,7 @@ export async function pickPhotos(): Promise<PickedPhoto[]> {
   void navigator.storage?.persist();
   return Array.from(input.files ?? [], (file) => ({
     name: file.name,
-    keepAs: (name) => shelve(name, file),
+    // A stored File can be a mere link to a memory card, so its bytes are copied.
+    keepAs: async (name) => shelve(name, new Blob([await file.arrayBuffer()])),
   }));
 }
