@@ -45,6 +45,18 @@ test('the grid scrolls past its first page, filters and searches', async ({
   await expect(tiles(page)).toHaveText(['Sold#1 · 412']);
 });
 
+test("the viewer goes on past the grid's first page", async ({ page, api }) => {
+  await openGrid(page, api, 62);
+  await button(page, 'Photo 62,').click();
+  await expect(page.getByText('1 of 60+')).toBeVisible();
+  await expect(async () => {
+    for (let turn = 0; turn < 20; turn++)
+      await page.keyboard.press('ArrowRight');
+    await expect(page.getByText('62 of 62')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+  await expect(page.getByRole('heading', { name: 'Photo 1' })).toBeVisible();
+});
+
 test('a mixed selection loses its unsold photos, and says how many stayed', async ({
   page,
   api,

@@ -40,6 +40,8 @@ test('Sales shows one race or all, day by day, in one column or two', async ({
   await expect(summary).toContainText(
     '€31.242Orders€20.00Average order25%Conversion',
   );
+  await expect(button(page, /Thu 12 Jun.*€10.62/)).toBeVisible();
+  await expect(button(page, /Wed 11 Jun/)).toHaveCount(0);
   await page.getByRole('radio', { name: 'Breakdown' }).click();
   await expect(page.getByText('Invitation email · 1 sale')).toBeVisible();
   await button(page, /Sat 14 Jun.*€20.62/).click();

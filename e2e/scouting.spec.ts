@@ -61,6 +61,34 @@ test('a tap on the course shows both passes, the best moment and directions, and
     .toBeCloseTo(4, 0);
 });
 
+test("the next race's plan opens offline, though it never was before", async ({
+  page,
+  api,
+}) => {
+  const race = await plannedRace(api);
+  const stored = page.waitForResponse('**/plan');
+  await openSignedIn(page, api, race.lea);
+  await (await stored).finished();
+  await page.route('**/events/**', (route) => route.abort());
+  await openScouting(page);
+  await expect(page.getByLabel('Spot 1: Bridge')).toBeVisible();
+});
+
+test('on a slow device, the spinner gives way to the screen', async ({
+  page,
+  api,
+  context,
+}) => {
+  const race = await plannedRace(api);
+  await openSignedIn(page, api, race.lea);
+  await openTab(page, 'Events');
+  await button(page, /Trail des Crêtes/).click();
+  const device = await context.newCDPSession(page);
+  await device.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await button(page, 'Scouting').click();
+  await expect(page.getByRole('heading', { name: 'Scouting' })).toBeVisible();
+});
+
 test('race watching says which dots are reported and which estimated', async ({
   page,
   api,

@@ -1,4 +1,8 @@
-import type { EventList, Visibility } from '@event-photo-sales/contract';
+import {
+  type EventList,
+  phaseOf,
+  type Visibility,
+} from '@event-photo-sales/contract';
 import {
   queryOptions,
   useMutation,
@@ -33,6 +37,18 @@ export function useEventsPrefetch(): void {
   const client = useQueryClient();
   useEffect(() => void client.prefetchQuery(listQuery), [client]);
 }
+
+/** The ids of the nearest races that are not past, as far as the stored list knows. */
+export const useNextEventIds = (count: number) =>
+  useQuery({
+    ...listQuery,
+    enabled: false,
+    select: ({ events }) =>
+      events
+        .filter((event) => phaseOf(event, Date.now()) !== 'past')
+        .slice(-count)
+        .map(({ id }) => id),
+  }).data;
 
 /** Starts from the list's copy, so that an event never opened before still opens offline. */
 export function useEvent(eventId: string) {

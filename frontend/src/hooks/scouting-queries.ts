@@ -4,8 +4,13 @@ import {
   toInstant,
   withEdits,
 } from '@event-photo-sales/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { useT } from '../i18n/locale';
 import { queueEdit } from '../services/scouting/edit-queue';
 import {
@@ -17,19 +22,33 @@ import {
 import { usePendingEdits } from '../stores/scouting.store';
 import { useIsDemo, useSession } from '../stores/session.store';
 import { showToast } from '../stores/toast.store';
+import { useNextEventIds } from './event-queries';
 
 const REPORTS_EVERY_MS = 2 * MINUTE_MS;
+const PLANS_AHEAD = 3;
 
 export const useUserId = (): string =>
   useSession((state) => state.session?.user.id ?? '');
 
-/** The server's plan, with the edits that it has yet to receive. */
-export function usePlan(eventId: string) {
-  const { data, error, refetch, dataUpdatedAt } = useQuery({
+const planQuery = (eventId: string) =>
+  queryOptions({
     queryKey: planKey(eventId),
     queryFn: () => fetchPlan(eventId),
     meta: { staleOn: ['plan', 'event', 'account'], eventId, store: 'first' },
   });
+
+/** Stores the next races' plans, so that they open on a hillside even if they never were before. */
+export function usePlansPrefetch(): void {
+  const client = useQueryClient();
+  const eventIds = useNextEventIds(PLANS_AHEAD);
+  useEffect(() => {
+    for (const id of eventIds ?? []) void client.prefetchQuery(planQuery(id));
+  }, [client, eventIds]);
+}
+
+/** The server's plan, with the edits that it has yet to receive. */
+export function usePlan(eventId: string) {
+  const { data, error, refetch, dataUpdatedAt } = useQuery(planQuery(eventId));
   const pending = usePendingEdits((state) => state.edits);
   const edited = useMemo(() => {
     const edits = pending.flatMap((item) =>

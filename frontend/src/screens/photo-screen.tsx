@@ -10,6 +10,7 @@ import { PillButton } from '../components/common/pill-button';
 import { QuietText } from '../components/common/quiet-text';
 import { RoundButton } from '../components/common/round-button';
 import { PhotoActions } from '../components/gallery/photo-actions';
+import { GalleryPosition } from '../components/photo-viewer/gallery-position';
 import { PhotoFacts } from '../components/photo-viewer/photo-facts';
 import { PhotoStage } from '../components/photo-viewer/photo-stage';
 import { usePhoto } from '../hooks/photo-queries';
@@ -25,7 +26,7 @@ const isWhole = (photo?: KnownPhoto): photo is Photo => !!photo?.status;
 export function PhotoScreen({ route, navigation }: StackProps<'Photo'>) {
   const t = useT();
   const focused = useIsFocused();
-  const { photoId, photoIds = [], known: knownPhotos } = route.params;
+  const { photoId, photoIds = [], known: knownPhotos, gallery } = route.params;
   const known = useMemo(
     () => new Map(knownPhotos?.map((photo) => [photo.id, photo])),
     [knownPhotos],
@@ -49,6 +50,11 @@ export function PhotoScreen({ route, navigation }: StackProps<'Photo'>) {
       photoIds: ids.filter((id) => id !== photoId),
     });
   };
+  const extend = (more: KnownPhoto[]) =>
+    navigation.setParams({
+      photoIds: [...ids, ...more.map(({ id }) => id)],
+      known: [...known.values(), ...more],
+    });
   useKeys({
     ArrowLeft: () => turn(index - 1),
     ArrowRight: () => turn(index + 1),
@@ -73,7 +79,15 @@ export function PhotoScreen({ route, navigation }: StackProps<'Photo'>) {
               {photo?.eventName ?? '\u00a0'}
             </QuietText>
           </View>
-          {ids.length > 1 && (
+          {gallery && (
+            <GalleryPosition
+              gallery={gallery}
+              photoIds={ids}
+              index={index}
+              onMore={extend}
+            />
+          )}
+          {!gallery && ids.length > 1 && (
             <QuietText>
               {t('photo.position', { position: index + 1, total: ids.length })}
             </QuietText>

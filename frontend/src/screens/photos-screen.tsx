@@ -12,6 +12,7 @@ import { PhotoGrid } from '../components/gallery/photo-grid';
 import { SelectionBar } from '../components/gallery/selection-bar';
 import { useEvent } from '../hooks/event-queries';
 import { useGallery } from '../hooks/gallery-queries';
+import { useOpenPhoto } from '../hooks/use-open-photo';
 import { useSettled } from '../hooks/use-settled';
 import { useT } from '../i18n/locale';
 import type { StackProps } from '../navigation/routes';
@@ -25,11 +26,9 @@ export function PhotosScreen({ route, navigation }: StackProps<'Photos'>) {
   const event = useEvent(eventId).data;
   const [view, setView] = useState(EVERYTHING);
   const digits = useSettled(view.digits);
-  const query = useGallery(
-    eventId,
-    view.filter,
-    digits ? Number(digits) : undefined,
-  );
+  const search = digits ? Number(digits) : undefined;
+  const query = useGallery(eventId, view.filter, search);
+  const openPhoto = useOpenPhoto();
   const [ticked, setTicked] = useState<string[]>();
   // Only photos in the grid count: nothing out of sight is ever deleted.
   const selection =
@@ -90,6 +89,9 @@ export function PhotosScreen({ route, navigation }: StackProps<'Photos'>) {
           key={`${view.filter}:${digits}`}
           query={query}
           selection={selection}
+          onOpen={(id) =>
+            openPhoto(id, query.data!, { eventId, filter: view.filter, search })
+          }
           onToggle={toggle}
           empty={empty}
         />

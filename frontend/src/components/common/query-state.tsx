@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useT } from '../../i18n/locale';
 import { describeFailure, toFailure } from '../../services/failure';
-import { space } from '../../styles/theme';
+import { space, useColors } from '../../styles/theme';
 import { Notice } from './notice';
 
 interface QueryStateProps<Data> {
@@ -12,9 +11,11 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Not Paper's spinner: in a browser it renders every frame, which keeps a lazy screen from ever appearing. */
 export function Loading() {
   return (
     <ActivityIndicator
+      color={useColors().primary}
       style={styles.loading}
       accessibilityLabel={useT()('common.loading')}
     />

@@ -25,6 +25,10 @@ export function EventDetail({ eventId, titled }: EventDetailProps) {
   const t = useT();
   const format = useFormat();
   const datesOf = useEventDates();
+  const stat = (name: 'photos' | 'runners' | 'sales', count: number) => ({
+    label: t(`events.stat.${name}`, { count }),
+    value: format.count(count),
+  });
   return (
     <QueryState query={useEvent(eventId)}>
       {(event) => (
@@ -45,18 +49,9 @@ export function EventDetail({ eventId, titled }: EventDetailProps) {
             <Divider />
             <StatRow
               stats={[
-                {
-                  label: t('events.photos'),
-                  value: format.count(event.photoCount),
-                },
-                {
-                  label: t('events.runners'),
-                  value: format.count(event.runnerCount),
-                },
-                {
-                  label: t('events.sales'),
-                  value: format.count(event.salesCount),
-                },
+                stat('photos', event.photoCount),
+                stat('runners', event.runnerCount),
+                stat('sales', event.salesCount),
               ]}
             />
           </Card>

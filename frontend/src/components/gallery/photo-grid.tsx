@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { useGallery } from '../../hooks/gallery-queries';
-import { useOpenPhoto } from '../../hooks/use-open-photo';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { space } from '../../styles/theme';
 import { loadMore, MorePages } from '../common/more-pages';
@@ -15,6 +14,7 @@ interface PhotoGridProps {
   query: ReturnType<typeof useGallery>;
   /** Undefined unless photos are being selected. */
   selection?: string[];
+  onOpen: (photoId: string) => void;
   onToggle: (photoId: string) => void;
   empty: ReactElement;
 }
@@ -22,10 +22,10 @@ interface PhotoGridProps {
 export function PhotoGrid({
   query,
   selection,
+  onOpen,
   onToggle,
   empty,
 }: PhotoGridProps) {
-  const openPhoto = useOpenPhoto();
   const refresh = usePullToRefresh(query.refetch);
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(
@@ -44,9 +44,7 @@ export function PhotoGrid({
             <PhotoTile
               photo={item}
               checked={selection?.includes(item.id)}
-              onPress={() =>
-                selection ? onToggle(item.id) : openPhoto(item.id, photos)
-              }
+              onPress={() => (selection ? onToggle : onOpen)(item.id)}
               onLongPress={() => onToggle(item.id)}
             />
           )}

@@ -28,7 +28,8 @@ export function OrderPhotos({ photos, count, onOpen }: OrderPhotosProps) {
   const t = useT();
   const format = useFormat();
   const colors = useColors();
-  const columns = columnsFor(count, useTwoPanes());
+  const wide = useTwoPanes();
+  const columns = columnsFor(count, wide);
   const alone = count === 1;
   const cell = [styles.cell, { width: `${100 / columns}%` as const }];
   const tiles = Array.from(
@@ -49,7 +50,7 @@ export function OrderPhotos({ photos, count, onOpen }: OrderPhotosProps) {
             onPress={() => photo && onOpen(photo.id)}
             style={({ pressed }) => [
               styles.tile,
-              alone && styles.wide,
+              alone && (wide ? styles.aloneWide : styles.alone),
               { backgroundColor: colors.surfaceVariant },
               pressed && styles.pressed,
             ]}
@@ -85,7 +86,8 @@ const styles = StyleSheet.create({
   cell: { padding: GUTTER },
   tile: { aspectRatio: 1, borderRadius: radius.tile, overflow: 'hidden' },
   // A lone photo shows whole, over a blur of itself.
-  wide: { aspectRatio: 3 / 2 },
+  alone: { aspectRatio: 3 / 2 },
+  aloneWide: { aspectRatio: 2 },
   fill: { flex: 1 },
   pressed: { opacity: 0.7 },
   rest: {

@@ -21,7 +21,10 @@ export function SummaryCard({ summary }: SummaryCardProps) {
       <Divider />
       <StatRow
         stats={[
-          { label: t('sales.orders'), value: format.count(summary.salesCount) },
+          {
+            label: t('sales.orderStat', { count: summary.salesCount }),
+            value: format.count(summary.salesCount),
+          },
           {
             label: t('sales.averageOrder'),
             value: format.money(summary.averageOrder, currency),

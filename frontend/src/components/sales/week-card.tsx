@@ -1,8 +1,8 @@
-import type { Day } from '@event-photo-sales/contract';
+import type { Day, SalesWeek } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSalesWeek } from '../../hooks/sales-queries';
-import { useFormat } from '../../hooks/use-format';
+import { useEventDates } from '../../hooks/use-event-dates';
 import { useT } from '../../i18n/locale';
 import { TOUCH_TARGET } from '../../styles/theme';
 import { Card } from '../common/card';
@@ -24,15 +24,22 @@ interface WeekCardProps {
   onChange: (view: WeekView) => void;
 }
 
+/** Nothing is listed before the first sale: on race day, empty bars would push the orders out of sight. */
+function sinceFirstSale({ days, earlier }: SalesWeek) {
+  const first = days.findIndex((day) => day.salesCount || Number(day.net));
+  return earlier || first < 0 ? days : days.slice(first);
+}
+
 export function WeekCard({
   eventId,
   view: { trail, date },
   onChange,
 }: WeekCardProps) {
   const t = useT();
-  const format = useFormat();
+  const datesOf = useEventDates();
   const query = useSalesWeek(eventId, trail.at(-1));
-  const { days, earlier } = query.data ?? {};
+  const days = query.data && sinceFirstSale(query.data);
+  const earlier = query.data?.earlier;
   return (
     <Card testID="sales-week">
       <View style={styles.header}>
@@ -42,7 +49,10 @@ export function WeekCard({
           </Text>
           <QuietText variant="bodySmall">
             {days
-              ? `${format.day(days[0]!.date, 'd MMM')} – ${format.day(days.at(-1)!.date)}`
+              ? datesOf({
+                  startDate: days[0]!.date,
+                  endDate: days.at(-1)!.date,
+                })
               : ' '}
           </QuietText>
         </View>
@@ -59,11 +69,11 @@ export function WeekCard({
           onPress={() => onChange({ trail: trail.slice(0, -1) })}
         />
       </View>
-      <View style={styles.week}>
+      <View style={!days && styles.week}>
         <QueryState query={query}>
           {(week) => (
             <DayBars
-              week={week}
+              week={{ ...week, days: sinceFirstSale(week) }}
               selected={date}
               onSelect={(day) => onChange({ trail, date: day })}
             />

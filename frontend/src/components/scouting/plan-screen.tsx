@@ -1,6 +1,7 @@
 import type { Plan } from '@event-photo-sales/contract';
 import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
+import { useEvent } from '../../hooks/event-queries';
 import { usePlan } from '../../hooks/scouting-queries';
 import { useT } from '../../i18n/locale';
 import { QueryState } from '../common/query-state';
@@ -13,7 +14,7 @@ interface PlanScreenProps {
   children: (plan: Plan) => ReactNode;
 }
 
-/** The frame of Scouting and My day. Under the title: unsent edits, else a time zone that is not the phone's. */
+/** The frame of Scouting and My day. Under the title: unsent edits, else a time zone that is not the phone's, else the race. */
 export function PlanScreen({
   eventId,
   title,
@@ -22,6 +23,7 @@ export function PlanScreen({
 }: PlanScreenProps) {
   const t = useT();
   const query = usePlan(eventId);
+  const event = useEvent(eventId).data;
   const zone = query.data?.timeZone;
   const abroad = zone && zone !== getCalendars()[0]?.timeZone;
   const subtitle = query.unsent
@@ -31,7 +33,7 @@ export function PlanScreen({
     <Screen
       stacked
       title={title}
-      subtitle={subtitle || undefined}
+      subtitle={subtitle || event?.name}
       actions={actions}
       updatedAt={query.dataUpdatedAt || undefined}
     >

@@ -71,7 +71,7 @@ export function ChartDrawing({
     .map((tick) => place(tick.time, plot.x(tick)))
     .filter(
       ({ x, half }) =>
-        !nowMark || Math.abs(x - nowMark.x) > half + nowMark.half + 6,
+        !nowMark || Math.abs(x - nowMark.x) > half + nowMark.half + 12,
     );
 
   return (

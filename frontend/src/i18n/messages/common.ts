@@ -54,7 +54,7 @@ export const common = defineMessages(
     retry: 'Réessayer',
     loading: 'Chargement',
     offline: 'Hors ligne',
-    offlineSince: 'Hors ligne · mis à jour : %{time}',
+    offlineSince: 'Hors ligne · mis à jour\u00a0: %{time}',
     demoBadge: 'Démo · Se connecter',
     failure: {
       unreachable:

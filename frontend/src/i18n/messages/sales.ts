@@ -8,7 +8,7 @@ export const sales = defineMessages(
     empty: 'No sales yet',
     emptyHint:
       'Show the QR code or share the gallery link, so that runners find their photos.',
-    orders: 'Orders',
+    orderStat: { one: 'Order', other: 'Orders' },
     allOrders: 'All orders',
     breakdown: 'Breakdown',
     noOrders: 'No orders on this day',
@@ -32,7 +32,7 @@ export const sales = defineMessages(
     empty: 'Pas encore de vente',
     emptyHint:
       'Montrez le QR code ou partagez le lien de la galerie, pour que les coureurs trouvent leurs photos.',
-    orders: 'Commandes',
+    orderStat: { one: 'Commande', other: 'Commandes' },
     allOrders: 'Toutes les commandes',
     breakdown: 'Répartition',
     noOrders: 'Aucune commande ce jour-là',

@@ -9,12 +9,12 @@ export const scoutingInFrench = {
   kmMark: 'km %{km}',
   kmLong: '%{km} km',
   noCourse: 'Pas encore de parcours',
-  noCourseHint: 'Préparez le plan sur le site : il s’ouvrira ici.',
+  noCourseHint: 'Préparez le plan sur le site\u00a0: il s’ouvrira ici.',
   noStops: 'Aucun arrêt ce jour-là',
   noStopsHint: 'Ajoutez un spot, ou reprenez celui d’un coéquipier.',
   spots: { one: '%{count} spot', other: '%{count} spots' },
   tapHint: 'Touchez le parcours pour voir les passages ou ajouter un spot.',
-  spotMarker: 'Spot %{label} : %{name}',
+  spotMarker: 'Spot %{label}\u00a0: %{name}',
   point: 'Sur le parcours',
   noPass: 'Aucun coureur ne passe ici ce jour-là.',
   morePasses: { one: '1 autre passage', other: '%{count} autres passages' },
@@ -23,7 +23,7 @@ export const scoutingInFrench = {
     harsh: 'Lumière dure',
     low: 'Lumière faible',
   },
-  bestMoment: 'Meilleur moment : %{time}',
+  bestMoment: 'Meilleur moment\u00a0: %{time}',
   sun: 'Le soleil est à %{degrees}° de hauteur, %{side}.',
   sunDown: 'Le soleil est sous l’horizon.',
   compass: {
@@ -46,14 +46,14 @@ export const scoutingInFrench = {
   leg: {
     walk: '%{minutes} min à pied · %{km} km (estimation)',
     drive: '%{minutes} min en voiture · %{km} km (estimation)',
-    late: 'Impossible d’arriver à temps : attendre le dernier coureur vous retarde de %{minutes} min.',
+    late: 'Impossible d’arriver à temps\u00a0: attendre le dernier coureur vous retarde de %{minutes} min.',
     leaveBy: 'Partez avant %{time}.',
   },
   spot: {
     reassign: 'Attribué à',
     move: 'Jour',
     remove: 'Supprimer le spot',
-    removeTitle: 'Supprimer ce spot ?',
+    removeTitle: 'Supprimer ce spot\u00a0?',
     removeMessage: '« %{name} » quitte le plan de toute l’équipe.',
     removeConfirm: 'Supprimer',
   },
@@ -88,7 +88,7 @@ export const scoutingInFrench = {
       'Quelqu’un d’autre a aussi modifié %{names}. Votre modification remplace la sienne.',
     undone: 'Votre modification du plan a été refusée, puis annulée.',
     undoneGone:
-      'Modification annulée : ce spot, ce coéquipier ou cette course n’est plus là.',
+      'Modification annulée\u00a0: ce spot, ce coéquipier ou cette course n’est plus là.',
     notStored:
       'Ce téléphone n’a pas pu enregistrer la modification. Libérez de l’espace et réessayez.',
   },
@@ -111,11 +111,12 @@ export const scoutingInFrench = {
     off: 'Avec votre équipe seulement, jusqu’à la fin de la course.',
     always: 'Actif jusqu’à la fin de la course, même téléphone verrouillé.',
     whileOpen:
-      'Seulement quand l’app est ouverte : la localisation en arrière-plan n’est pas autorisée.',
+      'Seulement quand l’app est ouverte\u00a0: la localisation en arrière-plan n’est pas autorisée.',
     stopping:
       'Arrêté. Votre dernière position sera effacée dès que le serveur répondra.',
     ended: 'La course est terminée.',
-    stoppedAtEnd: 'La course est terminée : le partage de position est arrêté.',
+    stoppedAtEnd:
+      'La course est terminée\u00a0: le partage de position est arrêté.',
     unavailable:
       'Pour partager votre position, activez la localisation et autorisez-la pour cette app dans vos réglages.',
     noticeTitle: 'Partage de votre position',
