@@ -153,6 +153,14 @@ test('a bad body is refused with its cause, and leaves nothing', async () => {
   expect((await upload(huge)).body.message).toBe(
     'The photo is over 120 megapixels',
   );
+  const progressive = await sharp(whole).jpeg({ progressive: true }).toBuffer();
+  progressive.writeUInt32BE(
+    (9_000 << 16) | 9_000,
+    progressive.indexOf(Buffer.from([0xff, 0xc2])) + 5,
+  );
+  expect((await upload(progressive)).body.message).toBe(
+    'The progressive JPEG is over 64 megapixels',
+  );
   expect([filesIn('photos'), filesIn('incoming')]).toEqual([before, 0]);
 });
 

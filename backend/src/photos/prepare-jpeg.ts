@@ -1,10 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import sharp, { type Metadata } from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { ApiError } from '../common/api-error';
 import { bareJpeg } from './bare-jpeg';
 import type { PhotoSettings } from './photo-settings';
 
 const MAX_MEGAPIXELS = 120;
+// A progressive JPEG is decoded whole, at up to six bytes a pixel, however small its file.
+const MAX_PROGRESSIVE_MEGAPIXELS = 64;
+const progressiveDecoding = pLimit(1);
 const THUMBNAIL_SHORT_EDGE = 360;
 
 // Each file is read once, and a cached one could not be deleted on Windows.
@@ -28,12 +32,11 @@ export async function inspect(source: string | Buffer): Promise<Metadata> {
       metadata.format === 'heif' ? 'HEIC/HEIF' : metadata.format.toUpperCase();
     throw new ApiError('unsupported_format', `The body is ${format}, not JPEG`);
   }
-  if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1e6) {
-    throw new ApiError(
-      'too_large',
-      `The photo is over ${MAX_MEGAPIXELS} megapixels`,
-    );
-  }
+  const [what, limit] = metadata.isProgressive
+    ? ['progressive JPEG', MAX_PROGRESSIVE_MEGAPIXELS]
+    : ['photo', MAX_MEGAPIXELS];
+  if (metadata.width * metadata.height > limit * 1e6)
+    throw new ApiError('too_large', `The ${what} is over ${limit} megapixels`);
   return metadata;
 }
 
@@ -76,25 +79,33 @@ export async function prepareJpeg(
   const edge = settings.PHOTO_LONG_EDGE;
   const fit = await asItIs(source, metadata, settings);
   const open = () => sharp(source, { autoOrient: true, failOn: 'truncated' });
+  const render = (image: Sharp, quality: number) => {
+    const run = () =>
+      image.jpeg({ quality }).toBuffer({ resolveWithObject: true });
+    return metadata.isProgressive ? progressiveDecoding(run) : run();
+  };
   const [thumbnail, full] = await Promise.all([
-    open()
-      .resize(THUMBNAIL_SHORT_EDGE, THUMBNAIL_SHORT_EDGE, {
+    render(
+      open().resize(THUMBNAIL_SHORT_EDGE, THUMBNAIL_SHORT_EDGE, {
         fit: 'outside',
         withoutEnlargement: true,
-      })
-      .jpeg({ quality: 72 })
-      .toBuffer(),
+      }),
+      72,
+    ),
     fit
       ? undefined
-      : open()
-          .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-          .jpeg({ quality: settings.PHOTO_QUALITY })
-          .toBuffer({ resolveWithObject: true }),
+      : render(
+          open().resize(edge, edge, {
+            fit: 'inside',
+            withoutEnlargement: true,
+          }),
+          settings.PHOTO_QUALITY,
+        ),
   ]).catch(() => {
     throw new ApiError('unreadable_image', 'The JPEG is cut off or damaged');
   });
   return {
-    thumbnail,
+    thumbnail: thumbnail.data,
     full: fit ?? full!.data,
     width: full?.info.width ?? metadata.width,
     height: full?.info.height ?? metadata.height,
