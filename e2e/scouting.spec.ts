@@ -89,6 +89,22 @@ test('on a slow device, the spinner gives way to the screen', async ({
   await expect(page.getByRole('heading', { name: 'Scouting' })).toBeVisible();
 });
 
+test('a screen first opened offline says so, and appears once the network is back', async ({
+  page,
+  api,
+  context,
+}) => {
+  const race = await plannedRace(api);
+  await openSignedIn(page, api, race.lea);
+  await openTab(page, 'Events');
+  await button(page, /Trail des Crêtes/).click();
+  await context.setOffline(true);
+  await button(page, 'Scouting').click();
+  await expect(page.getByText("Can't reach the server").last()).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByLabel('Spot 1: Bridge')).toBeVisible();
+});
+
 test('race watching says which dots are reported and which estimated', async ({
   page,
   api,

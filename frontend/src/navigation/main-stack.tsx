@@ -4,10 +4,8 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { lazy, Suspense } from 'react';
 import { useTheme } from 'react-native-paper';
-import { Loading } from '../components/common/query-state';
-import { Screen } from '../components/common/screen';
+import { lazyScreen } from '../components/common/lazy-screen';
 import { EventScreen } from '../screens/event-screen';
 import { PhotoScreen } from '../screens/photo-screen';
 import { PhotosScreen } from '../screens/photos-screen';
@@ -19,15 +17,18 @@ import { navigationRef, type StackRoutes } from './routes';
 const Stack = createStackNavigator<StackRoutes>();
 
 // Loaded when first opened, so that a browser's first screen holds no map or upload code.
-const UploadScreen = lazy(async () => ({
-  default: (await import('../screens/upload-screen')).UploadScreen,
-}));
-const ScoutingScreen = lazy(async () => ({
-  default: (await import('../screens/scouting-screen')).ScoutingScreen,
-}));
-const MyDayScreen = lazy(async () => ({
-  default: (await import('../screens/my-day-screen')).MyDayScreen,
-}));
+const UploadScreen = lazyScreen(
+  'Upload',
+  async () => (await import('../screens/upload-screen')).UploadScreen,
+);
+const ScoutingScreen = lazyScreen(
+  'Scouting',
+  async () => (await import('../screens/scouting-screen')).ScoutingScreen,
+);
+const MyDayScreen = lazyScreen(
+  'MyDay',
+  async () => (await import('../screens/my-day-screen')).MyDayScreen,
+);
 
 export function MainStack() {
   const { dark, colors } = useTheme();
@@ -48,20 +49,7 @@ export function MainStack() {
         colors: { ...base.colors, primary, background, card, text, border },
       }}
     >
-      <Stack.Navigator
-        screenOptions={cardOptions}
-        screenLayout={({ children }) => (
-          <Suspense
-            fallback={
-              <Screen stacked title="">
-                <Loading />
-              </Screen>
-            }
-          >
-            {children}
-          </Suspense>
-        )}
-      >
+      <Stack.Navigator screenOptions={cardOptions}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="Qr" component={QrScreen} />

@@ -1,7 +1,6 @@
 import type { Session } from '@event-photo-sales/contract';
 import { create } from 'zustand';
-import { currentLocale } from '../i18n/locale';
-import { translator } from '../i18n/translate';
+import { say } from '../i18n/say';
 import {
   claimAccountStorage,
   wipeAccountStorage,
@@ -77,9 +76,7 @@ export const beginSession = (session: Session): Promise<void> =>
     await claimAccountStorage(session.user.id);
     await sessionVault
       .write('session', session)
-      .catch(() =>
-        showToast(translator(currentLocale())('signIn.notRemembered')),
-      );
+      .catch(() => showToast(say('signIn.notRemembered')));
     become({ status: 'signedIn', session });
   });
 

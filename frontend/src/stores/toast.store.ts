@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-import { currentLocale } from '../i18n/locale';
-import { translator } from '../i18n/translate';
+import { say } from '../i18n/say';
 import { describeFailure, toFailure } from '../services/failure';
 
 /** A new object for each toast, so that the same words can show twice. */
@@ -13,5 +12,5 @@ export const showToast = (text: string): void =>
 
 export function showFailure(error: unknown): void {
   if (toFailure(error).code !== 'cancelled')
-    showToast(describeFailure(error, translator(currentLocale())));
+    showToast(describeFailure(error, say));
 }

@@ -11,7 +11,7 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Not Paper's spinner: in a browser it renders every frame, which keeps a lazy screen from ever appearing. */
+/** Not Paper's spinner: in a browser it renders every frame, which holds back React's deferred work. */
 export function Loading() {
   return (
     <ActivityIndicator

@@ -1,6 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { currentLocale } from '../../i18n/locale';
-import { translator } from '../../i18n/translate';
+import { say } from '../../i18n/say';
 
 export const ALERT_CHANNEL = 'race-day';
 
@@ -8,7 +7,7 @@ export const ALERT_CHANNEL = 'race-day';
 export async function askToNotify(): Promise<boolean> {
   // Android 13 shows no prompt until the app has a channel.
   await Notifications.setNotificationChannelAsync(ALERT_CHANNEL, {
-    name: translator(currentLocale())('alerts.channel'),
+    name: say('alerts.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
   const current = await Notifications.getPermissionsAsync();
