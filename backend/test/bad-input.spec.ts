@@ -147,9 +147,8 @@ test('no route answers bad input with a 5xx, a shapeless error or silence', asyn
           path = path.replace(`{${name}}`, () => asText(values[index]));
         if (place === 'query') path += `&${name}=${asText(values[index])}`;
       });
-      const pending = (route.rule === 'website' ? api.website : race.app)
-        [route.method](path)
-        .timeout(60_000);
+      const caller = route.rule === 'website' ? api.website : race.app;
+      const pending = caller[route.method](path).timeout(60_000);
       if (requestBody)
         pending
           .type(Buffer.isBuffer(body) ? 'jpeg' : 'json')

@@ -44,24 +44,24 @@ export const maps = defineMessages(
     view: { standard: 'Plan', aerial: 'Aérien', '3d': '3D' },
     recentre: 'Voir tout le parcours',
     noKey:
-      'Pas de fond de carte ici : cette version de l’app n’a pas de clé Google Maps.',
+      'Pas de fond de carte ici\u00a0: cette version de l’app n’a pas de clé Google Maps.',
     noTiles: 'Le serveur n’a pas de fond de carte pour cette zone.',
     tilesFailed: 'Le fond de carte n’a pas pu être chargé.',
     onlineOnly: 'Carte indisponible sans réseau',
     cannotDraw: 'Cet appareil ne peut pas afficher la carte.',
     offline: {
       title: 'Carte hors ligne',
-      saved: 'Carte hors ligne : enregistrée',
-      unavailable: 'Carte hors ligne : indisponible ici',
+      saved: 'Carte hors ligne\u00a0: enregistrée',
+      unavailable: 'Carte hors ligne\u00a0: indisponible ici',
       offer:
         'Enregistrez la carte le long du parcours pour l’utiliser sans réseau. Environ %{size}.',
       nothing:
-        'La carte de cette zone ne peut pas être enregistrée : le serveur n’en a pas ici, et celle de Google ne peut pas être stockée. Sans réseau, vous verrez les parcours et les spots sur un fond uni.',
+        'La carte de cette zone ne peut pas être enregistrée\u00a0: le serveur n’en a pas ici, et celle de Google ne peut pas être stockée. Sans réseau, vous verrez les parcours et les spots sur un fond uni.',
       unknown:
         'Connectez-vous au réseau pour voir ce qui peut être enregistré.',
       partial:
-        'Une partie du parcours sort de la zone couverte par cette carte : elle aura peu ou pas de détails.',
-      progress: '%{percent} % enregistrés · encore %{size} environ',
+        'Une partie du parcours sort de la zone couverte par cette carte\u00a0: elle aura peu ou pas de détails.',
+      progress: '%{percent}\u00a0% enregistrés · encore %{size} environ',
       saving: 'Gardez l’app ouverte jusqu’à la fin.',
       waiting: 'En attente de réseau. La reprise sera automatique.',
       incomplete:
@@ -72,7 +72,7 @@ export const maps = defineMessages(
       pause: 'Pause',
       resume: 'Reprendre',
       delete: 'Supprimer',
-      deleteTitle: 'Supprimer la carte enregistrée ?',
+      deleteTitle: 'Supprimer la carte enregistrée\u00a0?',
       deleteMessage: 'Il faudra du réseau pour l’enregistrer de nouveau.',
       megabytes: '%{count} Mo',
     },
