@@ -49,8 +49,8 @@ describe('credentials', () => {
     const users = [
       'nobody',
       await api.website.user(),
-      await imported(await bcrypt.hash(PASSWORD, { cost: 5 })),
-      await imported(await bcrypt.hash(PASSWORD, { cost: 6 })),
+      await imported(await bcrypt.hash(PASSWORD, 5)),
+      await imported(await bcrypt.hash(PASSWORD, 6)),
       await imported(await argon2.hash(PASSWORD, { memoryCost: 64 })),
     ];
     for (const id of users) {
@@ -106,7 +106,7 @@ describe('credentials', () => {
 
 describe("the website's users", () => {
   test('a bcrypt import moves to argon2 at sign-in, and sending it again ends no session', async () => {
-    const hash = await bcrypt.hash(PASSWORD, { cost: 4, version: '2y' });
+    const hash = (await bcrypt.hash(PASSWORD, 4)).replace('$2b$', () => '$2y$');
     const id = await imported(hash);
     const app = await api.signIn(id);
     await imported(hash, { id, displayName: 'Léa Morel' });
@@ -115,13 +115,13 @@ describe("the website's users", () => {
     expect((await ok(login(`${id}@example.com`))).user.displayName).toBe(
       'Léa Morel',
     );
-    await imported(await bcrypt.hash('another', { cost: 4 }), { id });
+    await imported(await bcrypt.hash('another', 4), { id });
     expect(await status(app)).toBe(401);
   });
 
   test('a slip past the 72 bytes that bcrypt reads does not become the password', async () => {
     const long = 'x'.repeat(72);
-    const id = await imported(await bcrypt.hash(`${long}right`, { cost: 4 }));
+    const id = await imported(await bcrypt.hash(`${long}right`, 4));
     await ok(login(`${id}@example.com`, `${long}slip`));
     expect((await login(`${id}@example.com`, `${long}right`)).status).toBe(200);
   });
@@ -147,7 +147,7 @@ describe("the website's users", () => {
   });
 
   test('an email belongs to one user, and the same user can arrive twice at once', async () => {
-    const hash = await bcrypt.hash(PASSWORD, { cost: 4 });
+    const hash = await bcrypt.hash(PASSWORD, 4);
     await Promise.all([1, 2, 3].map(() => imported(hash, { id: 'twice' })));
     await expect(
       api.website.user({ email: 'Twice@example.com' }),

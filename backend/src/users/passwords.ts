@@ -5,7 +5,7 @@ import * as bcrypt from '@node-rs/bcrypt';
 const MAX_BCRYPT_COST = 14;
 const MAX_ARGON2 = { memoryKiB: 256 * 1024, passesKiB: 1024 * 1024, lanes: 16 };
 
-const BCRYPT = /^\$2[aby]\$\d\d\$[./A-Za-z0-9]{53}$/;
+const BCRYPT = /^\$2[aby]\$(\d\d)\$[./A-Za-z0-9]{53}$/;
 const ARGON2 =
   /^\$argon2(id|i|d)\$(v=\d\d\$)?([mtp]=\d+[,$]){3}[+/A-Za-z0-9]{11,100}\$[+/A-Za-z0-9]{16,200}$/;
 
@@ -13,8 +13,8 @@ export const IMPORTABLE_HASH = `a bcrypt hash of cost ${MAX_BCRYPT_COST} at most
 
 export function isImportableHash(hash: string): boolean {
   try {
-    if (BCRYPT.test(hash))
-      return bcrypt.parseOptions(hash).cost <= MAX_BCRYPT_COST;
+const cost = Number(BCRYPT.exec(hash)?.[1]);
+if (cost) return cost >= 4 && cost <= MAX_BCRYPT_COST;
     if (!ARGON2.test(hash)) return false;
     const { memoryCost, timeCost, parallelism } = argon2.parseOptions(hash);
     return (
@@ -23,7 +23,7 @@ export function isImportableHash(hash: string): boolean {
       parallelism <= MAX_ARGON2.lanes
     );
   } catch {
-    // The libraries refuse to parse what they could not verify.
+    // argon2 refuses to parse what it could not verify.
     return false;
   }
 }
