@@ -74,7 +74,10 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-vector-icons/material-design-icons',
     'expo-background-task',
-    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    [
+      'expo-image-picker',
+      { cameraPermission: false, microphonePermission: false },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(REASONS) }],
     [
       'expo-location',
@@ -87,7 +90,10 @@ const config: ExpoConfig = {
         androidForegroundServiceIcon: './assets/notification.png',
       },
     ],
-    ['expo-notifications', { icon: './assets/notification.png', color: '#0B66CC' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: '#0B66CC' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

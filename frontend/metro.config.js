@@ -2,7 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-config.transformer.babelTransformerPath = require.resolve('./metro/transformer');
+config.transformer.babelTransformerPath =
+  require.resolve('./metro/transformer');
 
 // A release has no development server to guess the API's address from.
 config.resolver.resolveRequest = (context, name, platform) => {

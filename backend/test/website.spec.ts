@@ -62,6 +62,9 @@ test('an id sent again with other content gets 409, but another spelling is the 
       createdAt: order.createdAt,
     }),
   ).rejects.toThrow('409');
+  await expect(
+    api.website.refund('no-order', '1.00', { id: refund }),
+  ).rejects.toThrow('409');
 });
 
 test('an unknown reference is named, and stores nothing', async () => {

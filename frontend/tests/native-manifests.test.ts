@@ -1,6 +1,12 @@
 /** @jest-environment node */
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -13,7 +19,11 @@ const matches = (text, pattern) =>
 beforeAll(() => {
   for (const name of ['app.config.ts', 'package.json', 'assets'])
     cpSync(join(app, name), join(copy, name), { recursive: true });
-  symlinkSync(join(app, '../node_modules'), join(copy, 'node_modules'), 'junction');
+  symlinkSync(
+    join(app, '../node_modules'),
+    join(copy, 'node_modules'),
+    'junction',
+  );
   execFileSync(
     process.execPath,
     [
@@ -42,7 +52,9 @@ afterAll(() => rmSync(copy, { recursive: true }));
 
 test('Android asks for what the app uses and nothing else, its libraries included', () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
-  const libraries = Object.keys(JSON.parse(read('package.json')).dependencies).map((name) => {
+  const libraries = Object.keys(
+    JSON.parse(read('package.json')).dependencies,
+  ).map((name) => {
     try {
       return read(`node_modules/${name}/android/src/main/AndroidManifest.xml`);
     } catch {
@@ -57,20 +69,24 @@ test('Android asks for what the app uses and nothing else, its libraries include
     manifest,
     /<uses-permission android:name="[\w.]+\.(\w+)"[^>]*tools:node="remove"/g,
   );
-  expect([...new Set(asked)].filter((name) => !removed.includes(name))).toEqual([
-    'ACCESS_BACKGROUND_LOCATION',
-    'ACCESS_COARSE_LOCATION',
-    'ACCESS_FINE_LOCATION',
-    'ACCESS_NETWORK_STATE',
-    'ACCESS_WIFI_STATE',
-    'FOREGROUND_SERVICE',
-    'FOREGROUND_SERVICE_LOCATION',
-    'INTERNET',
-    'POST_NOTIFICATIONS',
-    'RECEIVE_BOOT_COMPLETED',
-    'VIBRATE',
-  ]);
-  expect(libraries.join()).toContain('android:foregroundServiceType="location"');
+  expect([...new Set(asked)].filter((name) => !removed.includes(name))).toEqual(
+    [
+      'ACCESS_BACKGROUND_LOCATION',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+    ],
+  );
+  expect(libraries.join()).toContain(
+    'android:foregroundServiceType="location"',
+  );
   expect(manifest).toMatch(/geo\.API_KEY" android:value="android-key"/);
 });
 
@@ -78,7 +94,9 @@ test('iOS asks for what the app uses and nothing else, in both languages', () =>
   const info = read('ios/EventPhotoSales/Info.plist');
   const reasons = /(NS\w+UsageDescription)/g;
   const [modes] = matches(info, /UIBackgroundModes<\/key>(.*?)<\/array>/gs);
-  const french = read('ios/EventPhotoSales/Supporting/fr.lproj/InfoPlist.strings');
+  const french = read(
+    'ios/EventPhotoSales/Supporting/fr.lproj/InfoPlist.strings',
+  );
   expect(matches(info, reasons)).toEqual([
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
@@ -90,6 +108,10 @@ test('iOS asks for what the app uses and nothing else, in both languages', () =>
   expect(french).toContain('téléphone verrouillé');
   expect(matches(modes, /<string>(\w+)/g)).toEqual(['location', 'processing']);
   expect(info).toContain('BGTaskSchedulerPermittedIdentifiers');
-  expect(read('ios/EventPhotoSales/EventPhotoSales.entitlements')).not.toContain('<key>');
-  expect(read('ios/EventPhotoSales/AppDelegate.swift')).toContain('provideAPIKey("ios-key")');
+  expect(
+    read('ios/EventPhotoSales/EventPhotoSales.entitlements'),
+  ).not.toContain('<key>');
+  expect(read('ios/EventPhotoSales/AppDelegate.swift')).toContain(
+    'provideAPIKey("ios-key")',
+  );
 });

@@ -2,12 +2,23 @@ import { pointToTile } from '@mapbox/tilebelt';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { launchApi } from '../../backend/test/support/api-process';
 import { PASSWORD, plainJpeg } from '../../backend/test/support/clients';
-import { addLoop, ANNECY, GENEVA, startTileServer } from '../../backend/test/support/tile-server';
+import {
+  addLoop,
+  ANNECY,
+  GENEVA,
+  startTileServer,
+} from '../../backend/test/support/tile-server';
 import { RaceMap } from '../src/components/map/race-map';
 import { signIn } from '../src/services/auth-service';
 import '../src/services/maps/tile-shelf-wipe';
@@ -29,7 +40,9 @@ let api, upstream, noNetwork, photo;
 
 /** Any picture for the map, and no heights. */
 const serveTile = (response) =>
-  response.req.url.includes('BBOX') ? response.writeHead(404).end() : response.end(photo);
+  response.req.url.includes('BBOX')
+    ? response.writeHead(404).end()
+    : response.end(photo);
 
 beforeAll(async () => {
   photo = await plainJpeg();
@@ -55,7 +68,14 @@ async function raceAt(place) {
     eventId,
     courses: [{ id: 'loop', polyline: [place, [place[0] + 0.0002, place[1]]] }],
     markers: [
-      { id: 'bridge', kind: 'spot', position: place, label: '1', color: 'red', accessibilityLabel: 'Bridge' },
+      {
+        id: 'bridge',
+        kind: 'spot',
+        position: place,
+        label: '1',
+        color: 'red',
+        accessibilityLabel: 'Bridge',
+      },
     ],
     runners: [],
     lightAt: Date.parse('2026-06-13T19:00Z'),
@@ -67,7 +87,10 @@ async function raceAt(place) {
     useSavedAreas.setState({}, true);
     return render(
       <PaperProvider theme={lightTheme} settings={{ icon: () => null }}>
-        <PersistQueryClientProvider client={createQueryClient()} persistOptions={storedCacheOf(userId)}>
+        <PersistQueryClientProvider
+          client={createQueryClient()}
+          persistOptions={storedCacheOf(userId)}
+        >
           <NavigationContainer>
             <Portal.Host>
               <RaceMap {...props} {...changes} />
@@ -99,7 +122,9 @@ test('after a restart in airplane mode, the saved tiles and the spots are drawn,
   await startSaving();
   await screen.findByText(/Saved on this device/);
   await waitFor(async () =>
-    expect(await AsyncStorage.getItem(`account/${userId}/queries`)).toContain('IGN'),
+    expect(await AsyncStorage.getItem(`account/${userId}/queries`)).toContain(
+      'IGN',
+    ),
   );
   firstRun.unmount();
 
@@ -109,7 +134,9 @@ test('after a restart in airplane mode, the saved tiles and the spots are drawn,
   await screen.findByLabelText('Offline map: saved');
   const [x, y, z] = pointToTile(ANNECY[1], ANNECY[0], 16);
   for (const layer of ['standard', 'aerial'])
-    expect(await tileMap().readSaved({ layer, z, x, y })).toBe(`data:;base64,${photo.toString('base64')}`);
+    expect(await tileMap().readSaved({ layer, z, x, y })).toBe(
+      `data:;base64,${photo.toString('base64')}`,
+    );
   expect(tileMap().markers).toMatchObject([{ id: 'bridge' }]);
   expect(screen.queryByTestId('google-map')).toBeNull();
 
@@ -125,7 +152,9 @@ test('a download that is cut short says why, resumes, and can be deleted', async
 
   disk.full = false;
   upstream.answer = (response) =>
-    response.req.url.includes('ORTHO') ? response.writeHead(500).end() : serveTile(response);
+    response.req.url.includes('ORTHO')
+      ? response.writeHead(500).end()
+      : serveTile(response);
   await press('Save the map');
   await screen.findByText(/could not be fetched/);
   expect(screen.getByText(/^\d\d% saved/)).toBeTruthy();
@@ -139,10 +168,12 @@ test('a download that is cut short says why, resumes, and can be deleted', async
   act(() => setOnline(true));
   await screen.findByText(/Saved on this device/);
   expect(kept.length).toBeGreaterThan(50);
-  expect(kept.filter(([path, data]) => disk.files.get(path) !== data)).toEqual([]);
+  expect(kept.filter(([path, data]) => disk.files.get(path) !== data)).toEqual(
+    [],
+  );
 
   await press('Delete');
-  await act(async () => fireEvent.press(screen.getAllByText("Delete").at(-1)));
+  await act(async () => fireEvent.press(screen.getAllByText('Delete').at(-1)));
   await screen.findByText('Save the map');
   expect(disk.files.size).toBe(0);
 });
@@ -154,27 +185,40 @@ test("outside France the map is Google's alone, tilted under that hour's sky, an
   expect(screen.queryByTestId('dom-component')).toBeNull();
   fireEvent.press(screen.getByLabelText('Bridge'));
   expect(onPressMarker).toHaveBeenCalledWith('bridge');
-  await map.props.onPress({ nativeEvent: { coordinate: { latitude: 46.2, longitude: 6.1 } } });
+  await map.props.onPress({
+    nativeEvent: { coordinate: { latitude: 46.2, longitude: 6.1 } },
+  });
   expect(onPress).toHaveBeenCalledWith([46.2, 6.1], expect.closeTo(6.6, 1));
 
   await press('3D');
   expect(map.props.mapType).toBe('satellite');
   expect(camera.pitch).toBe(60);
-  expect(screen.UNSAFE_getByProps({ testID: 'sky' }).props.colors[1]).toContain(skyUnder(4).horizon);
+  expect(screen.UNSAFE_getByProps({ testID: 'sky' }).props.colors[1]).toContain(
+    skyUnder(4).horizon,
+  );
 
   fireEvent.press(screen.getByLabelText('Offline map: not available here'));
   expect(await screen.findByText(/cannot be saved/)).toBeTruthy();
 });
 
 test("5,000 runners are a few views on Google's map, and a dot each once zoomed in", async () => {
-  const runners = Array.from({ length: 5000 }, (_, index) => [46.1 + index / 25_000, 6.14]);
+  const runners = Array.from({ length: 5000 }, (_, index) => [
+    46.1 + index / 25_000,
+    6.14,
+  ]);
   (await raceAt(GENEVA)).open({ runners });
   const map = await screen.findByTestId('google-map');
   async function dotsWithin(degrees) {
     await act(() =>
-      map.props.onRegionChangeComplete({ ...camera.center, latitudeDelta: degrees, longitudeDelta: degrees }),
+      map.props.onRegionChangeComplete({
+        ...camera.center,
+        latitudeDelta: degrees,
+        longitudeDelta: degrees,
+      }),
     );
-    return screen.getAllByTestId('google-circle').map(({ props }) => props.center.latitude);
+    return screen
+      .getAllByTestId('google-circle')
+      .map(({ props }) => props.center.latitude);
   }
   const all = await dotsWithin(0.3);
   expect(all.length).toBeLessThanOrEqual(MAX_DOTS);

@@ -41,16 +41,15 @@ export class RefundIntakeService {
       const order = await this.db.em.findOne(OrderEntity, orderId, {
         lockMode: LockMode.PESSIMISTIC_WRITE,
       });
-      if (!order) throw unknownReference('orderId', orderId);
       const inserted = await this.db.run(sql`
-        insert into refunds (id, order_id, created_at, net) values (${id}, ${orderId}, ${createdAt}, ${net})
+        insert into refunds (id, order_id, created_at, net)
+        select ${id}, id, ${createdAt}, ${net} from orders where id = ${order?.id}
         on conflict do nothing`);
-      if (!inserted)
-        return requireSame(
-          'Refund',
-          await this.db.em.findOneOrFail(RefundEntity, id),
-          { id, orderId, createdAt, net },
-        );
+      if (!order || !inserted) {
+        const stored = await this.db.em.findOne(RefundEntity, id);
+        if (!stored) throw unknownReference('orderId', orderId);
+        return requireSame('Refund', stored, { id, orderId, createdAt, net });
+      }
 
       const balances = await this.balances(orderId);
       const team = balances.find((balance) => balance.owner === TEAM)!;

@@ -13,8 +13,8 @@ export const IMPORTABLE_HASH = `a bcrypt hash of cost ${MAX_BCRYPT_COST} at most
 
 export function isImportableHash(hash: string): boolean {
   try {
-const cost = Number(BCRYPT.exec(hash)?.[1]);
-if (cost) return cost >= 4 && cost <= MAX_BCRYPT_COST;
+    const cost = Number(BCRYPT.exec(hash)?.[1]);
+    if (cost) return cost >= 4 && cost <= MAX_BCRYPT_COST;
     if (!ARGON2.test(hash)) return false;
     const { memoryCost, timeCost, parallelism } = argon2.parseOptions(hash);
     return (

@@ -23,7 +23,13 @@ interface Stage {
 }
 
 /** Swiping between photos, and pinching, double-tapping and dragging within one. */
-export function useStageGestures({ index, count, width, height, onTurn }: Stage) {
+export function useStageGestures({
+  index,
+  count,
+  width,
+  height,
+  onTurn,
+}: Stage) {
   /** In photos: between two whole numbers during a swipe. */
   const position = useSharedValue(index);
   const scale = useSharedValue(1);
@@ -59,7 +65,9 @@ export function useStageGestures({ index, count, width, height, onTurn }: Stage)
         x.set(within(x.get() + changeX, width, scale.get()));
         y.set(within(y.get() + changeY, height, scale.get()));
       } else {
-        position.set(clamp(position.get() - changeX / width, -0.1, count - 0.9));
+        position.set(
+          clamp(position.get() - changeX / width, -0.1, count - 0.9),
+        );
       }
     })
     .onEnd(({ translationX, velocityX }, finished) => {

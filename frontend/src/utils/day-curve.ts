@@ -70,7 +70,9 @@ export function readDay(day: TodayView): DayCurve {
     .map(({ net }, index, hours) => {
       const next = hours[index + 1];
       return {
-        ...(next ? atClock(wallClock(Date.parse(next.at), timeZone).time) : END),
+        ...(next
+          ? atClock(wallClock(Date.parse(next.at), timeZone).time)
+          : END),
         net: toMinor(net, currency),
       };
     })

@@ -32,7 +32,10 @@ export function compareDay(
   const other = isRunning(day)
     ? t(isToday ? 'today.yesterdayAt' : 'today.dayBeforeAt', { time })
     : t('today.wholeDayBefore');
-  const amount = format.money(toMoney(Math.abs(difference), currency), currency);
+  const amount = format.money(
+    toMoney(Math.abs(difference), currency),
+    currency,
+  );
   return { trend, text: t(`today.${trend}`, { amount, other }) } as const;
 }
 
@@ -53,7 +56,9 @@ export function describeCurve(
       (reading, index, kept) =>
         reading === last || reading.net !== (kept[index - 1]?.net ?? 0),
     )
-    .map(({ net, time }) => t('today.curve.step', { amount: money(net), time }));
+    .map(({ net, time }) =>
+      t('today.curve.step', { amount: money(net), time }),
+    );
   const words = t('today.curve.words', { steps: steps.join(', ') });
   const gains = readings.map((_, index) => gainAt(readings, index));
   const best = Math.max(...gains);

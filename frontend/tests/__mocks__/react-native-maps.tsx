@@ -2,7 +2,11 @@ import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
-export const camera = { center: { latitude: 46.2, longitude: 6.14 }, zoom: 14, pitch: 0 };
+export const camera = {
+  center: { latitude: 46.2, longitude: 6.14 },
+  zoom: 14,
+  pitch: 0,
+};
 
 const part = (testID) => (props) => <View testID={testID} {...props} />;
 export const Circle = part('google-circle');

@@ -12,14 +12,19 @@ class Entry {
 
 export class Directory extends Entry {
   private get paths() {
-    return [...disk.files.keys()].filter((path) => path.startsWith(`${this.uri}/`));
+    return [...disk.files.keys()].filter((path) =>
+      path.startsWith(`${this.uri}/`),
+    );
   }
   get exists() {
     return this.paths.length > 0;
   }
   info = () => ({
     files: this.paths.map((path) => path.split('/').pop()),
-    size: this.paths.reduce((sum, path) => sum + disk.files.get(path).length, 0),
+    size: this.paths.reduce(
+      (sum, path) => sum + disk.files.get(path).length,
+      0,
+    ),
   });
   delete = () => this.paths.forEach((path) => disk.files.delete(path));
 }

@@ -6,6 +6,18 @@ const TEXT_PIXEL = 0.2;
 const FEWEST_PIXELS = 48;
 const STEEPEST = Math.PI / 4;
 
+/** Only the ends of each row can touch a rectangle around them all. */
+function outline(points: Point[]): Point[] {
+  const rows = new Map<number, [Point, Point]>();
+  for (const point of points) {
+    const ends = rows.get(point.y);
+    if (!ends) rows.set(point.y, [point, point]);
+    else if (point.x < ends[0].x) ends[0] = point;
+    else if (point.x > ends[1].x) ends[1] = point;
+  }
+  return [...rows.values()].flat();
+}
+
 /** The smallest rectangle around the points, tried every two degrees. */
 function tightestFrame(points: Point[]): Frame {
   let best: Frame | undefined;
@@ -34,5 +46,5 @@ export function textFrames(map: Float32Array, width: number): Frame[] {
     if (map[index]! >= TEXT_PIXEL) labels[index] = 1;
   return [...blobs(labels, width)]
     .filter((points) => points.length >= FEWEST_PIXELS)
-    .map(tightestFrame);
+    .map((points) => tightestFrame(outline(points)));
 }

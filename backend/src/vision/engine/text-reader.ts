@@ -25,8 +25,12 @@ async function run(model: InferenceSession, picture: Picture, levels: Levels) {
   const size = width * height;
   const planes = new Float32Array(size * 3);
   levels.forEach(([mean, spread], plane) => {
-    for (let pixel = 0; pixel < size; pixel++)
-      planes[plane * size + pixel] = (data[pixel * 3 + plane]! - mean) / spread;
+    const scaledLevel = Float32Array.from(
+      { length: 256 },
+      (_, level) => (level - mean) / spread,
+    );
+    for (let from = plane, to = plane * size; from < size * 3; from += 3)
+      planes[to++] = scaledLevel[data[from]!]!;
   });
   const outputs = await model.run({
     [model.inputNames[0]!]: new Tensor(planes, [1, 3, height, width]),

@@ -42,7 +42,11 @@ export function PhotoFacts({ photo }: PhotoFactsProps) {
   return (
     <View style={styles.facts}>
       {photo.status === 'deleted' && (
-        <Fact icon="delete-outline" text={t('photo.deleted')} accent={colors.error} />
+        <Fact
+          icon="delete-outline"
+          text={t('photo.deleted')}
+          accent={colors.error}
+        />
       )}
       <Fact icon="run" text={bibsOf(photo, t)} />
       <Fact

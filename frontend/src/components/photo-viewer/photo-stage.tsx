@@ -31,7 +31,10 @@ export function PhotoStage({
   const count = photoIds.length;
   const stage = useStageGestures({ index, count, width, height, onTurn });
   const first = Math.max(0, index - 1);
-  const look = { iconColor: colors.onPhoto, containerColor: colors.photoControl };
+  const look = {
+    iconColor: colors.onPhoto,
+    containerColor: colors.photoControl,
+  };
   return (
     <View
       style={styles.stage}
@@ -75,7 +78,9 @@ export function PhotoStage({
         <RoundButton
           {...look}
           icon={stage.zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-          accessibilityLabel={t(stage.zoomed ? 'photo.zoomOut' : 'photo.zoomIn')}
+          accessibilityLabel={t(
+            stage.zoomed ? 'photo.zoomOut' : 'photo.zoomIn',
+          )}
           onPress={() => stage.toggleZoom()}
         />
         {count > 1 && (

@@ -40,13 +40,15 @@ export function BreakdownSheet({ day, isToday, onClose }: BreakdownSheetProps) {
         <ShareList
           title={t('today.breakdown.byRace')}
           currency={currency}
-          shares={day.races.map(({ eventId, name, net, salesCount: count }) => ({
-            id: eventId,
-            label: count
-              ? `${name} · ${format.count(count)}\u00a0${t('today.sales', { count })}`
-              : name,
-            net,
-          }))}
+          shares={day.races.map(
+            ({ eventId, name, net, salesCount: count }) => ({
+              id: eventId,
+              label: count
+                ? `${name} · ${format.count(count)}\u00a0${t('today.sales', { count })}`
+                : name,
+              net,
+            }),
+          )}
         />
       )}
     </Sheet>

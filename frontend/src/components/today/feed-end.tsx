@@ -36,7 +36,9 @@ export function FeedEnd({ feed, filter, isToday }: FeedEndProps) {
     );
   if (data.length > 0) return null;
   if (!isToday)
-    return <Notice icon="weather-night" title={t('today.feed.nothingThatDay')} />;
+    return (
+      <Notice icon="weather-night" title={t('today.feed.nothingThatDay')} />
+    );
   return (
     <Notice
       icon="run-fast"

@@ -35,8 +35,11 @@ onSessionEnd(() => {
 const nameOf = (sourceId: string, { layer, z, x, y }: TileId) =>
   [sourceId, layer, z, x, y].join('.');
 
-export const readSavedTile = (eventId: string, sourceId: string, tile: TileId) =>
-  tileShelf.read(eventId, nameOf(sourceId, tile)).catch(() => null);
+export const readSavedTile = (
+  eventId: string,
+  sourceId: string,
+  tile: TileId,
+) => tileShelf.read(eventId, nameOf(sourceId, tile)).catch(() => null);
 
 async function countMissing({ eventId, sourceId, tiles }: Area) {
   const { names, bytes } = await tileShelf.contents(eventId);
@@ -77,12 +80,16 @@ async function download(
   // The stored template may have expired.
   const source = (await persevere(() => fetchEventMap(eventId), signal))?.tiles;
   if (source?.sourceId !== sourceId) return 'incomplete';
-  const failures: Record<TileLayer, number> = { standard: 0, aerial: 0, relief: 0 };
+  const failures: Record<TileLayer, number> = {
+    standard: 0,
+    aerial: 0,
+    relief: 0,
+  };
   const queue = [...missing].reverse();
   let saved = 0;
 
   const work = async () => {
-    for (let next; !signal.aborted && (next = queue.pop()); ) {
+    for (let next; !signal.aborted && (next = queue.pop());) {
       const tile = next;
       if (failures[tile.layer] >= FAILURES_TO_SKIP_LAYER) continue;
       const data = await persevere(
