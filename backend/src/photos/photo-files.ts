@@ -42,10 +42,14 @@ export class PhotoFiles {
         prepareJpeg(source, this.photoSettings),
       );
       const fileKey = randomUUID();
+      const writes = [
+        writeDurably(this.place(fileKey, 'full'), full),
+        writeDurably(this.place(fileKey, 'thumbnail'), thumbnail),
+      ];
       try {
-        await writeDurably(this.place(fileKey, 'full'), full);
-        await writeDurably(this.place(fileKey, 'thumbnail'), thumbnail);
+        await Promise.all(writes);
       } catch (error) {
+        await Promise.allSettled(writes);
         await this.remove(fileKey);
         throw error;
       }
