@@ -9,7 +9,8 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import { cachedDays } from './day-cache';
 import { gather } from './gather';
 
-const PACE = { quietMs: 300, longestMs: 3_000, restMs: 1_500 };
+// A stall in the middle of a burst must not count as its end.
+const PACE = { quietMs: 800, longestMs: 3_000, restMs: 1_500 };
 const LONGEST_DAY_MS = DAY_MS + HOUR_MS;
 
 /** Has queries read again what live events put out of date: in few requests, and only those on screen. */
