@@ -6,7 +6,6 @@ import {
   CurrentMembership,
   type Membership,
 } from '../access/access.decorator';
-import { ApiError } from '../common/api-error';
 import { IdParams } from '../common/id-params.dto';
 import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import { TileGrant, TileQuery } from './dto/tile-request.dto';
@@ -37,16 +36,7 @@ export class MapsController {
     @Query() { expires = 0, signature = '', ...tile }: TileQuery,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<Buffer | undefined> {
-    const seconds = this.signer.secondsLeft(
-      grantPath(grant),
-      expires,
-      signature,
-    );
-    if (!seconds)
-      throw new ApiError(
-        'link_expired',
-        'This link is not valid, or has expired',
-      );
+    const seconds = this.signer.verify(grantPath(grant), expires, signature);
     const data = await this.maps.tile(grant, tile);
     reply.header('cache-control', `private, max-age=${seconds}, immutable`);
     const type = imageTypeOf(data);

@@ -2,6 +2,7 @@ import { DAY_MS, type PhotoLinks } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { createHmac, type KeyObject, timingSafeEqual } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Secrets } from '../settings/secrets';
 
@@ -39,14 +40,17 @@ export class PhotoLinkSigner {
     return `/files${path}?expires=${expires}&signature=${this.signatures.memo(`${path}:${expires}`)}`;
   }
 
-  /** How long a link may still be cached: 0 if it is forged or expired. */
-  secondsLeft(path: string, expires: number, signature: string): number {
+  /** Refuses a forged or expired link. Returns the seconds for which it may still be cached. */
+  verify(path: string, expires: number, signature: string): number {
     const expected = Buffer.from(this.signatures.memo(`${path}:${expires}`));
     const given = Buffer.from(signature);
     const genuine =
       given.length === expected.length && timingSafeEqual(given, expected);
-    return genuine
-      ? Math.max(0, expires - Math.ceil(this.clock.now() / 1000))
-      : 0;
+    const seconds = expires - Math.ceil(this.clock.now() / 1000);
+    if (genuine && seconds > 0) return seconds;
+    throw new ApiError(
+      'link_expired',
+      'This link is not valid, or has expired',
+    );
   }
 }

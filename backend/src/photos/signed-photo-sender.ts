@@ -1,7 +1,7 @@
 import { Injectable, StreamableFile } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { open } from 'node:fs/promises';
-import { ApiError, notFound } from '../common/api-error';
+import { notFound } from '../common/api-error';
 import type { SignedLinkQuery } from './dto/photo-queries.dto';
 import { PhotoFiles, type PhotoSize } from './photo-files';
 import { PhotoLinkSigner } from './photo-link-signer';
@@ -25,16 +25,7 @@ export class SignedPhotoSender {
     reply: FastifyReply,
     findFile: () => Promise<{ fileKey: string } | undefined>,
   ): Promise<StreamableFile> {
-    const seconds = this.signer.secondsLeft(
-      `${folder}/${size}`,
-      expires,
-      signature,
-    );
-    if (!seconds)
-      throw new ApiError(
-        'link_expired',
-        'This link is not valid, or has expired',
-      );
+    const seconds = this.signer.verify(`${folder}/${size}`, expires, signature);
     const photo = await findFile();
     if (!photo) throw notFound('photo');
     const file = await open(await this.files.path(photo.fileKey, size)).catch(
