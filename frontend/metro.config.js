@@ -2,6 +2,14 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Metro's cache is shared by the whole machine, yet holds this folder's path and the inlined settings.
+config.cacheVersion = JSON.stringify([
+  __dirname,
+  Object.entries(process.env).filter(([name]) =>
+    name.startsWith('EXPO_PUBLIC_'),
+  ),
+]);
+
 config.transformer.babelTransformerPath =
   require.resolve('./metro/transformer');
 

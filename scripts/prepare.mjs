@@ -27,7 +27,6 @@ const STEPS = {
       'backend/src',
       'backend/build.mjs',
       'backend/build-models.mjs',
-      'backend/build-models.mjs',
     ],
     output: 'backend/dist',
     command: 'node backend/build.mjs',
