@@ -63,11 +63,14 @@ describe('on the scripted channel', () => {
     // The list recycles its cells, so their order in the tree is not their order on screen.
     const topOf = (node) =>
       StyleSheet.flatten(node.props.style)?.top ?? topOf(node.parent);
-    const rows = screen
-      .getAllByTestId('money-row')
-      .sort((a, b) => topOf(a) - topOf(b));
-    expect(rows).toHaveLength(2);
-    expect(within(rows[0]).getByText('+€12.49')).toBeTruthy();
+    // The list draws its rows some frames after the total.
+    await waitFor(() => {
+      const rows = screen
+        .getAllByTestId('money-row')
+        .sort((a, b) => topOf(a) - topOf(b));
+      expect(rows).toHaveLength(2);
+      expect(within(rows[0]).getByText('+€12.49')).toBeTruthy();
+    });
   });
 
   test('acceptance check 11: with sale alerts off, a sale shows no notification, and still counts', async () => {
