@@ -1,9 +1,16 @@
-import { Module } from '@nestjs/common';
+import { Global, Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccessGuard } from './access.guard';
+import { LinkSigner } from './link-signer';
 import { RequestBudget } from './request-budget';
 
+@Global()
 @Module({
-  providers: [RequestBudget, { provide: APP_GUARD, useClass: AccessGuard }],
+  providers: [
+    LinkSigner,
+    RequestBudget,
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
+  exports: [LinkSigner],
 })
 export class AccessModule {}

@@ -8,8 +8,8 @@ import {
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
+import { LinkSigner } from '../access/link-signer';
 import { Database } from '../database/database';
-import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import { Settings } from '../settings/settings';
 import { toWireAmounts } from './amounts';
 import { type Books, TEAM } from './books';
@@ -59,7 +59,7 @@ export const SHOWN_PHOTO_IDS = sql`
 export class FeedReader {
   constructor(
     private readonly db: Database,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
     private readonly settings: Settings,
   ) {}
 
@@ -147,7 +147,7 @@ export class FeedReader {
       photoCount,
       toReview,
       photos: books.joined.includes(eventId)
-        ? row.photoIds.map((photoId) => this.signer.links(photoId))
+        ? row.photoIds.map((photoId) => this.signer.photoLinks(photoId))
         : [],
     };
   }
@@ -160,7 +160,7 @@ export class FeedReader {
     photoId,
     number,
   }: BravoRow): BravoItem {
-    const photo = { ...this.signer.links(photoId), number };
+    const photo = { ...this.signer.photoLinks(photoId), number };
     return {
       kind: 'bravo',
       id,

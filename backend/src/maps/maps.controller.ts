@@ -6,8 +6,8 @@ import {
   CurrentMembership,
   type Membership,
 } from '../access/access.decorator';
+import { LinkSigner } from '../access/link-signer';
 import { IdParams } from '../common/id-params.dto';
-import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import { TileGrant, TileQuery } from './dto/tile-request.dto';
 import { grantPath, MapsService } from './maps.service';
 import { imageTypeOf } from './tile-upstream';
@@ -16,7 +16,7 @@ import { imageTypeOf } from './tile-upstream';
 export class MapsController {
   constructor(
     private readonly maps: MapsService,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
   ) {}
 
   @Get('events/:id/map')

@@ -8,9 +8,9 @@ import {
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import type { Membership } from '../access/access.decorator';
+import { LinkSigner } from '../access/link-signer';
 import { ApiError, notFound } from '../common/api-error';
 import { Database } from '../database/database';
-import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import type { TileGrant } from './dto/tile-request.dto';
 import { TileCache } from './tile-cache';
 import { TileSources } from './tile-sources';
@@ -28,7 +28,7 @@ export class MapsService {
     private readonly sources: TileSources,
     private readonly cache: TileCache,
     private readonly upstream: TileUpstream,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
   ) {}
 
   async mapOf({ eventId, userId }: Membership): Promise<EventMap> {

@@ -7,12 +7,12 @@ import {
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { LinkSigner } from '../access/link-signer';
 import { notFound } from '../common/api-error';
 import { Database } from '../database/database';
 import { toWireAmounts } from '../ledger/amounts';
 import { TEAM } from '../ledger/books';
 import { SHOWN_PHOTO_IDS } from '../ledger/feed-reader';
-import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import { Settings } from '../settings/settings';
 
 /** Those that approved requests added to the pack `o`. */
@@ -39,7 +39,7 @@ interface LineRow extends Amounts {
 export class OrderDetailService {
   constructor(
     private readonly db: Database,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
     private readonly settings: Settings,
   ) {}
 
@@ -83,7 +83,7 @@ export class OrderDetailService {
       createdAt: toInstant(at),
       refunded: toMoney(-sum(refunds.map((line) => line.net)), currency),
       photoIds: order.toReview ? [] : photoIds,
-      photos: photoIds.map((photoId) => this.signer.links(photoId)),
+      photos: photoIds.map((photoId) => this.signer.photoLinks(photoId)),
       shares: sales
         .filter((line) => line.owner !== TEAM)
         .map((line) => ({

@@ -1,16 +1,16 @@
 import type { Photo } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
+import { LinkSigner } from '../access/link-signer';
 import { notFound } from '../common/api-error';
 import { Database } from '../database/database';
-import { PhotoLinkSigner } from './photo-link-signer';
 
 /** Photos in their wire form. */
 @Injectable()
 export class PhotoReader {
   constructor(
     private readonly db: Database,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
   ) {}
 
   /** `clauses` follows `from photos p`: a where, an order and a limit. */
@@ -20,7 +20,7 @@ export class PhotoReader {
         p.bibs, p.tag_source as "tagSource", p.sold, p.likes, p.bravos, p.sha256, p.status, p.width, p.height,
         (select name from events where id = p.event_id) as "eventName"
       from photos p ${clauses}`);
-    return rows.map((row) => ({ ...row, ...this.signer.links(row.id) }));
+    return rows.map((row) => ({ ...row, ...this.signer.photoLinks(row.id) }));
   }
 
   async get(id: string): Promise<Photo> {

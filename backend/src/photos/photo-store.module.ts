@@ -2,21 +2,19 @@ import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Global, Module } from '@nestjs/common';
 import { provideSettings } from '../settings/read-settings';
 import { PhotoFiles } from './photo-files';
-import { PhotoLinkSigner } from './photo-link-signer';
 import { PhotoReader } from './photo-reader';
 import { PhotoSettings } from './photo-settings';
 import { PhotoTagsService } from './photo-tags.service';
 import { PhotoEntity } from './photo.entity';
 import { SignedPhotoSender } from './signed-photo-sender';
 
-/** Files, links, reads and tags: what nearly every feature needs of photos. */
+/** Files, reads and tags: what nearly every feature needs of photos. */
 @Global()
 @Module({
   imports: [MikroOrmModule.forFeature([PhotoEntity])],
   providers: [
     provideSettings(PhotoSettings),
     PhotoFiles,
-    PhotoLinkSigner,
     PhotoReader,
     PhotoTagsService,
     SignedPhotoSender,
@@ -24,7 +22,6 @@ import { SignedPhotoSender } from './signed-photo-sender';
   exports: [
     PhotoSettings,
     PhotoFiles,
-    PhotoLinkSigner,
     PhotoReader,
     PhotoTagsService,
     SignedPhotoSender,

@@ -1,10 +1,10 @@
 import { Injectable, StreamableFile } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { open } from 'node:fs/promises';
+import { LinkSigner } from '../access/link-signer';
 import { notFound } from '../common/api-error';
 import type { SignedLinkQuery } from './dto/photo-queries.dto';
 import { PhotoFiles, type PhotoSize } from './photo-files';
-import { PhotoLinkSigner } from './photo-link-signer';
 
 interface SignedLink extends SignedLinkQuery {
   /** As it was signed, without the size. */
@@ -17,7 +17,7 @@ interface SignedLink extends SignedLinkQuery {
 export class SignedPhotoSender {
   constructor(
     private readonly files: PhotoFiles,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
   ) {}
 
   async send(

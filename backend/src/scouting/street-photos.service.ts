@@ -4,9 +4,9 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import sql from 'sql-template-tag';
+import { LinkSigner } from '../access/link-signer';
 import { Database } from '../database/database';
 import { PhotoFiles } from '../photos/photo-files';
-import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import type { PointDto } from './dto/position.dto';
 import { PlanChanges } from './plan-changes';
 
@@ -17,7 +17,7 @@ export class StreetPhotosService {
   constructor(
     private readonly db: Database,
     private readonly files: PhotoFiles,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
     private readonly changes: PlanChanges,
   ) {}
 

@@ -10,11 +10,11 @@ import {
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { LinkSigner } from '../access/link-signer';
 import { Database } from '../database/database';
 import type { Books } from '../ledger/books';
 import { readCursor } from '../ledger/feed-cursor';
 import { FeedReader } from '../ledger/feed-reader';
-import { PhotoLinkSigner } from '../photos/photo-link-signer';
 import type { RaceFigures } from './day-figures';
 
 const PAGE_ROWS = 30;
@@ -30,7 +30,7 @@ export class DayFeed {
   constructor(
     private readonly db: Database,
     private readonly reader: FeedReader,
-    private readonly signer: PhotoLinkSigner,
+    private readonly signer: LinkSigner,
   ) {}
 
   async page(
@@ -94,6 +94,6 @@ export class DayFeed {
         order by count desc, photo_id
       ) top, lateral (select id, number from photos where id = top.photo_id and status <> 'deleted' limit 1) p
       order by top.count desc, top.photo_id limit ${TOP_PHOTOS}`);
-    return rows.map((row) => ({ ...row, ...this.signer.links(row.id) }));
+    return rows.map((row) => ({ ...row, ...this.signer.photoLinks(row.id) }));
   }
 }

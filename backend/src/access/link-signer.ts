@@ -6,9 +6,12 @@ import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Secrets } from '../settings/secrets';
 
-/** Links stay the same for a UTC day, so caches hit, and last one to two days. */
+/**
+ * Signs the links to photos and tiles, which are fetched without a token. They
+ * stay the same for a UTC day, so caches hit, and last one to two days.
+ */
 @Injectable()
-export class PhotoLinkSigner {
+export class LinkSigner {
   private readonly key: KeyObject;
   private readonly signatures = new LRUCache<string, string>({
     max: 20_000,
@@ -26,7 +29,7 @@ export class PhotoLinkSigner {
     this.key = secrets.key('link-secret');
   }
 
-  links(id: string): PhotoLinks {
+  photoLinks(id: string): PhotoLinks {
     return {
       id,
       url: this.sign(`/photos/${id}/full`),
