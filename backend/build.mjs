@@ -1,9 +1,11 @@
 import { transformFile } from '@swc/core';
 import { build } from 'esbuild';
 import { readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { tensorflowModels } from './build-models.mjs';
+import 'tsx/cjs';
+import { tensorflowModels } from './models/tensorflow-plugin.mjs';
 
 const here = fileURLToPath(new URL('.', import.meta.url));
 const workers = readdirSync(join(here, 'src'), { recursive: true }).filter(
@@ -17,6 +19,12 @@ const contractPackages = Object.keys(contract.dependencies).map((name) => [
   name,
   fileURLToPath(import.meta.resolve(name)),
 ]);
+
+const models = join(here, 'dist/models');
+const { writeOnnxModels } = createRequire(import.meta.url)(
+  './models/write-onnx-models.ts',
+);
+await writeOnnxModels(models);
 
 await build({
   absWorkingDir: here,
@@ -34,7 +42,7 @@ await build({
     ...Object.fromEntries(contractPackages),
   },
   plugins: [
-    tensorflowModels(join(here, 'dist/models')),
+    tensorflowModels(models),
     {
       // NestJS needs decorator metadata, which esbuild does not emit.
       name: 'swc',

@@ -1,6 +1,5 @@
 // The model process. It is given one task at a time, and loads each model when first needed.
 import { ANALYSIS_LONG_EDGE } from '@event-photo-sales/contract';
-import { availableParallelism } from 'node:os';
 import sharp from 'sharp';
 import { analyse } from './engine/analyse';
 import { toBox } from './engine/area';
@@ -10,8 +9,6 @@ import { packDescriptor } from './face-descriptor';
 import type { TaskReply, TaskRequest, TaskResults } from './vision-tasks';
 
 const READING_EDGE = 2048;
-// One core is left to the API.
-const THREADS = availableParallelism() > 2 ? 2 : 1;
 
 sharp.cache(false);
 sharp.concurrency(1);
@@ -22,7 +19,7 @@ function lazy<T>(load: () => Promise<T>): () => Promise<T> {
 }
 
 const textReader = lazy(async () =>
-  (await import('./engine/text-reader')).TextReader.load(THREADS),
+  (await import('./engine/text-reader')).TextReader.load(),
 );
 const peopleFinder = lazy(async () =>
   (await import('./engine/people-finder')).PeopleFinder.load(),

@@ -1,6 +1,7 @@
 import { type Tensor, tensor3d, tensor4d, tidy } from '@tensorflow/tfjs-core';
 import '@tensorflow/tfjs-core/dist/public/chained_ops/register_all_chained_ops';
 import { FaceRecognitionNet } from '@vladmandic/face-api';
+import { MODELS_DIR } from '../../paths';
 import {
   type Area,
   around,
@@ -14,7 +15,7 @@ import {
 } from './area';
 import type { Person } from './people-finder';
 import { cut, type Frame, type Picture, pointIn } from './picture';
-import { type Graph, loadGraph, MODELS_DIR } from './tensorflow';
+import { type Graph, loadGraph } from './tensorflow';
 
 const MESH_SIZE = 192;
 const CHIP_SIZE = 150;

@@ -1,4 +1,3 @@
-import { type Tensor, tensor4d, tidy } from '@tensorflow/tfjs-core';
 import {
   type Area,
   around,
@@ -13,15 +12,15 @@ import {
   union,
   widen,
 } from './area';
+import { CENTRED, loadModel, type Model } from './onnx-model';
 import { part, type Picture, scaled } from './picture';
-import { type Graph, loadGraph } from './tensorflow';
+import { CELL_PIXELS, type Pose, type PoseMaps, posesIn } from './poses';
 
-/** MoveNet reports no more, so a photo with this many may hold others. */
+/** MoveNet was trained for no more, so a photo with this many may hold others. */
 export const MOST_PEOPLE = 6;
 /** The size that it was trained at: larger, it loses the nearest runners. */
 const LONG_EDGE = 256;
 const LEAST_SCORE = 0.2;
-const KEYPOINTS = 17;
 
 export interface Person {
   body: Area;
@@ -35,13 +34,13 @@ export interface Person {
   eyes: [Point, Point];
 }
 
-function toPerson(row: number[], view: Area, picture: Picture): Person {
-  const at = (index: number): Point => ({
-    x: view.left + row[index + 1]! * widthOf(view),
-    y: view.top + row[index]! * heightOf(view),
-  });
+function toPerson(
+  { joints, box }: Pose,
+  place: (cell: Point) => Point,
+  picture: Picture,
+): Person {
   const keypoints = (...indexes: number[]) =>
-    indexes.map((index) => at(index * 3));
+    indexes.map((index) => place(joints[index]!));
   const face = keypoints(0, 1, 2, 3, 4);
   const [shoulders, hips] = [keypoints(5, 6), keypoints(11, 12)];
   const [neck, waist] = [mean(shoulders), mean(hips)];
@@ -54,9 +53,12 @@ function toPerson(row: number[], view: Area, picture: Picture): Person {
   const head = widen(around([mean(face)]), headSize * 0.55, headSize * 0.8);
   const torso = widen(around([...shoulders, ...hips]), headSize * 0.5, 0);
   torso.bottom += headSize;
-  const box = around([at(KEYPOINTS * 3), at(KEYPOINTS * 3 + 2)]);
+  const outline = around([
+    place({ x: box.left, y: box.top }),
+    place({ x: box.right, y: box.bottom }),
+  ]);
   return {
-    body: clip(union([box, head]), picture),
+    body: clip(union([outline, head]), picture),
     head: clip(head, picture),
     torso: clip(torso, picture),
     core: clip(around([...shoulders, ...hips]), picture),
@@ -67,10 +69,10 @@ function toPerson(row: number[], view: Area, picture: Picture): Person {
 
 /** Finds people and their joints, with MoveNet. */
 export class PeopleFinder {
-  private constructor(private readonly model: Graph) {}
+  private constructor(private readonly model: Model) {}
 
   static async load(): Promise<PeopleFinder> {
-    return new PeopleFinder(await loadGraph('movenet-multipose'));
+    return new PeopleFinder(await loadModel('people', CENTRED));
   }
 
   find(picture: Picture): Promise<Person[]> {
@@ -91,16 +93,17 @@ export class PeopleFinder {
   }
 
   private async look(picture: Picture, view: Area): Promise<Person[]> {
-    const { data, width, height } = await scaled(
-      part(picture, view),
-      LONG_EDGE,
-    );
-    const [rows] = tidy(() => {
-      const input = tensor4d(data, [1, height, width, 3], 'int32');
-      return (this.model.execute(input) as Tensor).arraySync() as number[][][];
+    const input = await scaled(part(picture, view), LONG_EDGE);
+    const maps = (await this.model(input)) as PoseMaps;
+    const place = ({ x, y }: Point): Point => ({
+      x: view.left + (x * CELL_PIXELS * widthOf(view)) / input.width,
+      y: view.top + (y * CELL_PIXELS * heightOf(view)) / input.height,
     });
-    return rows!
-      .filter((row) => row.at(-1)! >= LEAST_SCORE)
-      .map((row) => toPerson(row, view, picture));
+    return posesIn(
+      maps,
+      input.width / CELL_PIXELS,
+      MOST_PEOPLE,
+      LEAST_SCORE,
+    ).map((pose) => toPerson(pose, place, picture));
   }
 }

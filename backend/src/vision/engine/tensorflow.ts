@@ -3,10 +3,7 @@ import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import { enableProdMode, setBackend } from '@tensorflow/tfjs-core';
 import { readFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
-import { BACKEND_DIR } from '../../paths';
-
-/** Filled by the build. */
-export const MODELS_DIR = join(BACKEND_DIR, 'dist/models');
+import { MODELS_DIR } from '../../paths';
 
 enableProdMode();
 setWasmPaths(MODELS_DIR + sep);
