@@ -2,6 +2,32 @@
 // These rewrites give the same results in fewer, which onnxruntime does not find by itself.
 import { OnnxGraph, type Step, step } from './onnx-graph';
 
+function channelsOf(graph: OnnxGraph, name: string): number {
+  const { opType, input } = graph.maker(name);
+  return opType === 'Conv'
+    ? graph.values(input[2]).length
+    : channelsOf(
+        graph,
+        input.find((each) => !graph.weights.has(each))!,
+      );
+}
+
+/** a * x + b as a convolution, since other steps make onnxruntime leave its fast memory layout. */
+function scaling(
+  graph: OnnxGraph,
+  x: string,
+  a: number,
+  b: number,
+  output: string,
+): Step {
+  const group = channelsOf(graph, x);
+  const weights = [
+    graph.add([group, 1, 1, 1], () => a),
+    graph.add([group], () => b),
+  ];
+  return step('Conv', [x, ...weights], output, { group });
+}
+
 /** x * clip(x + 3, 0, 6) / 6 is x * hardSigmoid(x). */
 function joinHardSwishes(graph: OnnxGraph): void {
   for (const divide of graph.steps) {
@@ -13,7 +39,8 @@ function joinHardSwishes(graph: OnnxGraph): void {
     graph.replace(
       [graph.maker(clip.input[0]), clip, times, divide],
       [
-        step('HardSigmoid', [x], gate, { alpha: 1 / 6 }),
+        scaling(graph, x, 1, 0, clip.input[0]!),
+        step('HardSigmoid', [clip.input[0]!], gate, { alpha: 1 / 6 }),
         step('Mul', [x, gate], divide.output[0]!),
       ],
     );
@@ -23,13 +50,6 @@ function joinHardSwishes(graph: OnnxGraph): void {
 const isUnpaddedConv = ({ opType, attribute }: Step) =>
   opType === 'Conv' &&
   !attribute.some(({ name, ints }) => name === 'pads' && ints!.some(Number));
-
-function channelsOf(graph: OnnxGraph, name: string): number {
-  const { opType, input } = graph.maker(name);
-  return opType === 'Conv'
-    ? graph.values(input[2]).length
-    : channelsOf(graph, input[0]!);
-}
 
 /** a * x + b goes into the weights of the convolution before it, or of those after it. */
 function foldScalings(graph: OnnxGraph): void {
@@ -60,16 +80,8 @@ function foldScalings(graph: OnnxGraph): void {
       }
       graph.replace([times, plus]);
     } else {
-      // Padding would not be shifted. As a convolution it is still one pass, in the fast layout.
-      const group = channelsOf(graph, x);
-      const weights = [
-        graph.add([group, 1, 1, 1], () => a),
-        graph.add([group], () => b),
-      ];
-      graph.replace(
-        [times, plus],
-        [step('Conv', [x, ...weights], plus.output[0]!, { group })],
-      );
+      // Padding would not be shifted, so this one pass stays.
+      graph.replace([times, plus], [scaling(graph, x, a, b, plus.output[0]!)]);
     }
   }
 }
