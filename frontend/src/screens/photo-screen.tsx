@@ -56,6 +56,7 @@ export function PhotoScreen({ route, navigation }: StackProps<'Photo'>) {
       known: [...known.values(), ...more],
     });
   useKeys({
+    Escape: focused ? navigation.goBack : undefined,
     ArrowLeft: () => turn(index - 1),
     ArrowRight: () => turn(index + 1),
   });

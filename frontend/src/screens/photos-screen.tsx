@@ -31,11 +31,9 @@ export function PhotosScreen({ route, navigation }: StackProps<'Photos'>) {
   const openPhoto = useOpenPhoto();
   const [ticked, setTicked] = useState<string[]>();
   // Only photos in the grid count: nothing out of sight is ever deleted.
-  const selection =
-    ticked &&
-    (query.data ?? [])
-      .map((photo) => photo.id)
-      .filter((id) => ticked.includes(id));
+  const selected =
+    ticked && (query.data ?? []).filter(({ id }) => ticked.includes(id));
+  const selection = selected?.map((photo) => photo.id);
 
   const toggle = (id: string) => {
     const current = selection ?? [];
@@ -96,10 +94,10 @@ export function PhotosScreen({ route, navigation }: StackProps<'Photos'>) {
           empty={empty}
         />
       </View>
-      {selection && (
+      {selected && (
         <SelectionBar
           eventId={eventId}
-          photoIds={selection}
+          photos={selected}
           onDone={() => setTicked(undefined)}
         />
       )}

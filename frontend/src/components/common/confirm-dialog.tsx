@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Dialog, Portal, Text } from 'react-native-paper';
 import { useT } from '../../i18n/locale';
 import { useColors } from '../../styles/theme';
+import { ModalView } from './modal-view';
 import { PillButton } from './pill-button';
 
 interface ConfirmDialogProps {
@@ -25,16 +26,18 @@ export function ConfirmDialog({
   return (
     <Portal>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <Dialog.Title>{title}</Dialog.Title>
-        <Dialog.Content>
-          <Text variant="bodyMedium">{message}</Text>
-        </Dialog.Content>
-        <Dialog.Actions style={styles.actions}>
-          <PillButton onPress={onCancel}>{t('common.cancel')}</PillButton>
-          <PillButton textColor={colors.error} onPress={onConfirm}>
-            {confirmLabel}
-          </PillButton>
-        </Dialog.Actions>
+        <ModalView role="alertdialog" label={title} onEscape={onCancel}>
+          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+          <Dialog.Content>
+            <Text variant="bodyMedium">{message}</Text>
+          </Dialog.Content>
+          <Dialog.Actions style={styles.actions}>
+            <PillButton onPress={onCancel}>{t('common.cancel')}</PillButton>
+            <PillButton textColor={colors.error} onPress={onConfirm}>
+              {confirmLabel}
+            </PillButton>
+          </Dialog.Actions>
+        </ModalView>
       </Dialog>
     </Portal>
   );
@@ -42,5 +45,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { width: '88%', maxWidth: 420, alignSelf: 'center' },
+  title: { marginTop: 0 },
   actions: { flexWrap: 'wrap' },
 });

@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeys } from '../../hooks/use-keys';
 import { useT } from '../../i18n/locale';
 import {
   HEADING_MAX_SCALE,
@@ -16,6 +15,7 @@ import {
   space,
   useColors,
 } from '../../styles/theme';
+import { ModalView } from './modal-view';
 import { QuietText } from './quiet-text';
 import { RoundButton } from './round-button';
 
@@ -51,8 +51,6 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const { width, height } = useWindowDimensions();
   const focused = useIsFocused();
 
-  useKeys({ Escape: focused ? onClose : undefined });
-
   if (!focused) return null;
   return (
     <Portal>
@@ -73,10 +71,9 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
         handleIndicatorStyle={{ backgroundColor: colors.outline }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
+          <ModalView
+            label={title}
+            onEscape={onClose}
             style={[
               styles.content,
               { paddingBottom: insets.bottom + space.lg },
@@ -102,7 +99,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
               <QuietText style={styles.subtitle}>{subtitle}</QuietText>
             )}
             {children}
-          </View>
+          </ModalView>
         </BottomSheetScrollView>
       </BottomSheet>
     </Portal>

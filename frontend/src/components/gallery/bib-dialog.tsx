@@ -6,6 +6,7 @@ import { useCorrectBibs } from '../../hooks/gallery-queries';
 import { useT } from '../../i18n/locale';
 import { describeFailure } from '../../services/failure';
 import { space, TOUCH_TARGET } from '../../styles/theme';
+import { ModalView } from '../common/modal-view';
 import { PillButton } from '../common/pill-button';
 import { QuietText } from '../common/quiet-text';
 import { numberField } from './number-field';
@@ -35,57 +36,63 @@ export function BibDialog({ photo, onClose }: BibDialogProps) {
         onDismiss={onClose}
         style={styles.dialog}
       >
-        <Dialog.Title>{t('gallery.correct')}</Dialog.Title>
-        <Dialog.Content style={styles.content}>
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.bibs}
-          >
-            {bibs.map((bib) => (
-              <PillButton
-                key={bib}
-                mode="contained-tonal"
-                icon="close"
-                accessibilityLabel={t('gallery.removeBib', { bib })}
-                onPress={() => setBibs(bibs.filter((other) => other !== bib))}
-              >
-                {String(bib)}
-              </PillButton>
-            ))}
-            {!bibs.length && <QuietText>{t('gallery.noBib')}</QuietText>}
-          </ScrollView>
-          <TextInput
-            {...numberField(digits, setDigits)}
-            mode="outlined"
-            label={t('gallery.bibField')}
-            accessibilityLabel={t('gallery.bibField')}
-            onSubmitEditing={add}
-            right={
-              <TextInput.Icon
-                icon="plus"
-                accessibilityLabel={t('gallery.addBib')}
-                hitSlop={space.xs}
-                onPress={add}
-              />
-            }
-          />
-          {correction.error && (
-            <HelperText type="error" role="alert" padding="none">
-              {describeFailure(correction.error, t)}
-            </HelperText>
-          )}
-        </Dialog.Content>
-        <Dialog.Actions>
-          <PillButton onPress={onClose}>{t('common.cancel')}</PillButton>
-          <PillButton
-            loading={correction.isPending}
-            disabled={correction.isPending}
-            onPress={() => correction.mutate(withTyped, { onSuccess: onClose })}
-          >
-            {t('common.save')}
-          </PillButton>
-        </Dialog.Actions>
+        <ModalView label={t('gallery.correct')} onEscape={onClose}>
+          <Dialog.Title style={styles.title}>
+            {t('gallery.correct')}
+          </Dialog.Title>
+          <Dialog.Content style={styles.content}>
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.bibs}
+            >
+              {bibs.map((bib) => (
+                <PillButton
+                  key={bib}
+                  mode="contained-tonal"
+                  icon="close"
+                  accessibilityLabel={t('gallery.removeBib', { bib })}
+                  onPress={() => setBibs(bibs.filter((other) => other !== bib))}
+                >
+                  {String(bib)}
+                </PillButton>
+              ))}
+              {!bibs.length && <QuietText>{t('gallery.noBib')}</QuietText>}
+            </ScrollView>
+            <TextInput
+              {...numberField(digits, setDigits)}
+              mode="outlined"
+              label={t('gallery.bibField')}
+              accessibilityLabel={t('gallery.bibField')}
+              onSubmitEditing={add}
+              right={
+                <TextInput.Icon
+                  icon="plus"
+                  accessibilityLabel={t('gallery.addBib')}
+                  hitSlop={space.xs}
+                  onPress={add}
+                />
+              }
+            />
+            {correction.error && (
+              <HelperText type="error" role="alert" padding="none">
+                {describeFailure(correction.error, t)}
+              </HelperText>
+            )}
+          </Dialog.Content>
+          <Dialog.Actions>
+            <PillButton onPress={onClose}>{t('common.cancel')}</PillButton>
+            <PillButton
+              loading={correction.isPending}
+              disabled={correction.isPending}
+              onPress={() =>
+                correction.mutate(withTyped, { onSuccess: onClose })
+              }
+            >
+              {t('common.save')}
+            </PillButton>
+          </Dialog.Actions>
+        </ModalView>
       </Dialog>
     </Portal>
   );
@@ -100,6 +107,7 @@ const styles = StyleSheet.create({
     marginTop: space.lg,
     marginBottom: 'auto',
   },
+  title: { marginTop: 0 },
   content: { gap: space.sm, paddingBottom: space.sm },
   bibs: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: space.xs },
 });

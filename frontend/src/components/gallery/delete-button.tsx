@@ -1,12 +1,14 @@
+import type { Photo } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { useDeletePhotos } from '../../hooks/gallery-queries';
 import { useT } from '../../i18n/locale';
+import { showToast } from '../../stores/toast.store';
 import { ConfirmDialog } from '../common/confirm-dialog';
 import { PillButton } from '../common/pill-button';
 
 interface DeleteButtonProps {
   eventId: string;
-  photoIds: string[];
+  photos: Pick<Photo, 'id' | 'sold'>[];
   color: string;
   /** The server has answered, with the photos that went. */
   onDone: (deleted: string[]) => void;
@@ -14,15 +16,22 @@ interface DeleteButtonProps {
 
 export function DeleteButton({
   eventId,
-  photoIds,
+  photos,
   color,
   onDone,
 }: DeleteButtonProps) {
   const t = useT();
   const [asking, setAsking] = useState(false);
   const deletion = useDeletePhotos(eventId);
+  const unsold = photos.filter((photo) => !photo.sold).length;
+  const ask = () => {
+    if (!unsold) showToast(t('common.failure.photo_sold'));
+    else setAsking(!deletion.isPending);
+  };
   const confirm = () => {
     setAsking(false);
+    // Sold ones too, so that the reply counts all that stayed.
+    const photoIds = photos.map((photo) => photo.id);
     deletion.mutate(photoIds, { onSuccess: ({ deleted }) => onDone(deleted) });
   };
   return (
@@ -31,14 +40,19 @@ export function DeleteButton({
         icon="trash-can-outline"
         textColor={color}
         loading={deletion.isPending}
-        disabled={!photoIds.length}
-        onPress={() => setAsking(!deletion.isPending)}
+        disabled={!photos.length}
+        onPress={ask}
       >
         {t('gallery.delete')}
       </PillButton>
-      {asking && (
+      {asking && unsold > 0 && (
         <ConfirmDialog
-          title={t('gallery.confirm', { count: photoIds.length })}
+          title={t(
+            unsold < photos.length
+              ? 'gallery.confirmUnsold'
+              : 'gallery.confirm',
+            { count: unsold },
+          )}
           message={t('gallery.confirmHint')}
           confirmLabel={t('gallery.delete')}
           onConfirm={confirm}

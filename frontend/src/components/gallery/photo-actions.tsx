@@ -37,7 +37,7 @@ export function PhotoActions({ photo, onDeleted }: PhotoActionsProps) {
       </PillButton>
       <DeleteButton
         eventId={photo.eventId}
-        photoIds={[photo.id]}
+        photos={[photo]}
         color={colors.onPhoto}
         onDone={(deleted) => deleted.length && onDeleted()}
       />

@@ -1,3 +1,4 @@
+import type { Photo } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useT } from '../../i18n/locale';
@@ -6,11 +7,11 @@ import { DeleteButton } from './delete-button';
 
 interface SelectionBarProps {
   eventId: string;
-  photoIds: string[];
+  photos: Photo[];
   onDone: () => void;
 }
 
-export function SelectionBar({ eventId, photoIds, onDone }: SelectionBarProps) {
+export function SelectionBar({ eventId, photos, onDone }: SelectionBarProps) {
   const t = useT();
   const colors = useColors();
   return (
@@ -21,13 +22,13 @@ export function SelectionBar({ eventId, photoIds, onDone }: SelectionBarProps) {
       ]}
     >
       <Text variant="titleMedium" aria-live="polite" style={styles.count}>
-        {photoIds.length
-          ? t('gallery.selected', { count: photoIds.length })
+        {photos.length
+          ? t('gallery.selected', { count: photos.length })
           : t('gallery.selectHint')}
       </Text>
       <DeleteButton
         eventId={eventId}
-        photoIds={photoIds}
+        photos={photos}
         color={colors.error}
         onDone={onDone}
       />

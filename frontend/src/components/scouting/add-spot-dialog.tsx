@@ -14,6 +14,7 @@ import {
 import { usePlanWords } from '../../hooks/use-plan-words';
 import { useT } from '../../i18n/locale';
 import { space } from '../../styles/theme';
+import { ModalView } from '../common/modal-view';
 import { PillButton } from '../common/pill-button';
 import { QuietText } from '../common/quiet-text';
 import { ChoiceRow } from './choice-row';
@@ -30,6 +31,7 @@ export function AddSpotDialog({ plan, draft, onClose }: AddSpotDialogProps) {
   const words = usePlanWords(plan, draft.day);
   const { fields, faults, courses, course, ...form } = useNewSpot(plan, draft);
   const save = async () => (await form.save()) && onClose();
+  const untouched = !fields.name && !form.saving;
   const placeName = (id: string) => {
     const along = courses.find((each) => each.id === id);
     if (!along) return t('scouting.add.whereIAm');
@@ -41,61 +43,68 @@ export function AddSpotDialog({ plan, draft, onClose }: AddSpotDialogProps) {
         <View style={styles.fill}>
           <Dialog
             visible
-            dismissable={!fields.name && !form.saving}
+            dismissable={untouched}
             onDismiss={onClose}
             style={styles.dialog}
           >
-            <Dialog.Title>{t('scouting.add.title')}</Dialog.Title>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <Dialog.Content style={styles.content}>
-                <QuietText>
-                  {`${words.day(draft.day)} · ${words.person(draft.assigneeId)}`}
-                </QuietText>
-                <FormField
-                  label={t('scouting.add.name')}
-                  value={fields.name}
-                  fault={faults.name}
-                  maxLength={MAX_SPOT_NAME}
-                  onChangeText={(name) => form.set({ name })}
-                  onSubmitEditing={save}
-                />
-                {!draft.point && (
-                  <ChoiceRow
-                    label={t('scouting.add.where')}
-                    options={[WHERE_I_AM, ...courses.map(({ id }) => id)]}
-                    nameOf={placeName}
-                    chosen={fields.place}
-                    onChoose={(place) => form.set({ place })}
-                  />
-                )}
-                {course ? (
+            <ModalView
+              label={t('scouting.add.title')}
+              onEscape={untouched ? onClose : undefined}
+            >
+              <Dialog.Title style={styles.title}>
+                {t('scouting.add.title')}
+              </Dialog.Title>
+              <ScrollView keyboardShouldPersistTaps="handled">
+                <Dialog.Content style={styles.content}>
+                  <QuietText>
+                    {`${words.day(draft.day)} · ${words.person(draft.assigneeId)}`}
+                  </QuietText>
                   <FormField
-                    label={t('scouting.add.km')}
-                    value={fields.km}
-                    fault={faults.place}
-                    inputMode="decimal"
-                    onChangeText={(km) => form.set({ km })}
+                    label={t('scouting.add.name')}
+                    value={fields.name}
+                    fault={faults.name}
+                    maxLength={MAX_SPOT_NAME}
+                    onChangeText={(name) => form.set({ name })}
                     onSubmitEditing={save}
                   />
-                ) : (
-                  !draft.point && (
-                    <HelperText
-                      type={faults.place ? 'error' : 'info'}
-                      padding="none"
-                      aria-live="polite"
-                    >
-                      {faults.place ?? t('scouting.add.whereIAmHint')}
-                    </HelperText>
-                  )
-                )}
-              </Dialog.Content>
-            </ScrollView>
-            <Dialog.Actions style={styles.actions}>
-              <PillButton onPress={onClose}>{t('common.cancel')}</PillButton>
-              <PillButton loading={form.saving} onPress={save}>
-                {t('common.save')}
-              </PillButton>
-            </Dialog.Actions>
+                  {!draft.point && (
+                    <ChoiceRow
+                      label={t('scouting.add.where')}
+                      options={[WHERE_I_AM, ...courses.map(({ id }) => id)]}
+                      nameOf={placeName}
+                      chosen={fields.place}
+                      onChoose={(place) => form.set({ place })}
+                    />
+                  )}
+                  {course ? (
+                    <FormField
+                      label={t('scouting.add.km')}
+                      value={fields.km}
+                      fault={faults.place}
+                      inputMode="decimal"
+                      onChangeText={(km) => form.set({ km })}
+                      onSubmitEditing={save}
+                    />
+                  ) : (
+                    !draft.point && (
+                      <HelperText
+                        type={faults.place ? 'error' : 'info'}
+                        padding="none"
+                        aria-live="polite"
+                      >
+                        {faults.place ?? t('scouting.add.whereIAmHint')}
+                      </HelperText>
+                    )
+                  )}
+                </Dialog.Content>
+              </ScrollView>
+              <Dialog.Actions style={styles.actions}>
+                <PillButton onPress={onClose}>{t('common.cancel')}</PillButton>
+                <PillButton loading={form.saving} onPress={save}>
+                  {t('common.save')}
+                </PillButton>
+              </Dialog.Actions>
+            </ModalView>
           </Dialog>
         </View>
       </KeyboardAvoidingView>
@@ -111,6 +120,7 @@ const styles = StyleSheet.create({
     maxHeight: '96%',
     alignSelf: 'center',
   },
+  title: { marginTop: 0 },
   content: { gap: space.sm, paddingBottom: space.xs },
   actions: { flexWrap: 'wrap' },
 });

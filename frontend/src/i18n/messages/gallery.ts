@@ -29,6 +29,10 @@ export const gallery = defineMessages(
     selectionFull: 'Delete at most %{count} photos at a time.',
     delete: 'Delete',
     confirm: { one: 'Delete this photo?', other: 'Delete %{count} photos?' },
+    confirmUnsold: {
+      one: 'Delete the unsold photo?',
+      other: 'Delete the %{count} unsold photos?',
+    },
     confirmHint:
       'Runners will no longer see deleted photos. This cannot be undone.',
     outcome: {
@@ -82,6 +86,10 @@ export const gallery = defineMessages(
     confirm: {
       one: 'Supprimer cette photo\u00a0?',
       other: 'Supprimer %{count} photos\u00a0?',
+    },
+    confirmUnsold: {
+      one: 'Supprimer la photo non vendue\u00a0?',
+      other: 'Supprimer les %{count} photos non vendues\u00a0?',
     },
     confirmHint:
       'Les coureurs ne verront plus les photos supprimées. Cette action est définitive.',

@@ -1,6 +1,6 @@
 import { sum, toMinor, toMoney } from '@event-photo-sales/contract';
 import { currentLocale } from '../../i18n/locale';
-import { translator } from '../../i18n/translate';
+import { say } from '../../i18n/say';
 import type { StackRoutes } from '../../navigation/routes';
 import { formatMoney } from '../../utils/format';
 import type { AlertEvent, AlertType } from './push-channel';
@@ -39,8 +39,6 @@ export function describeBurst(
   events: AlertEvent[],
   currency: string,
 ): AlertText {
-  const locale = currentLocale();
-  const t = translator(locale);
   const last = events.at(-1)!;
   const count = events.length;
   const all = <Event extends AlertEvent>(_: Event) =>
@@ -48,10 +46,14 @@ export function describeBurst(
   switch (last.type) {
     case 'sale': {
       const net = sum(all(last).map((sale) => toMinor(sale.net, currency)));
-      const amount = formatMoney(toMoney(net, currency), currency, locale);
+      const amount = formatMoney(
+        toMoney(net, currency),
+        currency,
+        currentLocale(),
+      );
       const team = all(last).some((sale) => sale.scope === 'team');
       return {
-        title: t(team ? 'alerts.teamSale' : 'alerts.sale', { count, amount }),
+        title: say(team ? 'alerts.teamSale' : 'alerts.sale', { count, amount }),
         body: distinct(all(last).map((sale) => sale.eventName)).join(' · '),
         target: tab('Today', count > 1 ? {} : { orderId: last.data.orderId }),
       };
@@ -60,8 +62,8 @@ export function describeBurst(
       const { photo, eventName: race } = last.data;
       const photoIds = distinct(all(last).map((bravo) => bravo.photo.id));
       return {
-        title: t('alerts.bravo', { count }),
-        body: t('alerts.applauded', {
+        title: say('alerts.bravo', { count }),
+        body: say('alerts.applauded', {
           count: photoIds.length,
           number: photo.number,
           race,
@@ -74,14 +76,14 @@ export function describeBurst(
     }
     case 'request':
       return {
-        title: t('alerts.request', { count }),
-        body: t('alerts.toReview'),
+        title: say('alerts.request', { count }),
+        body: say('alerts.toReview'),
         target: tab('Requests', count > 1 ? {} : { requestId: last.data.id }),
       };
     case 'online':
       return {
-        title: t('alerts.online', { count }),
-        body: t('alerts.inGallery'),
+        title: say('alerts.online', { count }),
+        body: say('alerts.inGallery'),
         target:
           count > 1
             ? { name: 'Photos', params: { eventId: last.data.eventId } }
@@ -102,7 +104,7 @@ export function describeSummary(
     .map((burst) => describeBurst(burst, currency));
   if (parts.length === 1) return parts[0]!;
   return {
-    title: translator(currentLocale())('alerts.whileAway'),
+    title: say('alerts.whileAway'),
     body: parts.map((part) => part.title).join(' · '),
     target: parts[0]!.target,
   };
