@@ -64,9 +64,9 @@ test('Events leads to a race, its team shares, its link and its visibility', asy
 
   await page.getByRole('radio', { name: 'Unlisted' }).click();
   await expect(page.getByText('Opens only by link or QR code.')).toBeVisible();
-  expect(await ok(api.website.get(`/website/events/${eventId}`))).toMatchObject(
-    { visibility: 'unlisted' },
-  );
+  await expect
+    .poll(() => ok(api.website.get(`/website/events/${eventId}`)))
+    .toMatchObject({ visibility: 'unlisted' });
   await button(page, 'Back').click();
   await expect(button(page, /Ultra du Jura.*Unlisted/)).toBeVisible();
 });

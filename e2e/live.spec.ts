@@ -1,4 +1,7 @@
 import { expect, openSignedIn, openTab, test } from './support/fixtures';
+import { NOON_ZONE } from './support/today';
+
+test.use({ timezoneId: NOON_ZONE });
 
 const live = (page) => page.getByText('Live', { exact: true });
 

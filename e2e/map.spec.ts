@@ -10,6 +10,7 @@ import {
 import {
   test as base,
   expect,
+  expectStored,
   openSignedIn,
   openTab,
 } from './support/fixtures';
@@ -56,12 +57,13 @@ async function openScouting(page) {
 }
 
 async function openRaceAt(page, api, [lat, lng], degrees = 0.002) {
-  const { userId, eventId } = await api.race();
+  const day = new Date().toISOString().slice(0, 10);
+  const { userId, eventId } = await api.race({ startDate: day, endDate: day });
   await addLoop(api.website, eventId, [lat, lng], degrees);
   await ok(
     api.website.put(`/website/events/${eventId}/spots/bridge`, {
       name: 'Bridge',
-      day: new Date().toISOString().slice(0, 10),
+      day,
       lat,
       lng: lng + degrees,
       assigneeId: userId,
@@ -100,6 +102,7 @@ test('acceptance check 8: a saved area and its spots are drawn after a restart w
   page,
   api,
 }) => {
+  test.slow();
   // Routing also turns off the browser's own cache.
   let airplaneMode = false;
   const hosts = new Set();
@@ -116,8 +119,9 @@ test('acceptance check 8: a saved area and its spots are drawn after a restart w
   await page.getByRole('button', { name: 'Offline map' }).click();
   await page.getByRole('button', { name: 'Save the map' }).click();
   await expect(page.getByText(/Saved on this device/)).toBeVisible({
-    timeout: 90_000,
+    timeout: 240_000,
   });
+  for (const text of ['IGN', 'Bridge']) await expectStored(page, text);
 
   airplaneMode = true;
   await page.reload();

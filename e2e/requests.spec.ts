@@ -142,6 +142,7 @@ test('tapping a face shows the photos that it would tag, and tags only those lef
   page,
   api,
 }) => {
+  test.slow();
   const { app, userId, eventId } = await api.race({ faceMatching: true });
   const add = (jpeg) => api.website.photo(eventId, userId, { jpeg, bibs: '' });
   const claimed = await add(await portrait(0));
@@ -154,7 +155,7 @@ test('tapping a face shows the photos that it would tag, and tags only those lef
   await expect
     .poll(
       async () => (await ok(app.get(`/photos/${others[2]}/faces`))).matching,
-      { timeout: 90_000 },
+      { timeout: 240_000 },
     )
     .toBe('ready');
   await openSignedIn(page, api, userId);

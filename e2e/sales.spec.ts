@@ -51,7 +51,9 @@ test('Sales shows one race or all, day by day, in one column or two', async ({
   await page.setViewportSize({ width: 900, height: 700 });
   await expect(page.getByText('By buyer source')).toBeAttached();
   await expect(orders).toHaveCount(1);
-  expect((await orders.boundingBox()).x).toBeGreaterThan(450);
+  await expect
+    .poll(async () => (await orders.boundingBox())?.x)
+    .toBeGreaterThan(450);
   await orders.click();
   await expect(page.getByRole('dialog')).toContainText('Platform commission');
   await button(page, 'Close').click();

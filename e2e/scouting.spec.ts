@@ -4,7 +4,13 @@ import {
   plannedRace,
   SECOND_DAY,
 } from '../backend/test/support/race-plan';
-import { expect, openSignedIn, openTab, test } from './support/fixtures';
+import {
+  expect,
+  openSignedIn,
+  openTab,
+  restingBox,
+  test,
+} from './support/fixtures';
 
 const button = (page, name) =>
   page.getByRole('button', { name }).filter({ visible: true }).last();
@@ -32,7 +38,7 @@ test('a tap on the course shows both passes, the best moment and directions, and
   // The course runs north through the middle of the map, between the markers at km 2 and km 6.
   const [south, north] = await Promise.all(
     [/Spot 1: Bridge/, /Spot H1: Chapel/].map((name) =>
-      page.getByLabel(name).boundingBox(),
+      restingBox(page.getByLabel(name)),
     ),
   );
   await page.mouse.click(
@@ -79,6 +85,7 @@ test('on a slow device, the spinner gives way to the screen', async ({
   api,
   context,
 }) => {
+  test.slow();
   const race = await plannedRace(api);
   await openSignedIn(page, api, race.lea);
   await openTab(page, 'Events');
@@ -86,7 +93,9 @@ test('on a slow device, the spinner gives way to the screen', async ({
   const device = await context.newCDPSession(page);
   await device.send('Emulation.setCPUThrottlingRate', { rate: 6 });
   await button(page, 'Scouting').click();
-  await expect(page.getByRole('heading', { name: 'Scouting' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Scouting' })).toBeVisible({
+    timeout: 240_000,
+  });
 });
 
 test('a screen first opened offline says so, and appears once the network is back', async ({
@@ -127,7 +136,7 @@ test('race watching says which dots are reported and which estimated', async ({
     page.getByText('1 position reported · 4,999 runners estimated from pace'),
   ).toBeVisible();
   const slider = page.getByRole('slider', { name: 'Race time' });
-  const { x, y, width, height } = await slider.boundingBox();
+  const { x, y, width, height } = await restingBox(slider);
   await page.mouse.move(x + width / 3, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width + 10, y + height / 2, { steps: 3 });

@@ -1,5 +1,14 @@
 import { clientFor, PASSWORD } from '../backend/test/support/clients';
-import { expect, openSignedIn, openTab, test } from './support/fixtures';
+import {
+  expect,
+  expectStored,
+  openSignedIn,
+  openTab,
+  test,
+} from './support/fixtures';
+import { NOON_ZONE } from './support/today';
+
+test.use({ timezoneId: NOON_ZONE });
 
 const field = (page, name) => page.getByLabel(name, { exact: true });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -60,9 +69,7 @@ test('a photographer signs in with the keyboard alone, and a restart offline goe
   await page.keyboard.type(PASSWORD);
   await page.keyboard.press('Enter');
   await expect(page.getByText('€20.62').first()).toBeVisible();
-  await page.waitForFunction(() =>
-    JSON.stringify(localStorage).includes('20.62'),
-  );
+  await expectStored(page, '20.62');
 
   await page.route(API_CALLS, (route) => route.abort());
   const sawSignIn = await watchFor(page, 'Try the demo');
@@ -112,16 +119,20 @@ test("a stranger's guesses bring a wait, but not for a device that signed in bef
   await page.goto('/');
   await submit(page, known);
   await signOut(page);
-  for (const id of [known, other])
+  // The wait lasts 30 seconds, so each begins just before it is met.
+  const guessAt = async (id) => {
     for (let tries = 0; tries < 5; tries++)
       await api.nobody.post('/auth/login', {
         email: `${id}@example.com`,
         password: 'wrong',
       });
+  };
+  await guessAt(other);
   await submit(page, other);
   await expect(
     alert(page, /Too many tries. Try again in \d0 seconds/),
   ).toBeVisible();
+  await guessAt(known);
   await submit(page, known);
   await expect(todayTab(page)).toBeVisible();
 });
@@ -137,9 +148,11 @@ test('a server fault keeps the session, and a password change ends it with a wor
   await openSignedIn(page, api, id);
   await expect(button(page, 'Try again')).toBeVisible();
   await expect(todayTab(page)).toBeVisible();
+  // An open app could hear of the change first, and a restart would then lose its message.
+  await page.goto('about:blank');
   await page.unrouteAll();
   await api.website.user({ id, password: 'a new one' });
-  await page.reload();
+  await page.goto('/');
   await expect(alert(page, 'your password changed')).toBeVisible();
   await expect(field(page, 'Email')).toHaveValue(`${id}@example.com`);
 });
@@ -173,9 +186,7 @@ test('nothing of one account shows in the next, not even a reply that was under 
   await api.website.order(eventId, [photoId]);
   await watchFor(page, '20.62');
   await openSignedIn(page, api, userId);
-  await page.waitForFunction(() =>
-    JSON.stringify(localStorage).includes('20.62'),
-  );
+  await expectStored(page, '20.62');
   const held = new Promise<() => Promise<void>>((resolve) =>
     page.route(
       /\/today\b/,

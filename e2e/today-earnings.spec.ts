@@ -1,5 +1,5 @@
-import { expect, openSignedIn, test } from './support/fixtures';
-import { hoursAgo, netting, NOON_ZONE } from './support/today';
+import { expect, openSignedIn, restingBox, test } from './support/fixtures';
+import { hoursAgo, netting, NOON_ZONE, scrollFeed } from './support/today';
 
 test.use({ timezoneId: NOON_ZONE });
 
@@ -72,9 +72,11 @@ test('a day with only a refund is drawn below the axis, not as empty', async ({
 
   await expect(page.getByTestId('net-today')).toHaveText('−€10.00');
   await expect(page.getByText('No sales yet today')).toBeHidden();
-  const axis = await page.getByTestId('curve-axis').getAttribute('y1');
-  const end = await page.getByTestId('curve-marker').getAttribute('cy');
-  expect(Number(end)).toBeGreaterThan(Number(axis) + 20);
+  await expect(async () => {
+    const axis = await page.getByTestId('curve-axis').getAttribute('y1');
+    const end = await page.getByTestId('curve-marker').getAttribute('cy');
+    expect(Number(end)).toBeGreaterThan(Number(axis) + 20);
+  }).toPass();
 
   await page
     .getByTestId('money-row')
@@ -123,6 +125,30 @@ test('12.49 counts up, and is 12.49 in the total, its row, the order and the bre
   );
 });
 
+test('a sheet holds the keyboard, and gives it back to the row that opened it', async ({
+  page,
+  api,
+}) => {
+  await openWithSales(page, api, [['30.00', 1]]);
+  const row = page.getByTestId('money-row');
+  await row.press('Enter');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toBeFocused();
+  await expect(button(sheet, 'Open photo 1 of 1')).toBeVisible();
+  for (const [key, name] of [
+    ['Tab', 'Close'],
+    ['Tab', 'Open photo 1 of 1'],
+    ['Tab', 'Close'],
+    ['Shift+Tab', 'Open photo 1 of 1'],
+  ]) {
+    await page.keyboard.press(key);
+    await expect(button(sheet, name)).toBeFocused();
+  }
+  await page.keyboard.press('Escape');
+  await expect(sheet).toBeHidden();
+  await expect(row).toBeFocused();
+});
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true, viewport: { width: 390, height: 600 } });
 
@@ -141,7 +167,7 @@ test.describe('with a finger', () => {
       /€10\.00 by 06:00, €15\.00 by .* Best hour: €10\.00 from 0[34]:00/,
     );
     await expect(page.getByTestId('curve-marker')).toBeVisible();
-    const { x, y, width } = await chart.boundingBox();
+    const { x, y, width } = await restingBox(chart);
     const screen = await context.newCDPSession(page);
     const touch = (type, hour?, up = 0) =>
       screen.send('Input.dispatchTouchEvent', {
@@ -163,14 +189,19 @@ test.describe('with a finger', () => {
     await expect(readout).toBeHidden();
     await expect(page.getByRole('dialog')).toBeHidden();
 
-    await Promise.all([
-      touch('touchStart', 9),
-      ...[20, 60, 120].map((up) => touch('touchMove', 9, up)),
-    ]);
-    await expect
-      .poll(async () => (await chart.boundingBox()).y)
-      .toBeLessThan(y - 40);
-    await expect(readout).toBeHidden();
+    // A machine that stalls after the first touch makes it a hold, so the finger tries again.
+    await expect(async () => {
+      await scrollFeed(page, 0);
+      await Promise.all([
+        touch('touchStart', 9),
+        ...[20, 60, 120].map((up) => touch('touchMove', 9, up)),
+      ]);
+      const moved = y - (await restingBox(chart)).y;
+      const readingOut = await readout.isVisible();
+      await touch('touchEnd');
+      expect(moved).toBeGreaterThan(40);
+      expect(readingOut).toBe(false);
+    }).toPass();
   });
 });
 

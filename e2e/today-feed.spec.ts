@@ -1,10 +1,11 @@
-import { expect, openSignedIn, test } from './support/fixtures';
+import { expect, openSignedIn, restingBox, test } from './support/fixtures';
 import {
   hoursAgo,
   netting,
   NOON_ZONE,
   rowTexts,
   scrollFeed,
+  scrollFeedTo,
 } from './support/today';
 
 test.use({ timezoneId: NOON_ZONE });
@@ -26,10 +27,10 @@ test('the feed holds still and offers "3 new", and pages without gaps or repeats
   await openSignedIn(page, api, userId);
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
 
-  await scrollFeed(page, 1_200);
   const watched = page.getByTestId('money-row').filter({ hasText: '+€58.00' });
+  await scrollFeedTo(page, 1_200, watched);
   await expect(watched).toBeInViewport();
-  const place = await watched.boundingBox();
+  const place = await restingBox(watched);
   for (const euros of [71, 72, 73]) await sell(euros);
   await expect(button(page, '3 new')).toBeVisible();
   expect(await watched.boundingBox()).toEqual(place);
@@ -72,10 +73,12 @@ test('bravos fold under "No sales yet today", arrive with a burst, and can be fi
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
 
   const bravos = page.getByTestId('bravo-row');
-  await Promise.all([
-    bravos.getByTestId('applause-burst').waitFor({ state: 'attached' }),
-    api.website.bravo(photoId),
-  ]);
+  // The burst is brief, so the page itself watches for it.
+  await page.evaluate(`new MutationObserver(() => {
+    window.burst ||= !!document.querySelector('[data-testid=bravo-row] [data-testid=applause-burst]');
+  }).observe(document, { childList: true, subtree: true })`);
+  await api.website.bravo(photoId);
+  await page.waitForFunction('window.burst');
   await expect(bravos).toHaveText([/3 bravos on photo\s1208/]);
 
   await api.website.order(eventId, [photoId]);
@@ -129,7 +132,7 @@ test("an order's photos open in the viewer, which swipes, steps and zooms", asyn
   const image = page.locator(`img[src*="${photos[1]}/full"]`);
   await button(page, 'Zoom in').click();
   await expect
-    .poll(async () => (await image.boundingBox()).width)
+    .poll(async () => (await image.boundingBox())?.width)
     .toBeGreaterThan(900);
   await swipeLeft();
   await expect(button(page, 'Zoom out')).toBeVisible();

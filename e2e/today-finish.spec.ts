@@ -1,6 +1,6 @@
-import { expect, openSignedIn, test } from './support/fixtures';
+import { expect, openSignedIn, restingBox, test } from './support/fixtures';
 import { scaleText } from './support/large-text';
-import { netting, NOON_ZONE, scrollFeed } from './support/today';
+import { netting, NOON_ZONE, scrollFeedTo } from './support/today';
 
 test.use({ timezoneId: NOON_ZONE });
 
@@ -55,9 +55,8 @@ test.describe('in French on a 320-point screen', () => {
         `${14 * scale}px`,
       );
       const feed = page.getByTestId('day-feed');
-      await scrollFeed(page, 700 * scale);
-      await page.getByText('Remboursement').waitFor();
-      expect(await misfits(feed)).toEqual([]);
+      await scrollFeedTo(page, 700 * scale, page.getByText('Remboursement'));
+      await expect.poll(() => misfits(feed)).toEqual([]);
       const sides = await feed
         .locator('[role="button"], [role="radio"]')
         .evaluateAll((targets) =>
@@ -70,7 +69,7 @@ test.describe('in French on a 320-point screen', () => {
 
       await page.getByText('Remboursement').click();
       await page.getByText('Net après remboursement').waitFor();
-      expect(await misfits(page.getByRole('dialog'))).toEqual([]);
+      await expect.poll(() => misfits(page.getByRole('dialog'))).toEqual([]);
     });
 });
 
@@ -90,7 +89,7 @@ test('nothing moves when the skeleton gives way to the day', async ({
   const places = () =>
     Promise.all(
       ['Most applauded today', 'Activity'].map((name) =>
-        page.getByRole('heading', { name }).boundingBox(),
+        restingBox(page.getByRole('heading', { name })),
       ),
     );
   const before = await places();
@@ -122,8 +121,8 @@ test('a wide screen has two columns, and with reduced motion the total does not 
   await expect(total).toHaveText('€20.62');
   expect(await shown.evaluate((texts) => [...texts])).toEqual(['€20.62']);
 
-  const chart = await page.getByTestId('day-chart').boundingBox();
-  const row = await page.getByTestId('money-row').boundingBox();
+  const chart = await restingBox(page.getByTestId('day-chart'));
+  const row = await restingBox(page.getByTestId('money-row'));
   expect(row.x).toBeGreaterThan(chart.x + chart.width);
   expect(row.y).toBeLessThan(chart.y);
 });

@@ -9,17 +9,18 @@ import { expect, openSignedIn, openTab, test } from './support/fixtures';
 const button = (page, name) => page.getByRole('button', { name });
 const status = (page, text) =>
   page.getByTestId('upload-row').getByText(text, { exact: true });
-const storedFiles = (page) =>
+/** Records as their text, and photos as "[object Blob]". */
+const storedFiles = (page): Promise<string[]> =>
   page.evaluate(
     () =>
       new Promise((resolve) => {
         const open = indexedDB.open('uploads');
         open.onsuccess = () => {
-          const count = open.result
+          const files = open.result
             .transaction('files')
             .objectStore('files')
-            .count();
-          count.onsuccess = () => resolve(count.result);
+            .getAll();
+          files.onsuccess = () => resolve(files.result.map(String));
         };
       }),
   );
@@ -57,6 +58,7 @@ test('picked files are sent, and one is then found by its bib', async ({
   page,
   api,
 }) => {
+  test.slow();
   const race = await openUpload(page, api);
   const known = await plainJpeg(80, 60);
   await api.website.photo(race.eventId, race.userId, { sha256: sha256(known) });
@@ -76,7 +78,7 @@ test('picked files are sent, and one is then found by its bib', async ({
 
   await button(page, 'Send 2 photos').click();
   await expect(page.getByText('2 sent · 1 already online')).toBeVisible();
-  await expect.poll(() => storedFiles(page)).toBe(0);
+  await expect.poll(() => storedFiles(page)).toEqual([]);
   await button(page, 'See the photos').click();
   await page.getByRole('searchbox').fill('7093');
   await expect(button(page, 'Photo 3, bib 7093')).toBeVisible();
@@ -87,6 +89,7 @@ test('the gallery gets the very pixels of the edited preview', async ({
   page,
   api,
 }) => {
+  test.slow();
   const race = await openUpload(page, api);
   const tilted = await bibPhoto([412], { tilt: 5 });
   await pick(page, {
@@ -131,6 +134,10 @@ test('a queue made offline survives a reload, and only then does the first scree
   await button(page, 'Send 2 photos').click();
   await expect(status(page, 'Queued, waiting for a connection')).toHaveCount(2);
   await expect(status(page, '91 × 60')).toBeVisible();
+  // A change shows a moment before it is stored.
+  await expect
+    .poll(async () => (await storedFiles(page)).join().match(/"queued"/g))
+    .toHaveLength(2);
   await page.goto('about:blank');
   await page.context().setOffline(false);
 

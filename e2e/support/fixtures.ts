@@ -20,6 +20,24 @@ export async function openSignedIn(page, api, userId?) {
   await page.goto(api.url);
 }
 
+/** Replies are stored up to a second after they are shown. */
+export const expectStored = (page, text) =>
+  expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain(text);
+
+/** Where something is, once it has stopped moving. */
+export async function restingBox(locator) {
+  let box;
+  await expect(async () => {
+    const before = box;
+    box = await locator.boundingBox();
+    expect(box).toBeTruthy();
+    expect(box).toEqual(before);
+  }).toPass({ intervals: [250] });
+  return box;
+}
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Each worker has a real API with the demo. `test.use({ apiEnv })` adds settings. */

@@ -1,16 +1,17 @@
 import {
-  act,
   fireEvent,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
-import { AppState, Platform, Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { ok } from '../../backend/test/support/clients';
 import { shareAsImage } from '../src/services/image-sharing';
+import { useAppState } from './support/app-state';
 import { openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
+import { press, pressLabel, shown } from './support/screen';
 
 jest.mock('react-native-view-shot', () => ({
   captureRef: async () => '/tmp/season.png',
@@ -20,17 +21,16 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi();
+const moveApp = useAppState();
 const { backlight } = Brightness as never as {
   backlight: { level: number; system: number };
 };
-const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const brightnessBecomes = (level) =>
   waitFor(() => expect(backlight.level).toBe(level));
 
 async function openEvents(userId) {
   await openAppAs(userId);
-  fireEvent.press(await screen.findByLabelText('Events'));
+  await pressLabel('Events');
 }
 
 async function openRace() {
@@ -46,9 +46,9 @@ afterEach(() => jest.restoreAllMocks());
 test('acceptance check 1: a user with no events sees an empty state and a lifetime total of 0', async () => {
   await openEvents(await api.website.user());
   expect(await screen.findByText('No events yet')).toBeTruthy();
-  expect(
+  await waitFor(() =>
     within(screen.getByTestId('lifetime')).getByText('€0.00'),
-  ).toBeTruthy();
+  );
 });
 
 test('acceptance check 3: the QR code is at full brightness, restored on leaving the app and on close', async () => {
@@ -58,13 +58,11 @@ test('acceptance check 3: the QR code is at full brightness, restored on leaving
   expect(await screen.findByLabelText('QR code of the gallery')).toBeTruthy();
   await brightnessBecomes(1);
 
-  const [, onChange] = jest.mocked(AppState.addEventListener).mock.calls.at(-1);
-  act(() =>
-    ['inactive', 'background'].forEach((state) => onChange(state as never)),
-  );
+  await moveApp('inactive');
+  await moveApp('background');
   await brightnessBecomes(0.4);
   backlight.level = 0.6;
-  act(() => onChange('active'));
+  await moveApp('active');
   await brightnessBecomes(1);
   await press('Close');
   await brightnessBecomes(0.6);
@@ -84,12 +82,9 @@ test('acceptance check 5: deleting a sold photo is refused with a message', asyn
     'longPress',
   );
   await press('Delete');
-  await screen.findByText('Delete this photo?');
-  await press('Delete');
-  expect(
-    await screen.findByText('Sold photos stay in the gallery'),
-  ).toBeTruthy();
-  expect(screen.getByLabelText('Photo 1, bib 412, Sold')).toBeTruthy();
+  await shown('Sold photos stay in the gallery');
+  expect(screen.queryByText('Delete this photo?')).toBeNull();
+  expect(await screen.findByLabelText('Photo 1, bib 412, Sold')).toBeTruthy();
   expect((await ok(app.get(`/photos/${photoId}`))).status).toBe('online');
 });
 
@@ -99,8 +94,10 @@ test("the link and the season's image go to the phone's share sheet", async () =
     .mockResolvedValue({ action: 'sharedAction' });
   await openRace();
   await press('Share link');
-  expect(share).toHaveBeenCalledWith(
-    expect.objectContaining({ message: 'https://photos.example.com/trail' }),
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith(
+      expect.objectContaining({ message: 'https://photos.example.com/trail' }),
+    ),
   );
 
   await shareAsImage(null, 'My season');

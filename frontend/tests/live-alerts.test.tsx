@@ -1,7 +1,6 @@
 import { DAY_MS, MINUTE_MS, toInstant } from '@event-photo-sales/contract';
 import {
   act,
-  fireEvent,
   render,
   screen,
   waitFor,
@@ -17,6 +16,7 @@ import { createScriptedChannel } from '../src/services/live/scripted-channel';
 import { usePreferences } from '../src/stores/preferences.store';
 import { device } from './support/device';
 import { openApp } from './support/open-app';
+import { flip, pressLabel } from './support/screen';
 import { liveRow } from './support/simulated-api';
 import { total, useLiveApp } from './support/live-app';
 
@@ -29,6 +29,12 @@ const { api, liveRace } = useLiveApp();
 const titles = () => system.shown.map(({ content }) => content.title);
 const alerted = (...expected) =>
   waitFor(() => expect(titles()).toEqual(expected));
+const routed = (route) =>
+  waitFor(() =>
+    expect(
+      navigationRef.isReady() && navigationRef.getCurrentRoute(),
+    ).toMatchObject(route),
+  );
 const tap = (request) => act(async () => system.tap(request));
 
 describe('on the scripted channel', () => {
@@ -46,6 +52,8 @@ describe('on the scripted channel', () => {
       </PushChannelContext>,
     );
     await total('€20.62');
+    // The API knows nothing of the script: the app's refresh at each minute would undo it.
+    device.apiUrl = 'http://127.0.0.1:0';
     return script;
   }
   const push = (type, seq) => ({
@@ -68,20 +76,16 @@ describe('on the scripted channel', () => {
       const rows = screen
         .getAllByTestId('money-row')
         .sort((a, b) => topOf(a) - topOf(b));
-      expect(rows).toHaveLength(2);
+      expect(rows.length).toBe(2);
       expect(within(rows[0]).getByText('+€12.49')).toBeTruthy();
     });
   });
 
   test('acceptance check 11: with sale alerts off, a sale shows no notification, and still counts', async () => {
     const script = await openScripted();
-    fireEvent.press(screen.getByLabelText('Settings'));
-    fireEvent(
-      await screen.findByRole('switch', { name: 'Sales' }),
-      'valueChange',
-      false,
-    );
-    fireEvent.press(screen.getByLabelText('Today'));
+    await pressLabel('Settings');
+    await flip('Sales', false);
+    await pressLabel('Today');
     script.push(push('sale', 1), push('bravo', 2));
     await alerted('New bravo');
     await total('€33.11');
@@ -110,9 +114,9 @@ describe('on the real stream', () => {
     await total('€12.49');
     expect(system.prompts).toBe(1);
 
-    fireEvent.press(screen.getByLabelText('Settings'));
+    await pressLabel('Settings');
     await tap(system.shown[0]);
-    expect(navigationRef.getCurrentRoute()).toMatchObject({
+    await routed({
       name: 'Today',
       params: { orderId: 'sent-twice' },
     });
@@ -129,12 +133,8 @@ describe('on the real stream', () => {
       notifications: { ...notifications, sale: false },
     }));
     await liveRace();
-    fireEvent.press(screen.getByLabelText('Settings'));
-    fireEvent(
-      await screen.findByRole('switch', { name: 'Sales' }),
-      'valueChange',
-      true,
-    );
+    await pressLabel('Settings');
+    await flip('Sales');
     await waitFor(() => expect(system.prompts).toBe(1));
   });
 
@@ -146,12 +146,7 @@ describe('on the real stream', () => {
     screen.unmount();
     await tap(system.shown[0]);
     openApp();
-    await waitFor(() =>
-      expect(navigationRef.getCurrentRoute()).toMatchObject({
-        name: 'Requests',
-        params: { requestId },
-      }),
-    );
+    await routed({ name: 'Requests', params: { requestId } });
   });
 
   test('the background task gives one summary of what was missed, and no alert comes twice', async () => {

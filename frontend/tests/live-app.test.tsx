@@ -10,8 +10,9 @@ import { ok } from '../../backend/test/support/clients';
 import { setOnline } from '../src/stores/connection.store';
 import { useLive } from '../src/stores/live.store';
 import { useAppState } from './support/app-state';
-import { device } from './support/device';
+import { device, zoneAt } from './support/device';
 import { openApp, openAppAs } from './support/open-app';
+import { rowsBecome } from './support/screen';
 import { total, useLiveApp } from './support/live-app';
 
 const { api, liveRace } = useLiveApp();
@@ -33,8 +34,8 @@ test('a sale made while the app sleeps is in the total, the curve and the feed o
   await moveApp('active');
   await total('€12.49');
   await screen.findByText('Live');
-  expect(screen.getAllByTestId('money-row')).toHaveLength(1);
-  expect(screen.getByLabelText(/Net through the day.*€12\.49/)).toBeTruthy();
+  await rowsBecome(1);
+  await screen.findByLabelText(/Net through the day.*€12\.49/);
 });
 
 test('a new password ends the stream, and with it the session', async () => {
@@ -77,20 +78,17 @@ test.each(['online', 'offline'])(
     await api.website.order(eventId, [photoId], {
       createdAt: toInstant(midnight - 5 * MINUTE_MS),
     });
-    const realNow = Date.now;
-    let offset = midnight - MINUTE_MS - realNow();
-    const clock = jest
-      .spyOn(Date, 'now')
-      .mockImplementation(() => realNow() + offset);
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(midnight - MINUTE_MS);
     try {
       await openAppAs(userId);
       await total('€20.62');
+      await rowsBecome(1);
       await moveApp('background');
       if (network === 'offline') await cutNetwork();
-      offset = midnight + MINUTE_MS - realNow();
+      clock.mockReturnValue(midnight + MINUTE_MS);
       await moveApp('active');
       await total('€0.00');
-      expect(screen.queryByTestId('money-row')).toBeNull();
+      await rowsBecome(0);
     } finally {
       clock.mockRestore();
     }
@@ -102,7 +100,6 @@ test("the day follows the phone's zone", async () => {
   await sell({ createdAt: toInstant(Date.now() - 11 * 60 * MINUTE_MS) });
   await total('€12.49');
   // Where it is now about 06:00, that sale was yesterday's.
-  const west = ((new Date().getUTCHours() + 6) % 24) - 12;
-  device.timeZone = `Etc/GMT${west < 0 ? '' : '+'}${west}`;
+  device.timeZone = zoneAt(6);
   await total('€0.00');
 });

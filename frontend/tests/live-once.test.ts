@@ -3,10 +3,15 @@ import { act } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { useLive } from '../src/stores/live.store';
 import { simulateApi } from './support/simulated-api';
-import { DATE, openPhone, START, ZONE } from './support/live-phone';
+import {
+  DATE,
+  openPhone,
+  START,
+  useFakeClock,
+  ZONE,
+} from './support/live-phone';
 
-beforeEach(() => jest.useFakeTimers({ now: START }));
-afterEach(() => jest.useRealTimers());
+useFakeClock();
 
 const moneyIds = (rows) =>
   rows.filter((row) => row.kind !== 'bravo').map((row) => row.id);

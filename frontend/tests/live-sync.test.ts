@@ -4,10 +4,9 @@ import { act } from '@testing-library/react-native';
 import { http } from '../src/services/http';
 import { useLive } from '../src/stores/live.store';
 import { simulateApi } from './support/simulated-api';
-import { openPhone, START, wait } from './support/live-phone';
+import { openPhone, START, useFakeClock, wait } from './support/live-phone';
 
-beforeEach(() => jest.useFakeTimers({ now: START }));
-afterEach(() => jest.useRealTimers());
+useFakeClock();
 
 test('the first screen is one request, and 200 events cost none but one refresh of what else is shown', async () => {
   const api = simulateApi();

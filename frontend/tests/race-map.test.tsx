@@ -32,6 +32,7 @@ import { MAX_DOTS } from '../src/utils/visible-dots';
 import { camera } from './__mocks__/react-native-maps';
 import { device } from './support/device';
 import { disk } from './support/map-disk';
+import { pressLabel } from './support/screen';
 
 jest.mock('expo-file-system', () => require('./support/map-disk'));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
@@ -56,7 +57,6 @@ beforeEach(() => {
   upstream.answer = serveTile;
   disk.full = false;
   Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true };
-  setOnline(true);
 });
 afterAll(() => (upstream.stop(), noNetwork.stop(), api.stop()));
 
@@ -104,14 +104,14 @@ async function raceAt(place) {
 }
 
 async function press(text) {
-  const button = await screen.findByText(text);
-  await act(async () => fireEvent.press(button));
+  const buttons = await screen.findAllByText(text);
+  await act(async () => fireEvent.press(buttons.at(-1)));
 }
-const tileMap = () => screen.getByTestId('dom-component').props;
+const tileMap = async () => (await screen.findByTestId('dom-component')).props;
 
 async function startSaving() {
   await screen.findByText(/IGN/);
-  fireEvent.press(screen.getByLabelText('Offline map'));
+  await pressLabel('Offline map');
   await screen.findByText(/About \d+ MB/);
   await press('Save the map');
 }
@@ -132,12 +132,13 @@ test('after a restart in airplane mode, the saved tiles and the spots are drawn,
   setOnline(false);
   open();
   await screen.findByLabelText('Offline map: saved');
+  const { readSaved, markers } = await tileMap();
   const [x, y, z] = pointToTile(ANNECY[1], ANNECY[0], 16);
   for (const layer of ['standard', 'aerial'])
-    expect(await tileMap().readSaved({ layer, z, x, y })).toBe(
+    expect(await readSaved({ layer, z, x, y })).toBe(
       `data:;base64,${photo.toString('base64')}`,
     );
-  expect(tileMap().markers).toMatchObject([{ id: 'bridge' }]);
+  expect(markers).toMatchObject([{ id: 'bridge' }]);
   expect(screen.queryByTestId('google-map')).toBeNull();
 
   await act(() => endSession());
@@ -157,7 +158,7 @@ test('a download that is cut short says why, resumes, and can be deleted', async
       : serveTile(response);
   await press('Save the map');
   await screen.findByText(/could not be fetched/);
-  expect(screen.getByText(/^\d\d% saved/)).toBeTruthy();
+  await screen.findByText(/^\d\d% saved/);
 
   upstream.answer = serveTile;
   device.apiUrl = noNetwork.url;
@@ -173,9 +174,10 @@ test('a download that is cut short says why, resumes, and can be deleted', async
   );
 
   await press('Delete');
-  await act(async () => fireEvent.press(screen.getAllByText('Delete').at(-1)));
+  await screen.findByText('Cancel');
+  await press('Delete');
   await screen.findByText('Save the map');
-  expect(disk.files.size).toBe(0);
+  await waitFor(() => expect(disk.files.size).toBe(0));
 });
 
 test("outside France the map is Google's alone, tilted under that hour's sky, and cannot be saved", async () => {
@@ -183,7 +185,7 @@ test("outside France the map is Google's alone, tilted under that hour's sky, an
   open();
   const map = await screen.findByTestId('google-map');
   expect(screen.queryByTestId('dom-component')).toBeNull();
-  fireEvent.press(screen.getByLabelText('Bridge'));
+  await pressLabel('Bridge');
   expect(onPressMarker).toHaveBeenCalledWith('bridge');
   await map.props.onPress({
     nativeEvent: { coordinate: { latitude: 46.2, longitude: 6.1 } },
@@ -197,7 +199,7 @@ test("outside France the map is Google's alone, tilted under that hour's sky, an
     skyUnder(4).horizon,
   );
 
-  fireEvent.press(screen.getByLabelText('Offline map: not available here'));
+  await pressLabel('Offline map: not available here');
   expect(await screen.findByText(/cannot be saved/)).toBeTruthy();
 });
 
@@ -232,6 +234,7 @@ test('without a Google key the app says so, and still draws the course and spots
   open();
   await screen.findByText(/no Google Maps key/);
   expect(screen.queryByTestId('google-map')).toBeNull();
-  expect(JSON.parse(tileMap().linesJson)[0][0]).toEqual(courses[0].polyline[0]);
-  expect(tileMap().markers).toMatchObject([{ id: 'bridge' }]);
+  const { linesJson, markers } = await tileMap();
+  expect(JSON.parse(linesJson)[0][0]).toEqual(courses[0].polyline[0]);
+  expect(markers).toMatchObject([{ id: 'bridge' }]);
 });

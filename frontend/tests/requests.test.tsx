@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ok } from '../../backend/test/support/clients';
 import { navigationRef } from '../src/navigation/routes';
 import { device } from './support/device';
 import { openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
+import { press, pressLabel } from './support/screen';
 
 // Jest's own window is wide enough for two panes.
 jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
@@ -14,7 +15,7 @@ test("a notification's request opens by its id, and is approved in French", asyn
   device.language = 'fr';
   const { app, userId, eventId, photoId } = await api.race();
   await openAppAs(userId);
-  fireEvent.press(await screen.findByLabelText('Demandes'));
+  await pressLabel('Demandes');
   await screen.findByText('Aucune demande à examiner');
 
   const requestId = await api.website.request(eventId, photoId, { bib: 7 });
@@ -24,7 +25,7 @@ test("a notification's request opens by its id, and is approved in French", asyn
       params: { requestId },
     }),
   );
-  fireEvent.press(await screen.findByRole('button', { name: 'Accepter' }));
+  await press('Accepter');
   expect(
     await screen.findByText('Acceptée. Le coureur sera prévenu.'),
   ).toBeTruthy();

@@ -23,6 +23,7 @@ import {
 import { device } from './support/device';
 import { openApp, openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
+import { flip } from './support/screen';
 
 jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: jest.fn(),
@@ -125,7 +126,7 @@ describe('a start', () => {
     expect(screen.queryByText('Sign in')).toBeNull();
     answer(device.keychain.get('session'));
     await tabsShown();
-    expect(SplashScreen.hide).toHaveBeenCalled();
+    await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
   });
 
   test('with a shut keychain says so, and finds the session once it opens', async () => {
@@ -146,8 +147,8 @@ describe('a start', () => {
     openApp();
     await fillForm(await api.website.user());
     fireEvent.press(screen.getByText('Sign in'));
+    await screen.findByText(/couldn't save your session/);
     await tabsShown();
-    expect(screen.getByText(/couldn't save your session/)).toBeTruthy();
   });
 
   test('that crashes while drawing offers a retry', async () => {
@@ -220,8 +221,7 @@ test('a notification switch is kept, and says when the system refuses', async ()
   });
   await openAppAs(await api.website.user());
   fireEvent.press(await tabsShown());
-  const bravos = await screen.findByRole('switch', { name: 'Bravos' });
-  fireEvent(bravos, 'valueChange', false);
+  await flip('Bravos', false);
   expect(usePreferences.getState().notifications).toEqual({
     sale: true,
     request: true,
@@ -229,7 +229,7 @@ test('a notification switch is kept, and says when the system refuses', async ()
     online: true,
   });
   expect(screen.queryByText(/blocks the app’s notifications/)).toBeNull();
-  fireEvent(bravos, 'valueChange', true);
+  await flip('Bravos');
   await screen.findByText(/blocks the app’s notifications/);
   expect(usePreferences.getState().notifications.bravo).toBe(true);
 });

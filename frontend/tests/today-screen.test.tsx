@@ -1,5 +1,5 @@
 import { newestFirst } from '@event-photo-sales/contract';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import fc from 'fast-check';
 import { ok } from '../../backend/test/support/clients';
@@ -29,7 +29,9 @@ test('a sale that lands is felt, a refund is not, and a route opens the order', 
     paymentMethod: 'apple_pay',
   });
   await screen.findByText('€40.24');
-  expect(jest.mocked(impactAsync).mock.calls).toEqual([['light']]);
+  await waitFor(() =>
+    expect(jest.mocked(impactAsync).mock.calls).toEqual([['light']]),
+  );
 
   act(() =>
     navigationRef.navigate('Tabs', { screen: 'Today', params: { orderId } }),

@@ -1,29 +1,25 @@
 import { fillLibrary, uploadedTo } from './support/uploads';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { bibPhoto } from '../../backend/test/support/bib-photo';
 import { ok, plainJpeg, sha256 } from '../../backend/test/support/clients';
 import { enterDemo } from '../src/services/auth-service';
 import { closeUploads } from '../src/services/upload/running-queue';
 import { setOnline } from '../src/stores/connection.store';
+import { useToast } from '../src/stores/toast.store';
 import { device } from './support/device';
 import { openApp, openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
+import { flip, press, pressLabel, shown } from './support/screen';
 import { phone, refusal } from './support/upload-phone';
 
 jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi({ DEMO: 'true', RUN_JOBS: 'false' });
-const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-const flip = (label, on = true) =>
-  fireEvent(screen.getByLabelText(label), 'valueChange', on);
-const shown = (text, count = 1) =>
-  waitFor(() => expect(screen.getAllByText(text)).toHaveLength(count));
 
 async function goToUpload() {
-  fireEvent.press(await screen.findByLabelText('Events'));
+  await pressLabel('Events');
   await press(/Trail des Crêtes/);
   await press(/Upload/);
 }
@@ -70,7 +66,7 @@ test('a photo that was sent is already online when picked again with crop on, un
   await shown('Sent');
 
   phone.library = { 'a.jpg': jpeg };
-  flip('Crop to the runners');
+  await flip('Crop to the runners');
   await press('Add photos');
   await shown('Already online');
   expect(phone.transfers).toHaveLength(1);
@@ -176,7 +172,7 @@ test('offline, a switch says that it needs a connection, and photos still queue 
   await press('Pick photos');
   await shown('Ready', 2);
   act(() => setOnline(false));
-  flip('Straighten the horizon');
+  await flip('Straighten the horizon');
   await shown(/This edit needs a connection/);
   await press('Send 2 photos');
   await shown('Queued, waiting for a connection', 2);
@@ -191,12 +187,14 @@ test('the demo previews photos, and refuses a switch and sending', async () => {
   await goToUpload();
   await press('Pick photos');
   await shown('Ready');
-  flip('Set blurry photos aside');
+  await flip('Set blurry photos aside');
   await shown('Not available in demo');
   expect(screen.getByLabelText('Set blurry photos aside').props.value).toBe(
     false,
   );
+  act(() => useToast.setState({ toast: null }));
   await press('Send 1 photo');
+  await shown('Not available in demo');
   await shown('Ready');
   expect(phone.transfers).toEqual([]);
 });

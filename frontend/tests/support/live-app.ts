@@ -1,7 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { setOnline } from '../../src/stores/connection.store';
 import { usePreferences } from '../../src/stores/preferences.store';
-import { device } from './device';
 import { openAppAs } from './open-app';
 import { useRealApi } from './real-api';
 
@@ -12,16 +10,12 @@ export const total = (text) =>
     expect(screen.getByTestId('net-today')).toHaveAccessibleName(text),
   );
 
-/** A real API, and a phone whose day is half gone. */
+/** A real API, and a phone with every alert on. */
 export function useLiveApp() {
   const api = useRealApi();
-  beforeEach(() => {
-    // A zone where it is about noon, whenever this runs.
-    const west = new Date().getUTCHours() - 12;
-    device.timeZone = `Etc/GMT${west < 0 ? '' : '+'}${west}`;
-    usePreferences.setState(usePreferences.getInitialState());
-    setOnline(true);
-  });
+  beforeEach(
+    () => void usePreferences.setState(usePreferences.getInitialState()),
+  );
 
   async function liveRace() {
     const race = await api.race();

@@ -9,6 +9,18 @@ export const ZONE = 'Europe/Paris';
 export const DATE = '2026-06-14';
 export const START = Date.parse('2026-06-14T10:30:00+02:00');
 
+/** Time stands at `START` until a test moves it, and the app's jitter is the same in every run. */
+export function useFakeClock() {
+  beforeEach(() => {
+    jest.useFakeTimers({ now: START });
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  });
+  afterEach(() => {
+    jest.mocked(Math.random).mockRestore();
+    jest.useRealTimers();
+  });
+}
+
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** The app's data layer, with every state that it ever showed. */

@@ -2,12 +2,45 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
-import { device } from './device';
+import { setOnline } from '../../src/stores/connection.store';
+import { device, zoneAt } from './device';
 
 setUpTests();
-configure({ asyncUtilTimeout: 30_000 });
+// No test measures speed, and a file's first one also compiles much of React Native.
+jest.setTimeout(300_000);
+configure({ asyncUtilTimeout: 90_000 });
 axios.defaults.adapter = 'http';
+
+// Jest's phone claims version 1000, which sends the navigator to the deprecated InteractionManager.
+const [major, minor] = require('react-native/package.json')
+  .version.split('.')
+  .map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+
+// Real replies and timers update the app outside `act`, as on a phone: tests wait for what they need.
+beforeAll(
+  () => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }),
+);
+
+// A failed query prints the screen's words, not thousands of lines of views.
+jest.mock('@testing-library/react-native/build/helpers/format-element', () => {
+  const wordsOf = (node) =>
+    typeof node === 'string'
+      ? node
+      : [
+          node.props.accessibilityLabel ?? node.props['aria-label'] ?? [],
+          (node.children ?? []).flatMap(wordsOf),
+        ].flat();
+  return {
+    ...jest.requireActual(
+      '@testing-library/react-native/build/helpers/format-element',
+    ),
+    formatJson: (tree) =>
+      `On screen: ${[...new Set([tree].flat().flatMap(wordsOf))].join(' | ')}`,
+  };
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -24,6 +57,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('@react-native-vector-icons/material-design-icons', () => ({
+  __esModule: true,
+  default: () => null,
   MaterialDesignIcons: () => null,
 }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -59,7 +94,9 @@ jest.mock('../../src/services/api-address', () => ({
 }));
 
 beforeEach(async () => {
-  Object.assign(device, { language: 'en', timeZone: 'Europe/Paris' });
+  // At noon the day has a morning, and does not turn mid-test.
+  Object.assign(device, { language: 'en', timeZone: zoneAt(12) });
+  setOnline(true);
   device.keychain.clear();
   await AsyncStorage.clear();
 });

@@ -12,11 +12,9 @@ jest.mock(
 // Import this file before any of the app's.
 const { closeUploads } = require('../../src/services/upload/running-queue');
 const { BACKOFF } = require('../../src/services/upload/setbacks');
-const { setOnline } = require('../../src/stores/connection.store');
 
 beforeEach(() => {
   resetPhone();
-  setOnline(true);
   Object.assign(BACKOFF, { firstMs: 2, longestMs: 20 });
 });
 afterEach(closeUploads);
