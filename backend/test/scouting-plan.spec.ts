@@ -97,6 +97,16 @@ describe('a course', () => {
         ],
       },
     ],
+    [
+      'crosses longitude 180° after point 2',
+      {
+        gpx: gpxFile([
+          [-16.8, 179.98],
+          [-16.8, 179.99],
+          [-16.8, -179.99],
+        ]),
+      },
+    ],
     ['polyline is 0 km', { polyline: [] }],
     ['fastestPaceMinPerKm', { polyline: two, fastestPaceMinPerKm: 6 }],
   ])('is refused with "%s"', async (cause, fields) => {

@@ -19,6 +19,18 @@ async function pointsOf({ gpx, polyline }: PutCourseDto): Promise<LatLng[]> {
   throw invalid('Send either gpx or polyline');
 }
 
+/** The maps, the bounds and the pass times would all go the long way round the Earth. */
+function refuseDateLine(points: LatLng[]): void {
+  const crossing = points.findIndex(
+    ([, lng], index) =>
+      index > 0 && Math.abs(lng - points[index - 1]![1]) > 180,
+  );
+  if (crossing > 0)
+    throw invalid(
+      `The course crosses longitude 180° after point ${crossing}, which is not supported. Send the part on each side as a course of its own.`,
+    );
+}
+
 @Injectable()
 export class CoursesService {
   constructor(
@@ -38,7 +50,9 @@ export class CoursesService {
       throw invalid('fastestPaceMinPerKm must not be over paceMinPerKm');
     if (slowest < pace)
       throw invalid('slowestPaceMinPerKm must not be under paceMinPerKm');
-    const { polyline, kms } = thinLine(measureLine(await pointsOf(dto)));
+    const points = await pointsOf(dto);
+    refuseDateLine(points);
+    const { polyline, kms } = thinLine(measureLine(points));
     const lengthKm = kms.at(-1) ?? 0;
     if (!lengthKm || lengthKm > MAX_LENGTH_KM)
       throw invalid(
