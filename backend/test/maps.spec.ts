@@ -20,11 +20,13 @@ import {
   addLoop,
   ANNECY,
   GENEVA,
+  OFFENBURG,
   startTileServer,
 } from './support/tile-server';
 
 const folder = mkdtempSync(join(tmpdir(), 'tile-sources-'));
 const MADRID = [40.42, -3.7];
+const PATIENT_SECONDS = 15;
 let api, upstream, race;
 
 function sourcesFile(sources) {
@@ -60,6 +62,7 @@ beforeAll(async () => {
   api = await startApi({
     ...upstream.env,
     TILE_CACHE_MB: '2',
+    TILE_TIMEOUT_SECONDS: String(PATIENT_SECONDS),
     TILE_SOURCES_FILE: sourcesFile([
       {
         id: 'spain',
@@ -108,9 +111,18 @@ test.each([
 });
 
 test('a course that leaves France says so, and an event with no course has no tiles', async () => {
-  expect((await raceAt([45.95, 6.8], 0.2)).tiles.partial).toBe(true);
+  expect((await raceAt([45.95, 6.8], 0.2)).tiles).toMatchObject({
+    partial: true,
+    mostlyOutside: false,
+  });
   const { app, eventId } = await api.race();
   expect(await ok(app.get(`/events/${eventId}/map`))).toEqual({ tiles: null });
+});
+
+test('a course that is mostly abroad still gets the tiles that exist', async () => {
+  const { tiles, get } = await raceAt(OFFENBURG, 0.2);
+  expect(tiles).toMatchObject({ sourceId: 'ign', mostlyOutside: true });
+  await get(tileAt([48.47, 7.7], 'standard', 15)).expect(200);
 });
 
 test("an operator's source serves its country, and only its layers", async () => {
@@ -257,7 +269,7 @@ test.each([
   const replies = await Promise.all(
     Array.from({ length: 20 }, () => race.get(unseenTile())),
   );
-  settings.TILE_TIMEOUT_SECONDS = 10;
+  settings.TILE_TIMEOUT_SECONDS = PATIENT_SECONDS;
   expect(replies.map(({ body }) => body.code)).toEqual(
     Array(20).fill('unavailable'),
   );
@@ -275,13 +287,17 @@ test('the cache stays within its limit, and keeps the newest tiles', async () =>
     );
     expect(sizes.reduce((a, b) => a + b)).toBeLessThan(2e6);
   });
-  await race.get(tiles.at(-1));
-  expect(upstream.asked).toHaveLength(25);
+  upstream.asked = [];
+  await race.get(tiles.at(-1)).expect(200);
+  expect(upstream.asked).toEqual([]);
 });
 
 // Last, because Passport's one registry then belongs to this second API.
 test('the demo gets tiles of its own area only', async () => {
-  const withDemo = await startApi({ ...upstream.env, DEMO: 'true' });
+  const withDemo = await startApi(
+    { ...upstream.env, DEMO: 'true' },
+    '2027-06-13T10:00Z',
+  );
   try {
     const demo = await withDemo.demo();
     const { events } = await ok(demo.get('/events'));

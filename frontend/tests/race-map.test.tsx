@@ -17,6 +17,7 @@ import {
   addLoop,
   ANNECY,
   GENEVA,
+  OFFENBURG,
   startTileServer,
 } from '../../backend/test/support/tile-server';
 import { RaceMap } from '../src/components/map/race-map';
@@ -60,9 +61,9 @@ beforeEach(() => {
 });
 afterAll(() => (upstream.stop(), noNetwork.stop(), api.stop()));
 
-async function raceAt(place) {
+async function raceAt(place, degrees = 0.0002) {
   const { userId, eventId } = await api.race();
-  await addLoop(api.website, eventId, place, 0.0002);
+  await addLoop(api.website, eventId, place, degrees);
   await signIn({ email: `${userId}@example.com`, password: PASSWORD });
   const props = {
     eventId,
@@ -201,6 +202,26 @@ test("outside France the map is Google's alone, tilted under that hour's sky, an
 
   await pressLabel('Offline map: not available here');
   expect(await screen.findByText(/cannot be saved/)).toBeTruthy();
+});
+
+test("a race that is mostly abroad has Google's map with a signal, and the saved tiles without", async () => {
+  (await raceAt(OFFENBURG, 0.2)).open();
+  await screen.findByText(/Only part of this map/);
+  expect(screen.getByTestId('google-map')).toBeTruthy();
+  expect(screen.queryByTestId('dom-component')).toBeNull();
+  fireEvent.press(screen.getByLabelText('Offline map'));
+  await screen.findByText(/outside this map’s coverage/);
+  await press('Save the map');
+  await screen.findByText(/Saved on this device/);
+
+  device.apiUrl = noNetwork.url;
+  act(() => setOnline(false));
+  await screen.findByTestId('dom-component');
+  expect(screen.queryByTestId('google-map')).toBeNull();
+  const [x, y, z] = pointToTile(OFFENBURG[1], OFFENBURG[0], 16);
+  expect(await tileMap().readSaved({ layer: 'standard', z, x, y })).toBe(
+    `data:;base64,${photo.toString('base64')}`,
+  );
 });
 
 test("5,000 runners are a few views on Google's map, and a dot each once zoomed in", async () => {

@@ -16,7 +16,7 @@ import { TileCache } from './tile-cache';
 import { TileSources } from './tile-sources';
 import { TileUpstream } from './tile-upstream';
 
-const PLACES_PER_COURSE = 50;
+const PLACES_PER_COURSE = 200;
 
 export const grantPath = ({ eventId, userId, sourceId }: TileGrant) =>
   `/tiles/${eventId}/${userId}/${sourceId}` as const;
@@ -48,6 +48,7 @@ export class MapsService {
         sourceId: source.id,
         credit: source.credit,
         partial: share < 1,
+        mostlyOutside: share < 0.5,
         maxZooms: Object.fromEntries(
           TILE_LAYERS.map((layer) => [layer, source[layer]?.maxZoom]),
         ),

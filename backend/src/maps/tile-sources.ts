@@ -44,7 +44,7 @@ export class TileSources {
     return this.all.find((source) => source.id === id);
   }
 
-  /** The source whose countries hold the largest share of the places, if that is half or more. */
+  /** The source whose countries hold the largest share of the places, if they hold any. */
   covering(
     places: [lat: number, lng: number][],
   ): { source: TileSource; share: number } | undefined {
@@ -58,7 +58,7 @@ export class TileSources {
           countries.filter((code) => code && source.countries.includes(code))
             .length / places.length,
       }))
-      .filter(({ share }) => share >= 0.5)
+      .filter(({ share }) => share > 0)
       .sort((a, b) => b.share - a.share)[0];
   }
 }

@@ -51,6 +51,8 @@ export async function startTileServer() {
 
 export const ANNECY = [45.86, 6.17];
 export const GENEVA = [46.2, 6.14];
+/** A loop of 0.2° around it is mostly in Germany, and partly in France. */
+export const OFFENBURG = [48.47, 7.9];
 
 /** Gives the event a loop around that place. */
 export const addLoop = (website, eventId, [lat, lng], degrees = 0.002) =>

@@ -18,6 +18,8 @@ export interface EventTiles {
   credit: string;
   /** Part of a course lies outside the source's countries. */
   partial: boolean;
+  /** Over half does, so Google's map serves better while there is a signal. */
+  mostlyOutside: boolean;
   /** The deepest zoom of each layer that the source has. */
   maxZooms: Partial<Record<TileLayer, number>>;
   reliefEncoding: ReliefEncoding;

@@ -56,7 +56,8 @@ export function RaceMap({ eventId, courses, lightAt, ...drawn }: RaceMapProps) {
   const choosing = isPending && online && !failureCount;
   // A view is Google's or the API's, never both: Google's terms forbid mixing them.
   const ours = tiles && groundOf(view, tiles.maxZooms);
-  const google = !ours && googleStatus() === 'ready';
+  const google =
+    (!ours || (tiles.mostlyOutside && online)) && googleStatus() === 'ready';
   const whyBlank = !data
     ? 'maps.tilesFailed'
     : googleStatus() === 'noKey'
@@ -89,7 +90,9 @@ export function RaceMap({ eventId, courses, lightAt, ...drawn }: RaceMapProps) {
           <OfflineControl eventId={eventId} area={area} tiles={tiles} />
         </View>
       </View>
-      {google && data && <MapNote text={t('maps.onlineOnly')} />}
+      {google && data && (
+        <MapNote text={t(ours ? 'maps.partlyOffline' : 'maps.onlineOnly')} />
+      )}
     </View>
   );
 }

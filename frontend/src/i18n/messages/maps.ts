@@ -11,6 +11,7 @@ export const maps = defineMessages(
     noTiles: 'The server has no background map for this area.',
     tilesFailed: 'The background map could not be loaded.',
     onlineOnly: 'This map needs a signal',
+    partlyOffline: 'Only part of this map can be saved for no signal',
     cannotDraw: 'This device cannot draw the map.',
     offline: {
       title: 'Offline map',
@@ -48,6 +49,7 @@ export const maps = defineMessages(
     noTiles: 'Le serveur n’a pas de fond de carte pour cette zone.',
     tilesFailed: 'Le fond de carte n’a pas pu être chargé.',
     onlineOnly: 'Carte indisponible sans réseau',
+    partlyOffline: 'Carte enregistrable en partie seulement',
     cannotDraw: 'Cet appareil ne peut pas afficher la carte.',
     offline: {
       title: 'Carte hors ligne',
