@@ -8,6 +8,10 @@ services:
     env_file: .env
     environment:
       DATABASE_URL: postgres://sales:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@postgres/sales
+      # Fixed, so that .env cannot part them from the port and the volume below.
+      HOST: 0.0.0.0
+      PORT: 3000
+      DATA_DIR: /data
     # For an HTTPS proxy on the same machine.
     ports:
       - '127.0.0.1:3000:3000'
