@@ -3,7 +3,8 @@ import { clientFor } from './support/clients';
 import { idFor, listRoutes, raceWithEverything } from './support/routes';
 import { startApi, useApi } from './support/test-api';
 
-const api = useApi({ DEMO: 'true', RUN_JOBS: 'false' });
+const NOON = '2027-06-13T12:00Z';
+const api = useApi({ DEMO: 'true', RUN_JOBS: 'false' }, NOON);
 let routes, race;
 beforeAll(async () => {
   ({ routes } = await listRoutes(api));
@@ -103,7 +104,7 @@ test('the demo gets 403 for every write, and 404 for real data', async () => {
 });
 
 test('a runaway session gets 429, and neither its neighbour nor the website does', async () => {
-  const limited = await startApi({ REQUESTS_PER_MINUTE: '3' });
+  const limited = await startApi({ REQUESTS_PER_MINUTE: '3' }, NOON);
   try {
     const { app, userId, eventId, photoId } = await limited.race();
     const replies = [];

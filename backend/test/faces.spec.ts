@@ -47,6 +47,7 @@ describe('matching a face', () => {
     elsewhere = await other.add(await portrait(0));
     expect(await scanned(other.app, elsewhere)).toHaveLength(1);
     expect(await scanned(event.app, stranger)).toHaveLength(1);
+    for (const id of [...same, tagged]) await scanned(event.app, id);
     const [{ id }] = await scanned(event.app, claimed);
     face = `/photos/${claimed}/faces/${id}`;
   });

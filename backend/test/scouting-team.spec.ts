@@ -16,7 +16,7 @@ import { startApi } from './support/test-api';
 let api, receiver, race, lea, hugo;
 beforeAll(async () => {
   receiver = await startReceiver();
-  api = await startApi({ ...receiver.env, DEMO: 'true' });
+  api = await startApi({ ...receiver.env, DEMO: 'true' }, '2027-06-13T10:00Z');
   await api.get(DemoKeeper).catchUp();
 });
 afterAll(async () => {
@@ -139,9 +139,10 @@ describe('a shared location', () => {
   });
 
   test('is erased by the switch, and a late position does not bring it back', async () => {
+    const late = fix(1, 1_000);
     await ok(share(fix(1, 2_000)));
     await ok(hugo.delete(`/events/${race.eventId}/location`));
-    await ok(share(fix(1, 1_000)));
+    await ok(share(late));
     expect([await seen(), await stored()]).toEqual([[], [{ lat: null }]]);
     await ok(share(fix(2)));
     expect(await seen()).toHaveLength(1);
@@ -165,9 +166,10 @@ describe('a shared location', () => {
 
   test("acceptance check 9: the API stops sharing when the event's end time passes", async () => {
     const endsAt = new Date(api.clock.now() + 60_000).toISOString();
+    api.clock.hold(Date.parse(endsAt) - 1);
     await race.resend(undefined, { endsAt });
     expect(await ok(share(fix(1)))).toEqual({ endsAt });
-    api.clock.set(Date.parse(endsAt) + 5);
+    api.clock.set(endsAt);
     expect((await share(fix(1)).expect(409)).body.code).toBe('event_ended');
     expect(await seen()).toEqual([]);
   });

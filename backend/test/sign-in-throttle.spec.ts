@@ -16,7 +16,7 @@ const login = (
   api.nobody
     .post('/auth/login', { email: `${id}@example.com`, password, deviceKey })
     .set('x-forwarded-for', from);
-const later = (ms) => api.clock.set(api.clock.now() + ms);
+const later = (ms) => api.clock.hold(api.clock.now() + ms);
 
 /** Guesses at once, and counts the guesses that were checked. */
 async function guess(id, times, options = {}) {
@@ -40,8 +40,7 @@ test('five failures bring a wait, which doubles up to 15 minutes and ends with a
   for (const seconds of [30, 60, 120, 240, 480, 900, 900]) {
     const { status, body, headers } = await login(id);
     expect(status).toBe(429);
-    expect(body.retryAfterSeconds).toBeLessThanOrEqual(seconds);
-    expect(body.retryAfterSeconds).toBeGreaterThan(seconds / 2);
+    expect(body.retryAfterSeconds).toBe(seconds);
     expect(headers['retry-after']).toBe(String(body.retryAfterSeconds));
     later(body.retryAfterSeconds * 1000);
     expect(await guess(id, 2)).toBe(1);

@@ -7,6 +7,8 @@ const root = join(__dirname, '../../..');
 const template = join(root, 'node_modules/.cache/pglite-cluster');
 
 module.exports = async () => {
+  // Jest's workers are started with these.
+  process.execArgv.push('--require', join(__dirname, 'quick-exit.js'));
   execFileSync(process.execPath, [join(root, 'scripts/prepare.mjs'), 'api'], {
     stdio: 'inherit',
   });
