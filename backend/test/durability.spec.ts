@@ -141,7 +141,7 @@ test('a busy port is named, with what to do', async () => {
 onEmbedded('the embedded database syncs each commit to disk', async () => {
   const { pglite, close } = await openEmbeddedPostgres(sandbox.env.DATA_DIR);
   await pglite.exec('create table notes (n integer)');
-  const fsync = jest.spyOn(fs, 'fsyncSync');
+  const fsync = jest.spyOn(fs, 'fdatasyncSync');
   for (let n = 0; n < 20; n++)
     await pglite.query('insert into notes values ($1)', [n]);
   expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);

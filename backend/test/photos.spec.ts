@@ -186,12 +186,30 @@ test('an oversized body is refused before it is sent', async () => {
   pending.destroy();
 });
 
-test('a dropped connection leaves nothing', async () => {
-  const pending = beginUpload(1e6);
-  pending.write(Buffer.alloc(1000));
-  await eventually(() => expect(filesIn('incoming')).toBe(1));
-  pending.destroy();
-  await eventually(() => expect(filesIn('incoming')).toBe(0));
+test('bodies past the room in memory wait on disk, and dropped ones leave nothing', async () => {
+  const before = filesIn('photos');
+  // The second time shows that the room came back.
+  for (let time = 0; time < 2; time++) {
+    const stalled = Array.from({ length: 6 }, () => beginUpload(8 * 2 ** 20));
+    for (const pending of stalled) pending.write(Buffer.alloc(1000));
+    await eventually(() => expect(filesIn('incoming')).toBe(2));
+    const source = await noise().jpeg().toBuffer();
+    const { url } = await ok(upload(source));
+    expect(sha256(await ok(api.nobody.get(url)))).toBe(sha256(source));
+    for (const pending of stalled) pending.destroy();
+    await eventually(() => expect(filesIn('incoming')).toBe(0));
+  }
+  expect(filesIn('photos')).toBe(before + 4);
+});
+
+test("photos sent together take the numbers that follow the website's", async () => {
+  await api.website.photo(race.eventId, race.userId, { number: 40 });
+  const source = await plainJpeg();
+  const photos = await Promise.all(
+    ['a', 'b', 'c', 'd'].map((name) => ok(upload(source, sha256(name)))),
+  );
+  expect(photos.map((photo) => photo.number).sort()).toEqual([41, 42, 43, 44]);
+  expect(await ok(race.app.get(`/photos/${photos[0].id}`))).toEqual(photos[0]);
 });
 
 test('a link can be cached, opens that one file, and expires', async () => {

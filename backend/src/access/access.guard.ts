@@ -5,6 +5,7 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import { ApiError, notFound } from '../common/api-error';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { Secrets } from '../settings/secrets';
 import {
   type GuardedRequest,
@@ -94,7 +95,7 @@ export class AccessGuard extends AuthGuard('jwt') {
   ): Promise<Membership> {
     const membership =
       !id.includes('\0') &&
-      (await this.db.row<Membership>(sql`
+      (await this.db.row<Membership>(prepared`
         select user_id as "userId", event_id as "eventId", role
         from members where user_id = ${userId} and event_id = ${EVENT_OF[scope](id)}`));
     if (!membership) throw notFound(scope);

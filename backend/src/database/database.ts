@@ -6,6 +6,7 @@ import {
   type TransactionOptions,
 } from '@mikro-orm/postgresql';
 import { Injectable } from '@nestjs/common';
+import { createHash } from 'node:crypto';
 import {
   type ClientBase,
   type CustomTypesConfig,
@@ -14,6 +15,7 @@ import {
   types,
 } from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { PreparedSql } from './prepared';
 
 // Sums of minor units fit a double exactly, and a day stays a day.
 const parsers = new TypeOverrides();
@@ -38,6 +40,7 @@ interface Hooks {
 @Injectable()
 export class Database {
   private readonly hooks = new WeakMap<object, Hooks>();
+  private readonly statementNames = new Map<string, string>();
 
   constructor(private readonly root: EntityManager) {}
 
@@ -46,7 +49,7 @@ export class Database {
   }
 
   async rows<Row>(query: Sql): Promise<Row[]> {
-    return (await this.execute(query.text, query.values)).rows as Row[];
+    return (await this.send(query)).rows as Row[];
   }
 
   async row<Row>(query: Sql): Promise<Row | undefined> {
@@ -55,15 +58,20 @@ export class Database {
 
   /** Returns how many rows changed. */
   async run(query: Sql): Promise<number> {
-    return (await this.execute(query.text, query.values)).rowCount ?? 0;
+    return (await this.send(query)).rowCount ?? 0;
   }
 
-  async execute(text: string, values?: unknown[]): Promise<QueryResult> {
+  async execute(
+    text: string,
+    values?: unknown[],
+    { prepare = false } = {},
+  ): Promise<QueryResult> {
     const transaction = this.current?.getTransactionContext<Knex>();
     const { client } = transaction ?? this.root.getKnex();
     const connection: ClientBase = await client.acquireConnection();
     try {
       return await connection.query({
+        name: prepare ? this.statementName(text) : undefined,
         text,
         values,
         types: rowTypes,
@@ -110,6 +118,21 @@ export class Database {
 
   afterCommit(hook: () => void): void {
     this.openHooks().after.push(hook);
+  }
+
+  private send(query: Sql): Promise<QueryResult> {
+    return this.execute(query.text, query.values, {
+      prepare: query instanceof PreparedSql,
+    });
+  }
+
+  /** From its text alone, so that it means the same to every process behind a pooler. */
+  private statementName(text: string): string {
+    const name =
+      this.statementNames.get(text) ??
+      createHash('sha256').update(text).digest('base64url');
+    this.statementNames.set(text, name);
+    return name;
   }
 
   private openHooks(): Hooks {

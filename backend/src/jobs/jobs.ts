@@ -88,10 +88,14 @@ export class Jobs implements OnModuleDestroy {
         );
       }
     });
+    const preparing: PgBoss.Db = {
+      executeSql: (text, values) =>
+        this.db.execute(text, values, { prepare: true }),
+    };
     return {
       send: async (data, sendOptions = {}) => {
         this.db.afterCommit(wake);
-        await this.boss.send(name, data, sendOptions);
+        await this.boss.send(name, data, { ...sendOptions, db: preparing });
       },
     };
   }

@@ -1,7 +1,7 @@
 import { type Amounts, QUARTER_MS } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { TEAM } from './books';
 
 export interface LedgerLine extends Amounts {
@@ -38,7 +38,7 @@ export class LedgerService {
   async post({ kind, id, at, order, buyer, lines }: Posting): Promise<void> {
     const sales = Number(kind === 'sale');
     // Rows are locked in owner order, so that two postings cannot deadlock.
-    await this.db.run(sql`
+    await this.db.run(prepared`
       with line as (
         select * from json_to_recordset(${JSON.stringify(lines)})
           as (owner text, gross bigint, commission bigint, fees bigint, net bigint, photos integer, weight integer)
@@ -76,7 +76,7 @@ export class LedgerService {
     photographerId: string,
     at: Date,
   ): Promise<void> {
-    await this.db.run(sql`
+    await this.db.run(prepared`
       insert into ledger_quarters as q (event_id, owner, at, bravos)
       select ${eventId}, unnest(${[TEAM, photographerId]}::text[]), ${quarterOf(at)}, 1
       on conflict (event_id, owner, at) do update set bravos = q.bravos + 1`);

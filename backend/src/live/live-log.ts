@@ -1,8 +1,8 @@
 import type { ChangeTopic, LiveType } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { EventEmitter } from 'node:events';
-import sql from 'sql-template-tag';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 
 export const LIVE_CHANNEL = 'live_events';
 
@@ -30,7 +30,7 @@ export class LiveLog extends EventEmitter<{ committed: [] }> {
   /** Inside a snapshot, the last event whose change the snapshot holds. */
   async lastSeq(): Promise<number> {
     const last = await this.db.row<{ seq: number }>(
-      sql`select seq from live_events order by seq desc limit 1`,
+      prepared`select seq from live_events order by seq desc limit 1`,
     );
     return last?.seq ?? 0;
   }
@@ -44,7 +44,7 @@ export class LiveLog extends EventEmitter<{ committed: [] }> {
     // The lock is the transaction's last, and lasts to its commit: so numbers
     // rise in commit order, and a reader at one number has missed none below it.
     this.db.beforeCommit(() =>
-      this.db.run(sql`
+      this.db.run(prepared`
         insert into live_events (type, topic, event_id, subject_id)
         select ${type}, ${topic}, ${eventId}, ${id}
         from pg_advisory_xact_lock(hashtext(${LIVE_CHANNEL})), pg_notify(${LIVE_CHANNEL}, '')`),

@@ -5,6 +5,7 @@ import { ApiError, requireAll, unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { readAmount, readCreatedAt } from '../ledger/amounts';
 import { TEAM } from '../ledger/books';
 import { type LedgerLine, LedgerService } from '../ledger/ledger.service';
@@ -72,7 +73,7 @@ export class OrderIntakeService {
 
   /** Inserts nothing for a known id or an unknown event. A simultaneous copy waits here. */
   private insert(order: OrderEntity): Promise<number> {
-    return this.db.run(sql`
+    return this.db.run(prepared`
       insert into orders
         (id, event_id, created_at, type, gross, commission, fees, payment_method, source, photo_ids, request_ids, bib, buyer_id)
       select ${order.id}, id, ${order.createdAt}, ${order.type}, ${order.gross}, ${order.commission}, ${order.fees},

@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import pLimit from 'p-limit';
 import { isDemoId } from '../common/demo-ids';
-import { writeDurably } from '../common/write-durably';
+import { DECODERS } from '../common/thread-pool';
+import { writeAllDurably, writeDurably } from '../common/write-durably';
 import { Settings } from '../settings/settings';
+import { holdBody } from './hold-body';
 import { PhotoSettings } from './photo-settings';
 import { prepareJpeg } from './prepare-jpeg';
-import { receiveBody } from './receive-body';
 
 export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -23,11 +24,13 @@ export interface StoredFile {
 
 type Painter = (fileKey: string, size: PhotoSize) => Promise<Buffer>;
 
+const nameOf = (fileKey: string, size: PhotoSize) => `${fileKey}.${size}.jpg`;
+
 /** The JPEGs under DATA_DIR, by a key of our own making. */
 @Injectable()
 export class PhotoFiles {
-  // Leaves some of Node's four pool threads to files and password checks.
-  private readonly decoding = pLimit(2);
+  // Bounds memory too: a body on disk is read only in its turn.
+  private readonly preparing = pLimit(DECODERS);
   private painter?: Painter;
 
   constructor(
@@ -37,19 +40,17 @@ export class PhotoFiles {
 
   /** Resolves once both sizes are safely on disk. */
   receive(body: IncomingMessage): Promise<StoredFile> {
-    return receiveBody(body, this.settings.DATA_DIR, async (source) => {
-      const { full, thumbnail, width, height } = await this.decoding(() =>
+    return holdBody(body, this.settings.DATA_DIR, async (source) => {
+      const { full, thumbnail, width, height } = await this.preparing(() =>
         prepareJpeg(source, this.photoSettings),
       );
       const fileKey = randomUUID();
-      const writes = [
-        writeDurably(this.place(fileKey, 'full'), full),
-        writeDurably(this.place(fileKey, 'thumbnail'), thumbnail),
-      ];
       try {
-        await Promise.all(writes);
+        await writeAllDurably(this.folderOf(fileKey), {
+          [nameOf(fileKey, 'full')]: full,
+          [nameOf(fileKey, 'thumbnail')]: thumbnail,
+        });
       } catch (error) {
-        await Promise.allSettled(writes);
         await this.remove(fileKey);
         throw error;
       }
@@ -68,7 +69,7 @@ export class PhotoFiles {
     if (painter && isDemoId(fileKey) && !existsSync(path)) {
       await writeDurably(
         path,
-        await this.decoding(() => painter(fileKey, size)),
+        await this.preparing(() => painter(fileKey, size)),
       );
     }
     return path;
@@ -81,9 +82,13 @@ export class PhotoFiles {
   }
 
   private place(fileKey: string, size: PhotoSize): string {
-    const folder = isDemoId(fileKey)
-      ? 'cache/demo'
-      : `photos/${fileKey.slice(0, 2)}`;
-    return resolve(this.settings.DATA_DIR, folder, `${fileKey}.${size}.jpg`);
+    return join(this.folderOf(fileKey), nameOf(fileKey, size));
+  }
+
+  private folderOf(fileKey: string): string {
+    return resolve(
+      this.settings.DATA_DIR,
+      isDemoId(fileKey) ? 'cache/demo' : `photos/${fileKey.slice(0, 2)}`,
+    );
   }
 }

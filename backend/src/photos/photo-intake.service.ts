@@ -7,11 +7,11 @@ import { unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { LiveLog } from '../live/live-log';
 import { VisionTriggers } from '../vision/vision-triggers';
-import { PhotoFiles } from './photo-files';
-import { PhotoReader } from './photo-reader';
-import { PhotoEntity } from './photo.entity';
+import { PhotoFiles, type StoredFile } from './photo-files';
+import { PHOTO_COLUMNS, PhotoReader } from './photo-reader';
 
 interface Upload {
   eventId: string;
@@ -45,25 +45,28 @@ export class PhotoIntakeService {
   }
 
   fromApp(upload: Upload, body: IncomingMessage): Promise<Photo> {
-    return this.store({ ...upload, id: randomUUID() }, body, async () => {
-      const [twin] = await this.reader.list(sql`
-        where p.event_id = ${upload.eventId} and p.sha256 = ${upload.sha256} and p.status <> 'deleted' limit 1`);
-      return twin;
-    });
+    return this.store({ ...upload, id: randomUUID() }, body, () =>
+      this.reader.find(sql`
+        p.event_id = ${upload.eventId} and p.sha256 = ${upload.sha256} and p.status <> 'deleted'`),
+    );
   }
 
   /** Kept under the website's id even when its hash is known, since orders will name that id. */
   async fromWebsite(photo: NewPhoto, body: IncomingMessage): Promise<Photo> {
     const { id, eventId, photographerId, sha256 } = photo;
-    if (!(await this.db.row(sql`select from events where id = ${eventId}`)))
+    if (
+      !(await this.db.row(prepared`select from events where id = ${eventId}`))
+    )
       throw unknownReference('eventId', eventId);
     if (
-      !(await this.db.row(sql`select from users where id = ${photographerId}`))
+      !(await this.db.row(
+        prepared`select from users where id = ${photographerId}`,
+      ))
     ) {
       throw unknownReference('photographerId', photographerId);
     }
     return this.store(photo, body, async () => {
-      const [stored] = await this.reader.list(sql`where p.id = ${id}`);
+      const stored = await this.reader.find(sql`p.id = ${id}`);
       if (stored)
         requireSame('Photo', stored, { id, eventId, photographerId, sha256 });
       return stored;
@@ -83,36 +86,33 @@ export class PhotoIntakeService {
       return await this.db.transaction(async () => {
         // One at a time per event: this settles simultaneous copies, and numbers them.
         await this.db.run(
-          sql`select from events where id = ${photo.eventId} for no key update`,
+          prepared`select from events where id = ${photo.eventId} for no key update`,
         );
         const twin = await findTwin();
         if (twin) return twin;
-        await this.db.em.insert(PhotoEntity, {
-          ...photo,
-          ...file,
-          number: photo.number ?? (await this.nextNumber(photo.eventId)),
-          bibs: photo.bibs ?? [],
-          sold: false,
-          likes: 0,
-          bravos: 0,
-          tagSource: photo.bibs?.length ? 'ai' : null,
-          status: photo.bibs ? 'online' : 'processing',
-          createdAt: new Date(this.clock.now()),
-        });
+        const stored = await this.insert(photo, file);
         await this.vision.photoStored(photo.id);
         this.live.changed('photo', photo.eventId, photo.id);
         // From here a failure may still have committed, so the file stays.
         inserted = true;
-        return this.reader.get(photo.id);
+        return stored;
       });
     } finally {
       if (!inserted) await this.files.remove(file.fileKey);
     }
   }
 
-  private async nextNumber(eventId: string): Promise<number> {
-    const last = await this.db.row<{ number: number }>(sql`
-      select number from photos where event_id = ${eventId} order by number desc limit 1`);
-    return (last?.number ?? 0) + 1;
+  private async insert(
+    { id, eventId, photographerId, sha256, number, bibs }: NewPhoto,
+    { fileKey, width, height }: StoredFile,
+  ): Promise<Photo> {
+    const [stored] = await this.reader.read(prepared`
+      insert into photos as p
+        (id, event_id, photographer_id, sha256, file_key, width, height, bibs, tag_source, status, created_at, number)
+      values (${id}, ${eventId}, ${photographerId}, ${sha256}, ${fileKey}, ${width}, ${height},
+        ${bibs ?? []}, ${bibs?.length ? 'ai' : null}, ${bibs ? 'online' : 'processing'}, ${new Date(this.clock.now())},
+        coalesce(${number}, (select number + 1 from photos where event_id = ${eventId} order by photos.number desc limit 1), 1))
+      returning ${PHOTO_COLUMNS}`);
+    return stored!;
   }
 }

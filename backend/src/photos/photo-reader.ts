@@ -4,6 +4,13 @@ import sql, { type Sql } from 'sql-template-tag';
 import { LinkSigner } from '../access/link-signer';
 import { notFound } from '../common/api-error';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
+
+/** Of `photos p`. */
+export const PHOTO_COLUMNS = sql`
+  p.id, p.event_id as "eventId", p.number, p.photographer_id as "photographerId",
+  p.bibs, p.tag_source as "tagSource", p.sold, p.likes, p.bravos, p.sha256, p.status, p.width, p.height,
+  (select name from events where id = p.event_id) as "eventName"`;
 
 /** Photos in their wire form. */
 @Injectable()
@@ -14,18 +21,28 @@ export class PhotoReader {
   ) {}
 
   /** `clauses` follows `from photos p`: a where, an order and a limit. */
-  async list(clauses: Sql): Promise<Photo[]> {
-    const rows = await this.db.rows<Omit<Photo, 'url' | 'thumbnailUrl'>>(sql`
-      select p.id, p.event_id as "eventId", p.number, p.photographer_id as "photographerId",
-        p.bibs, p.tag_source as "tagSource", p.sold, p.likes, p.bravos, p.sha256, p.status, p.width, p.height,
-        (select name from events where id = p.event_id) as "eventName"
-      from photos p ${clauses}`);
-    return rows.map((row) => ({ ...row, ...this.signer.photoLinks(row.id) }));
+  list(clauses: Sql): Promise<Photo[]> {
+    return this.read(sql`select ${PHOTO_COLUMNS} from photos p ${clauses}`);
+  }
+
+  /** `key` is a condition on `p` that an index answers. */
+  async find(key: Sql): Promise<Photo | undefined> {
+    const [photo] = await this.read(
+      prepared`select ${PHOTO_COLUMNS} from photos p where ${key} limit 1`,
+    );
+    return photo;
   }
 
   async get(id: string): Promise<Photo> {
-    const [photo] = await this.list(sql`where p.id = ${id}`);
+    const photo = await this.find(sql`p.id = ${id}`);
     if (!photo) throw notFound('photo');
     return photo;
+  }
+
+  /** Runs a statement that returns `PHOTO_COLUMNS`. */
+  async read(statement: Sql): Promise<Photo[]> {
+    const rows =
+      await this.db.rows<Omit<Photo, 'url' | 'thumbnailUrl'>>(statement);
+    return rows.map((row) => ({ ...row, ...this.signer.photoLinks(row.id) }));
   }
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { LiveLog } from '../live/live-log';
 import { VisionTriggers } from '../vision/vision-triggers';
 import { Webhooks } from '../webhooks/webhooks';
@@ -24,7 +24,7 @@ export class PhotoSalesService {
 
   /** Locks them against a deletion, in id order so that two callers cannot deadlock. */
   hold(eventId: string, ids: string[]): Promise<HeldPhoto[]> {
-    return this.db.rows(sql`
+    return this.db.rows(prepared`
       select id, event_id as "eventId", photographer_id as "photographerId", status = 'deleted' and not purged as deleted
       from photos where id = any(${ids}) and event_id = ${eventId}
       order by id for no key update`);
@@ -32,7 +32,7 @@ export class PhotoSalesService {
 
   /** A photo that was deleted while the runner paid comes back, as long as its files are kept. */
   async markSold(photos: HeldPhoto[]): Promise<void> {
-    await this.db.run(sql`
+    await this.db.run(prepared`
       update photos
       set sold = true, deleted_at = case when purged then deleted_at end,
         status = case when status = 'deleted' and not purged then 'online' else status end

@@ -1,17 +1,14 @@
-import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Global, Module } from '@nestjs/common';
 import { provideSettings } from '../settings/read-settings';
 import { PhotoFiles } from './photo-files';
 import { PhotoReader } from './photo-reader';
 import { PhotoSettings } from './photo-settings';
 import { PhotoTagsService } from './photo-tags.service';
-import { PhotoEntity } from './photo.entity';
 import { SignedPhotoSender } from './signed-photo-sender';
 
 /** Files, reads and tags: what nearly every feature needs of photos. */
 @Global()
 @Module({
-  imports: [MikroOrmModule.forFeature([PhotoEntity])],
   providers: [
     provideSettings(PhotoSettings),
     PhotoFiles,

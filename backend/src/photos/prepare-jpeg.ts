@@ -2,12 +2,15 @@ import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { ApiError } from '../common/api-error';
+import { DECODERS } from '../common/thread-pool';
 import { bareJpeg } from './bare-jpeg';
+import { isSrgb } from './is-srgb';
 import type { PhotoSettings } from './photo-settings';
 
 const MAX_MEGAPIXELS = 120;
 // A progressive JPEG is decoded whole, at up to six bytes a pixel, however small its file.
 const MAX_PROGRESSIVE_MEGAPIXELS = 64;
+const decoding = pLimit(DECODERS);
 const progressiveDecoding = pLimit(1);
 const THUMBNAIL_SHORT_EDGE = 360;
 
@@ -40,22 +43,6 @@ export async function inspect(source: string | Buffer): Promise<Metadata> {
   return metadata;
 }
 
-/** Browsers and phones attach an sRGB profile under many names, so it is judged by its effect. */
-async function isSrgb(
-  jpeg: Buffer,
-  { space, icc }: Metadata,
-): Promise<boolean> {
-  if (space !== 'srgb') return false;
-  if (!icc) return true;
-  const sample = (ignoreIcc: boolean) =>
-    sharp(jpeg, { ignoreIcc }).resize(64, 64, { fit: 'fill' }).raw().toBuffer();
-  return Promise.all([sample(true), sample(false)]).then(
-    ([plain, converted]) =>
-      plain.every((value, at) => Math.abs(value - converted[at]!) <= 2),
-    () => false,
-  );
-}
-
 /** What the app has prepared is spared a second compression. */
 async function asItIs(
   source: string | Buffer,
@@ -63,11 +50,14 @@ async function asItIs(
   settings: PhotoSettings,
 ): Promise<Buffer | undefined> {
   const { width, height, orientation = 1 } = metadata;
-  if (orientation !== 1 || Math.max(width, height) > settings.PHOTO_LONG_EDGE)
+  if (
+    orientation !== 1 ||
+    Math.max(width, height) > settings.PHOTO_LONG_EDGE ||
+    !(await isSrgb(metadata))
+  )
     return undefined;
   const jpeg = typeof source === 'string' ? await readFile(source) : source;
-  const bare = bareJpeg(jpeg, settings.PHOTO_QUALITY);
-  return bare && (await isSrgb(jpeg, metadata)) ? bare : undefined;
+  return bareJpeg(jpeg, settings.PHOTO_QUALITY);
 }
 
 /** Upright, in sRGB, within the platform's size and quality, and without metadata. */
@@ -81,7 +71,9 @@ export async function prepareJpeg(
   const open = () => sharp(source, { autoOrient: true, failOn: 'truncated' });
   const render = (image: Sharp, quality: number) => {
     const run = () =>
-      image.jpeg({ quality }).toBuffer({ resolveWithObject: true });
+      decoding(() =>
+        image.jpeg({ quality }).toBuffer({ resolveWithObject: true }),
+      );
     return metadata.isProgressive ? progressiveDecoding(run) : run();
   };
   const [thumbnail, full] = await Promise.all([

@@ -9,17 +9,23 @@ const MAX_MEGABYTES = 60;
 export const incomingFolder = (dataDir: string): string =>
   join(dataDir, 'incoming');
 
-async function* limited(body: IncomingMessage): AsyncGenerator<Buffer> {
+export async function* chunksOf(body: IncomingMessage): AsyncGenerator<Buffer> {
   const limit = MAX_MEGABYTES * 2 ** 20;
   const tooLarge = () =>
     new ApiError('too_large', `The photo is over ${MAX_MEGABYTES} MB`);
   if (Number(body.headers['content-length']) > limit) throw tooLarge();
   let size = 0;
-  // Left open on a refusal, so that the reply can still be sent.
-  for await (const chunk of body.iterator({ destroyOnReturn: false })) {
-    size += chunk.length;
-    if (size > limit) throw tooLarge();
-    yield chunk;
+  try {
+    // Left open on a refusal, so that the reply can still be sent.
+    for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+      size += chunk.length;
+      if (size > limit) throw tooLarge();
+      yield chunk;
+    }
+  } catch (error) {
+    throw body.readableAborted
+      ? new ApiError('invalid', 'The body was cut off')
+      : error;
   }
 }
 
@@ -33,11 +39,7 @@ export async function receiveBody<T>(
   const path = join(folder, randomUUID());
   await mkdir(folder, { recursive: true });
   try {
-    await writeFile(path, limited(body)).catch((error) => {
-      throw body.readableAborted
-        ? new ApiError('invalid', 'The body was cut off')
-        : error;
-    });
+    await writeFile(path, chunksOf(body));
     return await use(path);
   } finally {
     body.resume();

@@ -1,6 +1,7 @@
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { Jobs, type Queue } from '../jobs/jobs';
 import { LiveLog } from '../live/live-log';
 import { PhotoFiles } from '../photos/photo-files';
@@ -57,7 +58,7 @@ export class BibReadingService implements OnApplicationBootstrap {
 
   /** In the transaction that stores or restores the photo. One that was read is left alone. */
   async request(photoId: string): Promise<void> {
-    const unread = await this.db.run(sql`
+    const unread = await this.db.run(prepared`
       insert into unread_photos
       select id from photos
       where id = ${photoId} and (status = 'processing' or exists (select from unread_photos where photo_id = id))

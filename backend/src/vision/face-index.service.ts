@@ -4,6 +4,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { DEMO_PREFIX } from '../common/demo-ids';
 import { logFailure } from '../common/log';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { Jobs, type Queue } from '../jobs/jobs';
 import { LiveLog } from '../live/live-log';
 import { PhotoFiles } from '../photos/photo-files';
@@ -49,7 +50,7 @@ export class FaceIndexService implements OnApplicationBootstrap {
   /** In an open transaction, for the events `e` that meet the condition. */
   async request(which: Sql): Promise<void> {
     const events = await this.db.rows<{ id: string }>(
-      sql`select e.id from events e where ${which} and ${IS_SCANNED}`,
+      prepared`select e.id from events e where ${which} and ${IS_SCANNED}`,
     );
     for (const { id } of events)
       await this.queue.send({ eventId: id }, { singletonKey: randomUUID() });

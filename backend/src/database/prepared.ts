@@ -1,0 +1,13 @@
+import { type RawValue, Sql } from 'sql-template-tag';
+
+export class PreparedSql extends Sql {}
+
+/**
+ * Like `sql`, but parsed and planned once for each connection, which is most of
+ * the cost of a short statement. Only for a fixed text that finds its rows by
+ * key: its plan is kept, whatever the values, until its tables are analysed.
+ */
+export const prepared = (
+  strings: readonly string[],
+  ...values: RawValue[]
+): Sql => new PreparedSql(strings, values);
