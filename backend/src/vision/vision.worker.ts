@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { analyse } from './engine/analyse';
 import { toBox } from './engine/area';
 import { findBibs } from './engine/bib-finder';
+import type { Person } from './engine/people-finder';
 import { openPicture, type Picture } from './engine/picture';
 import { packDescriptor } from './face-descriptor';
 import type { TaskReply, TaskRequest, TaskResults } from './vision-tasks';
@@ -28,17 +29,20 @@ const faceReader = lazy(async () =>
   (await import('./engine/face-reader')).FaceReader.load(),
 );
 
-const bibsIn = async (picture: Picture) =>
-  findBibs(await textReader(), peopleFinder, picture);
+const bibsIn = async (picture: Picture, people: Person[]) =>
+  findBibs(await textReader(), picture, people);
 const peopleIn = async (picture: Picture) =>
   (await peopleFinder()).findAll(picture);
 
 const TASKS: {
   [Task in keyof TaskResults]: (picture: Picture) => Promise<TaskResults[Task]>;
 } = {
-  bibs: bibsIn,
-  analysis: async (picture) =>
-    analyse(picture, await peopleIn(picture), await bibsIn(picture)),
+  bibs: async (picture) =>
+    bibsIn(picture, await (await peopleFinder()).find(picture)),
+  async analysis(picture) {
+    const people = await peopleIn(picture);
+    return analyse(picture, people, await bibsIn(picture, people));
+  },
   async faces(picture) {
     const faces = await (
       await faceReader()

@@ -1,18 +1,19 @@
 import { type Area, distance, heightOf, holds, widthOf } from './area';
 import { type NumberRead, onBlack, readNumber } from './number-reader';
-import { MOST_PEOPLE, type PeopleFinder } from './people-finder';
+import { MOST_PEOPLE, type Person } from './people-finder';
 import { part, type Picture } from './picture';
 import type { TextReader } from './text-reader';
 
-const TORSO_EDGE = 288;
+/** The detector misses bold digits less often when they are large. */
+const TORSO_EDGE = 448;
 /** Bounds the time spent on a photo of a results board. */
 const MOST_LINES = 60;
 const LEAST_CONFIDENCE = 0.3;
 const SURE = 0.85;
 
-/** A small photo is enlarged, since the detector misses digits of a few pixels. */
-const searchEdge = ({ width, height }: Picture) =>
-  Math.max(960, width * 0.6, height * 0.6);
+/** The whole photo is seen larger when that may be the only look at some runner. */
+const searchEdge = ({ width, height }: Picture, allFound: boolean) =>
+  Math.max(allFound ? 640 : 960, width * 0.6, height * 0.6);
 
 /** The rest of the number may lie outside the picture. */
 const isCutOff = (picture: Picture, { frame }: NumberRead) =>
@@ -32,7 +33,8 @@ async function numbersIn(reader: TextReader, picture: Picture, edge: number) {
 }
 
 async function numbersOn(reader: TextReader, picture: Picture, torso: Area) {
-  if (Math.min(widthOf(torso), heightOf(torso)) < 16) return [];
+  // Its digits would be under six pixels high.
+  if (heightOf(torso) < 64 || widthOf(torso) < 16) return [];
   const reads = await numbersIn(reader, part(picture, torso), TORSO_EDGE);
   for (const { frame } of reads) {
     frame.x += torso.left;
@@ -59,34 +61,31 @@ function yieldsTo(read: NumberRead, other: NumberRead): boolean {
   return gap < other.frame.height / 2 && other.confidence > read.confidence;
 }
 
-/**
- * Reads the whole photo. Finding the people costs as much again, so it is done
- * only when a read needs a wearer, or to look closer when nothing is sure.
- */
+/** Reads the whole photo, then looks closer at each person on whom nothing is sure. */
 export async function findBibs(
   reader: TextReader,
-  peopleFinder: () => Promise<PeopleFinder>,
   picture: Picture,
+  people: Person[],
 ): Promise<NumberRead[]> {
-  let reads = await numbersIn(reader, picture, searchEdge(picture));
-  const suspects = reads.filter((read) => mayBeScenery(picture, read));
-  const sure = reads.filter(
-    (read) => read.confidence >= SURE && !suspects.includes(read),
+  // With nobody found, or a crowd, an unseen runner may wear any number.
+  const allFound = people.length > 0 && people.length < MOST_PEOPLE;
+  const reads = await numbersIn(reader, picture, searchEdge(picture, allFound));
+  const isSure = (read: NumberRead) =>
+    read.confidence >= SURE && !mayBeScenery(picture, read);
+  const isUnread = (torso: Area) =>
+    !reads.some((read) => holds(torso, read.frame) && isSure(read));
+
+  const torsos = people.map(({ torso }) => torso);
+  for (const torso of torsos.filter(isUnread))
+    reads.push(...(await numbersOn(reader, picture, torso)));
+
+  // What may be scenery counts only on someone who has no better number.
+  const unread = torsos.filter(isUnread);
+  const worn = reads.filter(
+    (read) =>
+      !allFound ||
+      !mayBeScenery(picture, read) ||
+      unread.some((torso) => holds(torso, read.frame)),
   );
-  if (!sure.length || sure.length < reads.length) {
-    const people = await (await peopleFinder()).find(picture);
-    // With nobody found, or a crowd, an unseen runner may wear it.
-    if (people.length && people.length < MOST_PEOPLE) {
-      reads = reads.filter(
-        (read) =>
-          !suspects.includes(read) ||
-          people.some(({ torso }) => holds(torso, read.frame)),
-      );
-    }
-    for (const { torso } of people) {
-      if (!sure.some(({ frame }) => holds(torso, frame)))
-        reads.push(...(await numbersOn(reader, picture, torso)));
-    }
-  }
-  return reads.filter((read) => !reads.some((other) => yieldsTo(read, other)));
+  return worn.filter((read) => !worn.some((other) => yieldsTo(read, other)));
 }
