@@ -209,17 +209,17 @@ test("a race that is mostly abroad has Google's map with a signal, and the saved
   await screen.findByText(/Only part of this map/);
   expect(screen.getByTestId('google-map')).toBeTruthy();
   expect(screen.queryByTestId('dom-component')).toBeNull();
-  fireEvent.press(screen.getByLabelText('Offline map'));
+  await pressLabel('Offline map');
   await screen.findByText(/outside this map’s coverage/);
   await press('Save the map');
   await screen.findByText(/Saved on this device/);
 
   device.apiUrl = noNetwork.url;
   act(() => setOnline(false));
-  await screen.findByTestId('dom-component');
+  const { readSaved } = await tileMap();
   expect(screen.queryByTestId('google-map')).toBeNull();
   const [x, y, z] = pointToTile(OFFENBURG[1], OFFENBURG[0], 16);
-  expect(await tileMap().readSaved({ layer: 'standard', z, x, y })).toBe(
+  expect(await readSaved({ layer: 'standard', z, x, y })).toBe(
     `data:;base64,${photo.toString('base64')}`,
   );
 });
