@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { launchApi } from './support/api-process';
-import { ok, sha256 } from './support/clients';
+import { ok, plainJpeg, sha256 } from './support/clients';
+import { gpxFile } from './support/race-plan';
 
 let api, race;
 beforeAll(async () => {
@@ -52,16 +53,35 @@ test('brackets and quotes inside text do not count as structure', async () => {
   ).toMatchObject({ runnerCount: 1 });
 });
 
-test('a GPX tag with endless attributes is refused', async () => {
-  const { body } = await api.website.put(
-    `/website/events/${race.eventId}/courses/long`,
-    {
-      gpx: `<gpx ${many(200_000, (index) => `a${index}=""`).join(' ')}/>`,
-      startTime: '2026-06-14T08:00Z',
-      paceMinPerKm: 6,
-    },
-  );
-  expect(body.message).toMatch('over 1000000 characters');
+test.each([
+  [
+    'over 1000000 characters',
+    () => `<gpx ${many(200_000, (index) => `a${index}=""`).join(' ')}/>`,
+  ],
+  ['over 100000 points', () => gpxFile(Array(600_000).fill([1, 1]))],
+])(
+  'under a memory cap, a GPX file is refused with "%s"',
+  async (cause, gpx) => {
+    const { body } = await api.website.put(
+      `/website/events/${race.eventId}/courses/long`,
+      {
+        gpx: gpx(),
+        startTime: '2026-06-14T08:00Z',
+        paceMinPerKm: 6,
+      },
+    );
+    expect(body.message).toMatch(cause);
+  },
+);
+
+test('under a memory cap, a photo is refused by the size that its header claims', async () => {
+  const jpeg = await plainJpeg();
+  const sizeAt = jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5;
+  jpeg.writeUInt16BE(60_000, sizeAt);
+  jpeg.writeUInt16BE(60_000, sizeAt + 2);
+  await race.app
+    .put(`/events/${race.eventId}/photos?sha256=${sha256(jpeg)}`, jpeg)
+    .expect(413, /megapixels/);
 });
 
 test('a client that reads only after sending everything still gets an early reply', async () => {

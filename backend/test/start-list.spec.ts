@@ -70,6 +70,8 @@ test.each([
     'bib,email\n412,a@example.com\n412,b@example.com',
     'Row 3: bib 412 is also on row 2',
   ],
+  ['name,bib\nLéa,', 'Row 2 has no bib'],
+  ['name,age,bib\nRoux, Zoé,34,412', 'Row 2 has more cells than the heading'],
   ['bib,email 1,email 2\n412,,', 'Choose one with --email-column'],
   ['bib,contact\n412,a@example.com', 'Name it with --email-column'],
   ['name,club\nLéa,AC', 'No "Bib" or "Dossard" heading'],

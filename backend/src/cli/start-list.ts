@@ -87,6 +87,10 @@ const isFiller = (cells: string[]) =>
   /^(grand)?total(general)?\d*$/.test(letters(cells.join('')));
 
 function readBib(cell: string, row: number): number {
+  if (!cell)
+    throw new OperatorError(
+      `Row ${row} has no bib. Give it one, or take the row out.`,
+    );
   const text = cell.replace(/[\s'’]/g, '').replace(/[.,]0{1,2}$/, '');
   if (/^\d{1,3}[.,]000$/.test(text))
     throw new OperatorError(
@@ -139,6 +143,11 @@ export function readStartList(
       bibCell === header.cells[header.bib]
     )
       return;
+    // Its columns have slipped, and another number could pass for the bib.
+    if (cells.slice(header.cells.length).some(Boolean))
+      throw new OperatorError(
+        `Row ${row} has more cells than the heading. Put quotes around text that holds a separator.`,
+      );
     const bib = readBib(bibCell, row);
     const email =
       (emailAt !== undefined && normalizeEmail(cells[emailAt] ?? '')) ||
