@@ -6,6 +6,7 @@ import sql from 'sql-template-tag';
 import type { Viewer } from '../access/access.decorator';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import { Settings } from '../settings/settings';
 import { toUser, type UserEntity } from '../users/user.entity';
 
@@ -54,7 +55,7 @@ export class TokensService {
     exp,
   }: Claims): Promise<Viewer | undefined> {
     if (exp * 1000 <= this.clock.now()) return undefined;
-    const user = await this.db.row<Viewer>(sql`
+    const user = await this.db.row<Viewer>(prepared`
       select id, email, display_name as "displayName", locale, is_demo as "isDemo"
       from users
       where id = ${sub} and token_epoch = ${epoch} and (${this.settings.DEMO} or not is_demo)
