@@ -37,6 +37,23 @@ test('Today moves with no request, and catches up after a tunnel', async ({
   await expect(page.getByTestId('money-row')).toHaveCount(2);
 });
 
+test('a race opened just after a sale agrees with the list beside it', async ({
+  page,
+  api,
+}) => {
+  await page.setViewportSize({ width: 900, height: 700 });
+  const { userId, eventId, photoId } = await api.race();
+  const listed = page.waitForResponse('**/events');
+  await openSignedIn(page, api, userId);
+  await listed;
+  await expect(live(page)).toBeVisible();
+  await api.website.order(eventId, [photoId]);
+  await expect(page.getByTestId('net-today')).toHaveText('€20.62');
+  await openTab(page, 'Events');
+  await expect(page.getByTestId('lifetime')).toContainText('€20.62');
+  await expect(page.getByTestId('event-detail')).toContainText('€20.62');
+});
+
 test("a sale raises the browser's notification, and a click opens the order", async ({
   page,
   api,

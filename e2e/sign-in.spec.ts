@@ -220,6 +220,7 @@ test.describe('on a French device', () => {
   }) => {
     await page.goto('/');
     await expect(field(page, 'Mot de passe')).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
     await button(page, 'Essayer la démo').click();
     await openTab(page, 'Réglages');
     await page.getByRole('switch', { name: 'Ventes' }).click();

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './components/common/icon';
 import { ToastHost } from './components/common/toast-host';
 import { useLaunch } from './hooks/use-launch';
+import { usePageLanguage } from './hooks/use-page-language';
 import { SignedInApp } from './navigation/signed-in-app';
 import { CrashScreen } from './screens/crash-screen';
 import { SignInScreen } from './screens/sign-in-screen';
@@ -32,6 +33,7 @@ export function App() {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const ready = useLaunch();
   const userId = useSession((state) => state.session?.user.id);
+  usePageLanguage();
   useEffect(watchConnection, []);
   useEffect(watchLocalDay, []);
 

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@event-photo-sales/contract';
 import { useQuery } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { http } from '../src/services/http';
+import { setOnline } from '../src/stores/connection.store';
 import { useLive } from '../src/stores/live.store';
 import { simulateApi } from './support/simulated-api';
 import { openPhone, START, useFakeClock, wait } from './support/live-phone';
@@ -49,6 +50,25 @@ test('loaded pages outlast a refresh', async () => {
   await act(async () => void phone.now().feed.refetch());
   await phone.flow(5_000);
   expect(phone.now().feed.data).toHaveLength(25);
+});
+
+test('back at the top, a long feed lets its later pages go, unless they could not be read again', async () => {
+  const api = simulateApi();
+  for (let sale = 0; sale < 320; sale++) api.commit('sale', 100, START - sale);
+  const phone = openPhone(api);
+  await phone.flow(1_000);
+  const firstPage = phone.now().feed.data;
+  while (phone.now().feed.hasMore) {
+    await act(async () => phone.now().feed.loadMore());
+    await phone.flow(250);
+  }
+  const release = () => act(async () => phone.now().feed.release());
+  await act(async () => setOnline(false));
+  await release();
+  expect(phone.now().feed.data).toHaveLength(320);
+  await act(async () => setOnline(true));
+  await release();
+  expect(phone.now().feed).toMatchObject({ data: firstPage, hasMore: true });
 });
 
 test('a silent connection is noticed, and reconnections back off', async () => {

@@ -16,7 +16,7 @@ import {
   fetchTeamShares,
   saveVisibility,
 } from '../services/event-service';
-import type { LiveTopic } from '../services/query-cache';
+import { FRESH_MS, type LiveTopic } from '../services/query-cache';
 
 /** Every key here starts with it. */
 export const EVENTS_KEY = ['events'];
@@ -58,6 +58,8 @@ export function useEvent(eventId: string) {
     queryFn: () => fetchEvent(eventId),
     initialData: () => list?.data?.events.find((event) => event.id === eventId),
     initialDataUpdatedAt: list?.dataUpdatedAt,
+    // That copy may already have missed a sale.
+    staleTime: ({ state }) => (state.dataUpdateCount ? FRESH_MS : 0),
     meta: { staleOn, eventId },
   });
 }

@@ -31,11 +31,15 @@ export interface DayFeedQuery {
   error: unknown;
   hasMore: boolean;
   loadMore: () => void;
+  /** For a reader who is back at the top: a long feed's later pages are let go, if they can be read again. */
+  release: () => void;
   refetch: () => Promise<unknown>;
 }
 
 /** Fewer rows than this may not scroll, so the next page is read unasked. */
 const SCREENFUL = 10;
+/** A feed longer than this is not worth keeping in memory, and in step with every sale, unread. */
+const LONG_FEED = 300;
 
 /** A day's figures in the phone's zone. */
 export function useDay(date: Day): DayQuery {
@@ -66,7 +70,10 @@ export function useDay(date: Day): DayQuery {
 /** The first page comes with the day, under every filter. Later ones are read on demand. */
 export function useDayFeed(date: Day, filter: FeedFilter): DayFeedQuery {
   const day = useDay(date);
-  const { head, later, error, loadMore } = useFeedPages(day.data, filter);
+  const { head, later, error, loadMore, reset } = useFeedPages(
+    day.data,
+    filter,
+  );
   const data = useMemo(
     () => head && joinPages([head, ...later], filter),
     [head, later, filter],
@@ -88,6 +95,10 @@ export function useDayFeed(date: Day, filter: FeedFilter): DayFeedQuery {
     error: head ? error : day.error,
     hasMore,
     loadMore: () => void (hasMore && loadMore()),
+    release: () => {
+      if (data && data.length > LONG_FEED && useConnection.getState().online)
+        reset();
+    },
     refetch: () => {
       if (error) loadMore();
       return day.refetch();

@@ -37,5 +37,5 @@ export function useFeedPages(day: TodayView | undefined, filter: FeedFilter) {
     return () => clearTimeout(timer);
   }, [behind, pager]);
 
-  return { head, later, error, loadMore: pager.loadMore };
+  return { head, later, error, loadMore: pager.loadMore, reset: pager.reset };
 }

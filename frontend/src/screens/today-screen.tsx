@@ -39,6 +39,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
   const online = useConnection((connection) => connection.online);
   const arrivals = useArrivals(isToday);
   const [explaining, setExplaining] = useState(false);
+  const [totalGone, setTotalGone] = useState(false);
   const [tapped, setTapped] = useState<FeedItem>();
   const orderId = route.params?.orderId;
 
@@ -56,6 +57,11 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
     date === addDays(today, -1)
       ? t('today.yesterday')
       : format.day(date, 'd MMMM');
+  // Once the card has scrolled away, the title keeps the total in sight.
+  const todayTitle =
+    day && totalGone && !wide
+      ? format.money(day.net, day.currency)
+      : t('common.tabs.today');
   const dayBar = <DayBar date={date} today={today} onPick={pick} />;
   const summary = (
     <>
@@ -73,7 +79,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
   return (
     <Screen
       tight
-      title={isToday ? t('common.tabs.today') : earlierTitle}
+      title={isToday ? todayTitle : earlierTitle}
       updatedAt={updatedAt}
     >
       {!day && (error || !online) ? (
@@ -96,6 +102,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
             currency={day?.currency}
             arrivals={arrivals}
             header={wide ? undefined : summary}
+            onHeaderGone={setTotalGone}
             onRefresh={refetch}
             onOpenOrder={openOrder}
           />

@@ -30,6 +30,9 @@ const CACHE_FORMAT = '1';
 const STORED_CHARACTERS = 1_500_000;
 const STORED_PAGES = 2;
 
+/** A reply younger than this is not asked for again when its screen opens. */
+export const FRESH_MS = 10_000;
+
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
@@ -37,7 +40,7 @@ export const createQueryClient = (): QueryClient =>
         // A request is always tried: one bar of signal often reads as none.
         networkMode: 'always',
         refetchOnReconnect: true,
-        staleTime: 10_000,
+        staleTime: FRESH_MS,
         gcTime: Infinity,
         retry: (failures, error) => failures < 1 && toFailure(error).transient,
       },

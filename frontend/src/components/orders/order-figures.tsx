@@ -5,7 +5,6 @@ import {
 } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
 import { useLargeText } from '../../hooks/use-large-text';
 import { useT } from '../../i18n/locale';
 import { useSession } from '../../stores/session.store';
@@ -13,7 +12,7 @@ import { radius, space, useColors } from '../../styles/theme';
 import { paymentLabel } from '../../utils/order-labels';
 import { QuietText } from '../common/quiet-text';
 import { ShareList } from './share-list';
-import { Statement, StatementLine } from './statement';
+import { Statement } from './statement';
 
 interface OrderFiguresProps {
   order: OrderDetail;
@@ -22,7 +21,6 @@ interface OrderFiguresProps {
 /** Where an order's money went, and how it was bought. */
 export function OrderFigures({ order }: OrderFiguresProps) {
   const t = useT();
-  const format = useFormat();
   const colors = useColors();
   const large = useLargeText();
   const readerId = useSession((state) => state.session?.user.id);
@@ -49,13 +47,8 @@ export function OrderFigures({ order }: OrderFiguresProps) {
             ? { label: t('order.refunded'), amount: order.refunded }
             : undefined
         }
+        ownShare={shared && !refunded ? own?.net : undefined}
       />
-      {shared && own && !refunded && (
-        <StatementLine
-          label={t('order.yourShare')}
-          value={format.money(own.net, currency)}
-        />
-      )}
       {shared && (
         <ShareList
           title={t(refunded ? 'order.sharesBeforeRefunds' : 'order.shares')}

@@ -54,6 +54,8 @@ interface StatementProps {
   netLabel: string;
   /** Already taken out of the net. */
   refunds?: { label: string; amount: Money };
+  /** The reader's part of the net. It then ends the statement, and takes the colour. */
+  ownShare?: Money;
 }
 
 /** From gross to net, line by line. */
@@ -63,12 +65,15 @@ export function Statement({
   grossLabel,
   netLabel,
   refunds,
+  ownShare,
 }: StatementProps) {
   const t = useT();
   const format = useFormat();
   const colors = useColors();
   const taken = (amount: Money) =>
     format.money(toMoney(-toMinor(amount, currency), currency), currency);
+  const colorOf = (amount: Money) =>
+    Number(amount) < 0 ? colors.error : colors.gain;
   return (
     <View style={styles.statement}>
       <StatementLine
@@ -87,8 +92,15 @@ export function Statement({
       <StatementLine
         label={netLabel}
         value={format.money(amounts.net, currency)}
-        totalColor={Number(amounts.net) < 0 ? colors.error : colors.gain}
+        totalColor={ownShare ? undefined : colorOf(amounts.net)}
       />
+      {ownShare && (
+        <StatementLine
+          label={t('order.yourShare')}
+          value={format.money(ownShare, currency)}
+          totalColor={colorOf(ownShare)}
+        />
+      )}
     </View>
   );
 }

@@ -66,6 +66,8 @@ interface DayFeedProps extends Pick<RowProps, 'onOpenOrder'> {
   arrivals: Arrivals;
   /** Scrolls with the rows, above them. */
   header?: ReactNode;
+  /** Whether the top third of `header` has scrolled out of sight. */
+  onHeaderGone: (gone: boolean) => void;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -76,6 +78,7 @@ export function DayFeed({
   currency,
   arrivals,
   header,
+  onHeaderGone,
   onRefresh,
   onOpenOrder,
 }: DayFeedProps) {
@@ -153,6 +156,8 @@ export function DayFeed({
         onScroll={({ nativeEvent: { contentOffset } }) => {
           offset.current = contentOffset.y;
           setScrolled(contentOffset.y > AT_TOP);
+          if (contentOffset.y <= AT_TOP) feed.release();
+          onHeaderGone(contentOffset.y > filtersTop.current / 3);
         }}
         onEndReached={feed.loadMore}
         onEndReachedThreshold={1}

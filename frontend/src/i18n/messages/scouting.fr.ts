@@ -5,7 +5,7 @@ export const scoutingInFrench = {
   whoseRound: 'Tournée de',
   you: 'Vous',
   nobody: 'Non attribué',
-  timesIn: 'Heure de %{zone}',
+  timesIn: 'Heure locale (%{zone})',
   kmMark: 'km %{km}',
   kmLong: '%{km} km',
   noCourse: 'Pas encore de parcours',
