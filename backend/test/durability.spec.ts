@@ -167,7 +167,7 @@ onEmbedded(
             sql`select reltuples from pg_class where relname = 'runners'`,
           ),
         ).toEqual({ reltuples: 900 });
-      }, 20_000);
+      });
     } finally {
       await api.stop();
     }
