@@ -46,6 +46,36 @@ describe('tilt', () => {
     expect(tilt).toBeCloseTo(-5, 0);
   });
 
+  /** Posts on both sides that fan out by that many degrees across the photo, and a kerb that recedes. */
+  const street = (tilt, splay) => {
+    const posts = [120, 230, 330, 720, 900].map((x) => {
+      const lean = ((x - 512) / 1024) * splay;
+      return `<rect x="${x}" y="120" width="12" height="300" fill="#555" transform="rotate(${lean} ${x} 340)"/>`;
+    });
+    const kerb = '<path d="M-200 640L1224 440V900H-200Z" fill="#444"/>';
+    return landscape(
+      `<g transform="rotate(${tilt} 512 340)">${posts.join('')}${kerb}</g>`,
+    )
+      .jpeg()
+      .toBuffer();
+  };
+
+  it.each([
+    [4, 0],
+    [4, 12],
+    [-7, -12],
+  ])(
+    'trusts posts over a kerb, at a lean of %d and a splay of %d',
+    async (tilt, splay) => {
+      const analysis = await analyse(await street(tilt, splay));
+      expect(Math.abs(analysis.tilt + tilt)).toBeLessThanOrEqual(0.75);
+    },
+  );
+
+  it('takes neither a kerb nor converging posts for a tilt', async () => {
+    expect((await analyse(await street(0, 12))).tilt).toBeNull();
+  });
+
   it('leaves alone a level photo, and a hillside with upright posts', async () => {
     const post = '<rect x="200" y="40" width="20" height="500" fill="#000"/>';
     const hillside = await landscape(SLOPE + post)

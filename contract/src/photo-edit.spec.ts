@@ -46,6 +46,14 @@ describe('planEdit', () => {
     );
   });
 
+  it('does not shave a sliver off a photo that the runners fill', () => {
+    const runners = { x: 0.3, y: 0.02, width: 0.4, height: 0.95 };
+    expect(planEdit(SIZE, { ...ANALYSIS, tilt: null, runners }, BOTH)).toEqual({
+      rotate: 0,
+      crop: null,
+    });
+  });
+
   it('levels with the largest frame of the same shape', () => {
     const { rotate, crop } = planEdit(SIZE, ANALYSIS, {
       crop: false,

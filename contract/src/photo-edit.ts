@@ -18,6 +18,8 @@ type Point = [number, number];
 
 /** A crop keeps at least this much of each side, so that it can still be printed. */
 const SMALLEST_CROP = 0.5;
+/** A crop that keeps more of each side gains nothing, and may clip someone at the edge. */
+const LARGEST_CROP = 0.92;
 /** Platforms round the grown canvas differently, and blend the rotated border. */
 const BORDER_PIXELS = 3;
 
@@ -58,7 +60,7 @@ function grow(from: Edges, goal: Edges, fits: (edges: Edges) => boolean) {
 function frameAround([left, top, right, bottom]: Edges, whole: Edges): Edges {
   const [, , reachX, reachY] = whole;
   const needed = Math.max((right - left) / reachX, (bottom - top) / reachY) / 2;
-  const scale = Math.min(1, Math.max(SMALLEST_CROP, needed));
+  const scale = needed > LARGEST_CROP ? 1 : Math.max(SMALLEST_CROP, needed);
   const slide = (centre: number, reach: number) =>
     Math.sign(centre) * Math.min(Math.abs(centre), reach * (1 - scale));
   const x = slide((left + right) / 2, reachX);

@@ -1,5 +1,14 @@
 import type { PhotoAnalysis } from '@event-photo-sales/contract';
-import { around, heightOf, holds, toBox, union, widen, widthOf } from './area';
+import {
+  type Area,
+  around,
+  heightOf,
+  holds,
+  toBox,
+  union,
+  widen,
+  widthOf,
+} from './area';
 import type { NumberRead } from './number-reader';
 import { MOST_PEOPLE, type Person } from './people-finder';
 import { type Picture, pointIn } from './picture';
@@ -25,18 +34,20 @@ export async function analyse(
   picture: Picture,
   people: Person[],
   bibs: NumberRead[],
+  bystanders: Area[] = [],
 ): Promise<PhotoAnalysis> {
   const tallest = Math.max(...people.map(({ body }) => heightOf(body)));
   const runners = people.filter(
     ({ body }) => heightOf(body) >= tallest * FOREGROUND,
   );
+  const heads = [...people.map(({ head }) => head), ...bystanders];
   // In a crowd, or where a bib has no wearer, some heads are unknown and no crop is safe.
   const framed =
     runners.length > 0 &&
-    people.length < MOST_PEOPLE &&
+    heads.length < MOST_PEOPLE &&
     bibs.every(({ frame }) => people.some(({ body }) => holds(body, frame)));
   const keep = [
-    ...people.map(({ head }) => widen(head, heightOf(head) * 0.1)),
+    ...heads.map((head) => widen(head, heightOf(head) * 0.1)),
     ...bibs.map(cardOf),
   ];
   return {

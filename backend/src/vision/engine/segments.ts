@@ -1,54 +1,121 @@
-import { mean, type Point } from './area';
-import { blobs } from './blobs';
-import { brightness, type Picture } from './picture';
+import sharp from 'sharp';
+import type { Point } from './area';
+import type { Picture } from './picture';
 
-const LEAST_CONTRAST = 8;
-const NEAR_AXIS = 0.4;
-const MOST_SEGMENTS = 300;
+const LONG_EDGE = 768;
+/** A segment's length, in pixels. A long edge gives many, and so counts for more. */
+const SPAN = 40;
+/** Pixels across for each one down, up to about 20 degrees. */
+const SLOPES = Array.from({ length: 17 }, (_, index) => (index - 8) * 0.05);
+/** The steepest line, and the pixels beside it, stay in the photo. */
+const MARGIN = 12;
+const FAINT_CONTRAST = 5;
+const LEAST_STRENGTH = 0.3;
 
+/** Placed from the photo's centre, in fractions of its long edge. */
 export interface Segment extends Point {
-  upright: boolean;
-  /** In fractions of the photo's long edge. */
-  length: number;
-  /** Degrees clockwise from level or plumb. */
+  /** Degrees clockwise from plumb. */
   lean: number;
+  /** The share of its length along which the edge is clear. */
+  strength: number;
 }
 
-/** The straight edges that are nearly level or plumb. */
-export async function segmentsOf(picture: Picture): Promise<Segment[]> {
-  const { width, height } = picture;
-  const grey = await brightness(picture, 1);
-  const labels = new Uint8Array(grey.length);
-  for (let y = 3; y < height - 3; y++) {
-    for (let at = y * width + 3; at < (y + 1) * width - 3; at++) {
-      const dx = grey[at + 1]! - grey[at - 1]!;
-      const dy = grey[at + width]! - grey[at - width]!;
-      const [across, down] = [Math.abs(dx), Math.abs(dy)];
-      if (across >= LEAST_CONTRAST && down < across * NEAR_AXIS)
-        labels[at] = dx > 0 ? 1 : 2;
-      if (down >= LEAST_CONTRAST && across < down * NEAR_AXIS)
-        labels[at] = dy > 0 ? 3 : 4;
+/** From -1 to 1 at each pixel. A faint post counts nearly as much as a bold one. */
+function plumbEdges(grey: Buffer, width: number): Float32Array {
+  const edges = new Float32Array(grey.length);
+  for (let at = width; at < grey.length - width; at++) {
+    const dx = grey[at + 1]! - grey[at - 1]!;
+    const dy = grey[at + width]! - grey[at - width]!;
+    edges[at] = (dx * Math.abs(dx)) / (dx * dx + dy * dy + FAINT_CONTRAST ** 2);
+  }
+  return edges;
+}
+
+const shift = (slope: number, row: number) =>
+  Math.round(slope * ((SPAN - 1) / 2 - row));
+
+/** The best line through each column of a band. Along a line, foliage cancels out and a trunk adds up. */
+function bestLines(band: Float32Array, width: number) {
+  const means = new Float32Array(width);
+  const slopes = new Float32Array(width);
+  for (const slope of SLOPES) {
+    const sums = new Float32Array(width);
+    for (let row = 0; row < SPAN; row++) {
+      const start = row * width + shift(slope, row);
+      for (let x = MARGIN; x < width - MARGIN; x++)
+        sums[x]! += band[start + x]!;
+    }
+    for (let x = MARGIN; x < width - MARGIN; x++) {
+      if (Math.abs(sums[x]!) <= Math.abs(means[x]!) * SPAN) continue;
+      means[x] = sums[x]! / SPAN;
+      slopes[x] = slope;
     }
   }
+  return { means, slopes };
+}
+
+/** The slope of the edge near that line, by least squares on its middle in each row. */
+function fitSlope(
+  rise: (row: number, column: number) => number,
+  slope: number,
+): number {
+  let [total, x, y, xy, yy] = [0, 0, 0, 0, 0];
+  for (let row = 0; row < SPAN; row++) {
+    const middle = shift(slope, row);
+    let [sum, moment] = [0, 0];
+    for (let column = middle - 3; column <= middle + 3; column++) {
+      const weight = Math.max(0, rise(row, column)) ** 2;
+      sum += weight;
+      moment += weight * column;
+    }
+    if (!sum) continue;
+    total++;
+    x += moment / sum;
+    y += row;
+    xy += (moment / sum) * row;
+    yy += row * row;
+  }
+  return (x * y - total * xy) / (total * yy - y * y);
+}
+
+/** The short straight edges that are nearly plumb, once the photo is turned by that many degrees. */
+export async function segmentsOf(
+  picture: Picture,
+  turn: 0 | 90,
+): Promise<Segment[]> {
+  const { data: grey, info } = await sharp(picture.data, {
+    raw: { width: picture.width, height: picture.height, channels: 3 },
+  })
+    .greyscale()
+    .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside' })
+    .rotate(turn)
+    .blur({ sigma: 0.8, minAmplitude: 0.02 })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height } = info;
+  const edges = plumbEdges(grey, width);
   const segments: Segment[] = [];
-  for (const points of blobs(labels, width)) {
-    if (points.length < 40) continue;
-    const centre = mean(points);
-    let [xx, yy, xy] = [0, 0, 0];
-    for (const { x, y } of points) {
-      xx += (x - centre.x) ** 2 / points.length;
-      yy += (y - centre.y) ** 2 / points.length;
-      xy += ((x - centre.x) * (y - centre.y)) / points.length;
-    }
-    const gap = Math.hypot(xx - yy, 2 * xy);
-    const [long, thick] = [xx + yy + gap, xx + yy - gap].map((twice) =>
-      Math.sqrt(6 * twice),
-    ) as [number, number];
-    const length = long / Math.max(width, height);
-    if (length < 0.04 || thick > 8 || long < thick * 9) continue;
-    const upright = yy > xx;
-    const lean = (Math.atan((2 * xy) / (xx - yy)) * 90) / Math.PI;
-    segments.push({ ...centre, upright, length, lean });
+  for (let top = 1; top + SPAN < height; top += SPAN / 2) {
+    const { means, slopes } = bestLines(edges.subarray(top * width), width);
+    means.forEach((mean, x) => {
+      const strength = Math.abs(mean);
+      if (
+        strength < LEAST_STRENGTH ||
+        strength < Math.abs(means[x - 1]!) ||
+        strength <= Math.abs(means[x + 1]!)
+      )
+        return;
+      const slope = fitSlope((row, column) => {
+        const at = (top + row) * width + x + column;
+        return (grey[at + 1]! - grey[at - 1]!) * mean;
+      }, slopes[x]!);
+      segments.push({
+        x: (x - width / 2) / LONG_EDGE,
+        y: (top + (SPAN - height) / 2) / LONG_EDGE,
+        lean: (Math.atan(slope) * 180) / Math.PI,
+        strength,
+      });
+    });
   }
-  return segments.sort((a, b) => b.length - a.length).slice(0, MOST_SEGMENTS);
+  return segments;
 }

@@ -1,10 +1,12 @@
 import type { Area } from './area';
 import { brightness, type Picture } from './picture';
 
-/** The share of an edge's rise that one pixel makes. This much is a blur of about 1.5 pixels. */
-const SOFTEST = 0.235;
+/** The share of an edge's rise that one pixel makes. This much is a blur of about 1.4 pixels. */
+const SOFTEST = 0.255;
 const EDGE_PIXELS = 6;
 const LEAST_CONTRAST = 10;
+/** A smaller patch may be smooth by chance. */
+const LEAST_PIXELS = 200;
 const TILES = 4;
 const DIRECTIONS = [
   [1, 0],
@@ -35,7 +37,9 @@ function crispness(
         count++;
       }
     }
-    return coarse > count * LEAST_CONTRAST ** 4 ? (fine / coarse) ** 0.25 : [];
+    const hasEdges =
+      count >= LEAST_PIXELS && coarse > count * LEAST_CONTRAST ** 4;
+    return hasEdges ? (fine / coarse) ** 0.25 : [];
   });
   return shares.length ? Math.min(...shares) : undefined;
 }
