@@ -40,16 +40,13 @@ export async function analyse(
   const runners = people.filter(
     ({ body }) => heightOf(body) >= tallest * FOREGROUND,
   );
-  const heads = [...people.map(({ head }) => head), ...bystanders];
   // In a crowd, or where a bib has no wearer, some heads are unknown and no crop is safe.
   const framed =
     runners.length > 0 &&
-    heads.length < MOST_PEOPLE &&
+    people.length + bystanders.length < MOST_PEOPLE &&
     bibs.every(({ frame }) => people.some(({ body }) => holds(body, frame)));
-  const keep = [
-    ...heads.map((head) => widen(head, heightOf(head) * 0.1)),
-    ...bibs.map(cardOf),
-  ];
+  const keep = [...people.map(({ head }) => head), ...bibs.map(cardOf)];
+  const bodies = runners.map(({ body }) => widen(body, tallest * 0.1));
   return {
     tilt: await findTilt(picture, people),
     blurry: await isBlurry(
@@ -59,12 +56,7 @@ export async function analyse(
         widen(head, -widthOf(head) / 5, -heightOf(head) / 5),
       ]),
     ),
-    runners: framed
-      ? toBox(
-          widen(union(runners.map(({ body }) => body)), tallest * 0.1),
-          picture,
-        )
-      : null,
+    runners: framed ? toBox(union([...bodies, ...bystanders]), picture) : null,
     keep: keep.map((area) => toBox(area, picture)),
   };
 }
