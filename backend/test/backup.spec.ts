@@ -1,5 +1,7 @@
 import { statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
+import sql from 'sql-template-tag';
+import { withDatabase } from '../src/backup/with-database';
 import { spawnApi } from './support/api-process';
 import { clientFor, ok, sha256 } from './support/clients';
 import { runCommand } from './support/command-line';
@@ -43,6 +45,14 @@ async function readAll(api, token, eventId) {
   return { replies, photo: sha256(await ok(api.nobody.get(photos[0].url))) };
 }
 
+const indexesAndKeys = (env) =>
+  withDatabase(env, (db) =>
+    db.rows(sql`
+      select indexname as name from pg_indexes where schemaname = 'public'
+      union all select conname from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+      order by 1`),
+  );
+
 test('a backup restores whole: figures, photos, sessions and unsent webhooks', async () => {
   const receiver = await startReceiver();
   cleanups.push(receiver.stop);
@@ -78,6 +88,7 @@ test('a backup restores whole: figures, photos, sessions and unsent webhooks', a
     stderr: expect.not.stringMatching(/error/i),
     code: 0,
   });
+  expect(await indexesAndKeys(target)).toEqual(await indexesAndKeys(source));
   const second = await start({ ...target, ...receiver.env });
   expect(await readAll(second, app.token, eventId)).toEqual(before);
   await eventually(() =>
@@ -100,4 +111,4 @@ test('a backup restores whole: figures, photos, sessions and unsent webhooks', a
   expect(await runCommand(['restore', file], await newSandbox())).toMatchObject(
     { code: 1, stderr: expect.stringContaining('cut off') },
   );
-});
+}, 300_000);

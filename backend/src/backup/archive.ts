@@ -10,7 +10,6 @@ export const KEPT_FOLDERS = ['secrets', 'photos', 'mail'];
 export interface Manifest {
   format: number;
   migrations: string[];
-  /** Each after the tables that it refers to. */
   tables: { name: string; rows: number }[];
   queues: PgBoss.Queue[];
   /** Work not yet done: webhooks, mail, photos to read. */

@@ -17,7 +17,7 @@ import {
   TABLES_FOLDER,
   type Totals,
 } from './archive';
-import { loadTable } from './tables';
+import { inBulk, loadTable } from './tables';
 import { withDatabase } from './with-database';
 
 const TAR_END = Buffer.alloc(1024);
@@ -74,18 +74,20 @@ async function loadDatabase(
     migrations.filter(({ name }) => manifest.migrations.includes(name)),
   );
   let done = 0;
-  for (const { name, rows } of manifest.tables) {
-    const loaded = await loadTable(
-      db,
-      name,
-      join(folder, `${name}.jsonl.gz`),
-      (count) => progress('Rows', (done += count)),
-    );
-    if (loaded !== rows)
-      throw new OperatorError(
-        `The backup is damaged: table ${name} has ${loaded} of its ${rows} rows`,
+  await inBulk(db, async () => {
+    for (const { name, rows } of manifest.tables) {
+      const loaded = await loadTable(
+        db,
+        name,
+        join(folder, `${name}.jsonl.gz`),
+        (count) => progress('Rows', (done += count)),
       );
-  }
+      if (loaded !== rows)
+        throw new OperatorError(
+          `The backup is damaged: table ${name} has ${loaded} of its ${rows} rows`,
+        );
+    }
+  });
 }
 
 export async function restoreBackup(

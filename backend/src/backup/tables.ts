@@ -11,21 +11,32 @@ const BATCH_CHARACTERS = 4_000_000;
 
 const named = (table: string) => raw(escapeIdentifier(table));
 
-/** Each table after those that it refers to. */
 export async function listTables(db: Database): Promise<string[]> {
-  const tables = await db.rows<{ name: string; parents: string[] }>(sql`
-    select relname::text as name,
-      array(select confrelid::regclass::text from pg_constraint where conrelid = c.oid and confrelid not in (0, c.oid)) as parents
-    from pg_class c
-    where relkind = 'r' and relnamespace = current_schema()::regnamespace and relname <> 'migrations'
-    order by relname`);
-  const withParents = (name: string): string[] => [
-    ...tables
-      .find((table) => table.name === name)!
-      .parents.flatMap(withParents),
-    name,
-  ];
-  return [...new Set(tables.flatMap((table) => withParents(table.name)))];
+  const tables = await db.rows<{ name: string }>(sql`
+    select tablename::text as name from pg_tables
+    where schemaname = current_schema() and tablename <> 'migrations' order by 1`);
+  return tables.map((table) => table.name);
+}
+
+/**
+ * Runs `load` with no foreign keys and no plain indexes, then makes them again, as pg_restore
+ * does: once over a table is far quicker than once a row. Needs an open transaction.
+ */
+export async function inBulk(
+  db: Database,
+  load: () => Promise<void>,
+): Promise<void> {
+  const parts = await db.rows<{ drop: string; make: string }>(sql`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as make
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace
+    union all
+    select format('drop index %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
+    from pg_index join pg_class on oid = indexrelid
+    where not indisunique and relnamespace = current_schema()::regnamespace`);
+  for (const { drop } of parts) await db.execute(drop);
+  await load();
+  for (const { make } of parts) await db.execute(make);
 }
 
 /** Needs an open transaction. Returns the number of rows. */

@@ -3,13 +3,14 @@ import { join } from 'node:path';
 import { log, logFailure } from '../common/log';
 import { BACKEND_DIR, WEB_BUILD_DIR } from '../paths';
 import { startServer } from '../server';
-import { secretPath, WEBSITE_KEY_FILE } from '../settings/secrets';
+import { DEFAULT_PORT, secretPath, WEBSITE_KEY_FILE } from '../settings/places';
 import { Settings } from '../settings/settings';
 
 function directions(port: number, { WEBSITE_KEY, DATA_DIR }: Settings): string {
   const address = `http://localhost:${port}`;
   const inCheckout = existsSync(join(BACKEND_DIR, 'src'));
-  const portSetting = port === 3000 ? '' : `EXPO_PUBLIC_API_PORT=${port} `;
+  const portSetting =
+    port === DEFAULT_PORT ? '' : `EXPO_PUBLIC_API_PORT=${port} `;
   const lines = [
     '\nEvent Photo Sales is running.',
     existsSync(WEB_BUILD_DIR) && `  In a browser   ${address}`,

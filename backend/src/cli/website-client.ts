@@ -1,9 +1,12 @@
 import type { ErrorReply } from '@event-photo-sales/contract';
 import { readFile } from 'node:fs/promises';
 import { OperatorError } from '../common/operator-error';
-import { readSettings } from '../settings/read-settings';
-import { secretPath, WEBSITE_KEY_FILE } from '../settings/secrets';
-import { Settings } from '../settings/settings';
+import {
+  DEFAULT_DATA_DIR,
+  DEFAULT_PORT,
+  secretPath,
+  WEBSITE_KEY_FILE,
+} from '../settings/places';
 
 export interface ApiOptions {
   url?: string;
@@ -15,11 +18,14 @@ export async function putAsWebsite<Reply>(
   body: object,
   { url }: ApiOptions,
 ): Promise<Reply> {
-  const { PORT, WEBSITE_KEY, DATA_DIR } = readSettings(Settings, process.env);
-  const address = (url ?? `http://127.0.0.1:${PORT}`).replace(/\/$/, '');
-  const keyFile = secretPath(DATA_DIR, WEBSITE_KEY_FILE);
+  const { PORT, WEBSITE_KEY, DATA_DIR } = process.env;
+  const address = (url ?? `http://127.0.0.1:${PORT || DEFAULT_PORT}`).replace(
+    /\/$/,
+    '',
+  );
+  const keyFile = secretPath(DATA_DIR || DEFAULT_DATA_DIR, WEBSITE_KEY_FILE);
   const key =
-    WEBSITE_KEY ??
+    WEBSITE_KEY ||
     (await readFile(keyFile, 'utf8').catch(() => {
       throw new OperatorError(
         `Cannot read ${keyFile}. Start the API first, and use its DATA_DIR or WEBSITE_KEY.`,

@@ -4,7 +4,7 @@ import { OperatorError } from '../common/operator-error';
 import type { PutEventDto } from '../events/dto/put-event.dto';
 import type { PutUserDto } from '../users/dto/put-user.dto';
 import { readPassword } from './read-password';
-import { type ColumnChoices, readStartList } from './start-list';
+import type { ColumnChoices } from './start-list';
 import { type ApiOptions, putAsWebsite } from './website-client';
 
 interface UserOptions extends ApiOptions {
@@ -77,6 +77,8 @@ export async function importRunners(
   file: string,
   options: ApiOptions & ColumnChoices,
 ): Promise<void> {
+  // Its email check loads the API's validation, which the other commands do without.
+  const { readStartList } = await import('./start-list');
   const runners = readStartList(await readFile(file), options);
   console.error(`Sending ${runners.length} runners…`);
   await putAsWebsite(['events', eventId, 'runners'], { runners }, options);

@@ -13,12 +13,9 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { dirname } from 'node:path';
+import { secretPath, WEBSITE_KEY_FILE } from './places';
 import { Settings } from './settings';
-
-export const WEBSITE_KEY_FILE = 'website-key';
-export const secretPath = (dataDir: string, name: string): string =>
-  resolve(dataDir, 'secrets', name);
 
 /** Random values made on first use and kept in DATA_DIR/secrets. */
 @Injectable()

@@ -6,6 +6,7 @@ import {
   stringField,
   TextField,
 } from '../common/fields';
+import { DEFAULT_DATA_DIR, DEFAULT_PORT } from './places';
 
 const CurrencyField = stringField(
   'an ISO 4217 code, such as EUR',
@@ -22,10 +23,10 @@ const KeyField = patternField(
 );
 
 export class Settings {
-  @IntegerField(0, 65_535) PORT: number = 3000;
+  @IntegerField(0, 65_535) PORT: number = DEFAULT_PORT;
   /** Every address by default, so that a phone on the same network reaches a development run. */
   @TextField(255) HOST: string = '0.0.0.0';
-  @TextField(4096) DATA_DIR: string = 'data';
+  @TextField(4096) DATA_DIR: string = DEFAULT_DATA_DIR;
   @DatabaseUrlField({ optional: true }) DATABASE_URL?: string;
   @KeyField({ optional: true }) WEBSITE_KEY?: string;
   @CurrencyField() CURRENCY: string = 'EUR';
