@@ -1,6 +1,7 @@
 import { DAY_MS } from '@event-photo-sales/contract';
 import { randomBytes } from 'node:crypto';
 import { readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -107,14 +108,17 @@ test("the operator's size and quality are published", async () => {
   });
 });
 
-test("a killed process's leftovers are swept, and a body under way is not", async () => {
-  const path = (name) => join(api.dataDir, 'incoming', name);
-  for (const name of ['old', 'new']) writeFileSync(path(name), 'half');
-  utimesSync(path('old'), 0, 0);
-  await api.get(IncomingSweepService).sweep();
-  expect(readdirSync(path(''))).toEqual(['new']);
-  rmSync(path('new'));
-});
+test.each(['incoming', 'photos/drafts.tmp'])(
+  "a killed process's leftovers in %s are swept, and a file under way is not",
+  async (folder) => {
+    const path = (name) => join(api.dataDir, folder, name);
+    for (const name of ['old', 'new']) writeFileSync(path(name), 'half');
+    utimesSync(path('old'), 0, 0);
+    await api.get(IncomingSweepService).sweep();
+    expect(readdirSync(path(''))).toEqual(['new']);
+    rmSync(path('new'));
+  },
+);
 
 test('simultaneous copies make one photo and one set of files', async () => {
   const source = await plainJpeg();
@@ -163,6 +167,26 @@ test('a bad body is refused with its cause, and leaves nothing', async () => {
   );
   expect([filesIn('photos'), filesIn('incoming')]).toEqual([before, 0]);
 });
+
+test.each(['isFile', 'isDirectory'])(
+  'a photo is refused, and leaves nothing, when a sync fails on what %s',
+  async (isFaulty) => {
+    const before = filesIn('photos');
+    const source = await plainJpeg();
+    const handle = await open(__filename);
+    await handle.close();
+    const sync = jest
+      .spyOn(Object.getPrototypeOf(handle), 'sync')
+      .mockImplementation(async function () {
+        if ((await this.stat())[isFaulty]())
+          throw Object.assign(new Error('Disk full'), { code: 'ENOSPC' });
+      });
+    const { status } = await upload(source);
+    sync.mockRestore();
+    expect([status, filesIn('photos')]).toEqual([507, before]);
+    expect(await ok(upload(source))).toMatchObject({ number: 2 });
+  },
+);
 
 const beginUpload = (length) =>
   request(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
-import { basename, dirname, join, resolve } from 'node:path';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
 
 type Content = Uint8Array | string;
 
@@ -9,49 +9,72 @@ export async function syncToDisk(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Makes new names in a folder survive a power cut. Windows has no such call. */
-export async function syncFolder(path: string): Promise<void> {
+/** Makes new names in a folder survive a power cut, once they are `written`. Windows has no such call. */
+export async function syncFolder(
+  path: string,
+  written?: Promise<unknown>,
+): Promise<void> {
   if (process.platform === 'win32') return;
   const handle = await open(path, 'r');
-  await handle.sync().finally(() => handle.close());
-}
-
-/** A new folder's name is kept by its parent. */
-async function syncNewFolders(first: string, last: string): Promise<void> {
-  for (
-    let folder = last;
-    folder.length >= first.length;
-    folder = dirname(folder)
-  )
-    await syncFolder(dirname(folder));
-}
-
-async function writeWhole(path: string, data: Content): Promise<void> {
-  const temporary = `${path}.${randomUUID()}.tmp`;
   try {
-    await writeFile(temporary, data, { flush: true });
-    await rename(temporary, path);
+    await written;
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Like `Promise.all`, but a failure leaves nothing under way. */
+async function allFinished(steps: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
+}
+
+/** A new folder's own name is kept by its parent. */
+export async function makeFolder(folder: string): Promise<void> {
+  const path = resolve(folder);
+  const first = await mkdir(path, { recursive: true });
+  for (let at = path; first && at.length >= first.length; at = dirname(at))
+    await syncFolder(dirname(at));
+}
+
+async function writeWhole(
+  path: string,
+  content: Content | Promise<Content>,
+  drafts: string,
+): Promise<void> {
+  const temporary = join(drafts, `${randomUUID()}.tmp`);
+  const file = await open(temporary, 'w');
+  try {
+    await file.writeFile(await content);
+    await file.sync();
+    await allFinished([file.close(), rename(temporary, path)]);
   } catch (error) {
-    await rm(temporary, { force: true });
+    await file.close().finally(() => rm(temporary, { force: true }));
     throw error;
   }
 }
 
-/** Each file appears whole or not at all. On a failure too, no write is left under way. */
+/**
+ * Files of one folder, by path. Each appears whole or not at all, from a draft
+ * in a folder of the same disk. Drafts are opened while their content is still
+ * being made, which shortens the wait after it.
+ */
 export async function writeAllDurably(
-  folder: string,
-  files: Record<string, Content>,
+  files: Record<string, Content | Promise<Content>>,
+  drafts: string,
 ): Promise<void> {
-  const path = resolve(folder);
-  const created = await mkdir(path, { recursive: true });
-  const steps = Object.entries(files).map(([name, data]) =>
-    writeWhole(join(path, name), data),
-  );
-  if (created) steps.push(syncNewFolders(created, path));
-  await Promise.allSettled(steps);
-  await Promise.all(steps);
-  await syncFolder(path);
+  const entries = Object.entries(files);
+  const folder = dirname(entries[0]![0]);
+  const write = async () => {
+    await allFinished([...new Set([folder, drafts])].map(makeFolder));
+    const written = allFinished(
+      entries.map(([path, content]) => writeWhole(path, content, drafts)),
+    );
+    await allFinished([written, syncFolder(folder, written)]);
+  };
+  await allFinished([...entries.map(async ([, content]) => content), write()]);
 }
 
-export const writeDurably = (path: string, data: Content): Promise<void> =>
-  writeAllDurably(dirname(path), { [basename(path)]: data });
+export const writeDurably = (path: string, content: Content): Promise<void> =>
+  writeAllDurably({ [path]: content }, dirname(path));

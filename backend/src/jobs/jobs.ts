@@ -23,7 +23,7 @@ export interface Queue<Data> {
 }
 
 export const createBoss = (
-  db: Database,
+  db: Pick<Database, 'execute'>,
   options?: PgBoss.ConstructorOptions,
 ): PgBoss =>
   new PgBoss({
@@ -35,6 +35,7 @@ export const createBoss = (
 @Injectable()
 export class Jobs implements OnModuleDestroy {
   private readonly boss: PgBoss;
+  private readonly queries = new Set<Promise<unknown>>();
   private readonly creations: (() => Promise<void>)[] = [];
   private readonly starts: (() => Promise<void>)[] = [];
 
@@ -42,7 +43,12 @@ export class Jobs implements OnModuleDestroy {
     private readonly db: Database,
     private readonly settings: Settings,
   ) {
-    this.boss = createBoss(db, { maintenanceIntervalSeconds: 15 });
+    const execute: Database['execute'] = (text, values) => {
+      const query = db.execute(text, values);
+      this.queries.add(query);
+      return query.finally(() => this.queries.delete(query));
+    };
+    this.boss = createBoss({ execute }, { maintenanceIntervalSeconds: 15 });
     this.boss.on('error', (error) =>
       logFailure('The job queue failed', error.message),
     );
@@ -129,5 +135,7 @@ export class Jobs implements OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     await this.boss.stop({ timeout: 5_000 });
+    // pg-boss waits neither for a poll nor for a job to be marked done, and the pool closes next.
+    while (this.queries.size) await Promise.allSettled(this.queries);
   }
 }

@@ -1,13 +1,15 @@
 import { HOUR_MS } from '@event-photo-sales/contract';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Clock } from '../common/clock';
+import { makeFolder } from '../common/write-durably';
 import { Jobs } from '../jobs/jobs';
 import { Settings } from '../settings/settings';
+import { draftsFolder } from './photo-files';
 import { incomingFolder } from './receive-body';
 
-/** Deletes the half-received bodies that a killed process left. */
+/** Deletes the half-received bodies and half-written photos that a killed process left. */
 @Injectable()
 export class IncomingSweepService implements OnApplicationBootstrap {
   constructor(
@@ -22,10 +24,14 @@ export class IncomingSweepService implements OnApplicationBootstrap {
     return this.sweep();
   }
 
-  /** By age, since another process may be receiving into the same folder. No request lasts an hour. */
   async sweep(): Promise<void> {
-    const folder = incomingFolder(this.settings.DATA_DIR);
-    await mkdir(folder, { recursive: true });
+    await this.sweepFolder(incomingFolder(this.settings.DATA_DIR));
+    await this.sweepFolder(draftsFolder(this.settings.DATA_DIR));
+  }
+
+  /** By age, since another process may be writing into the same folder. No request lasts an hour. */
+  private async sweepFolder(folder: string): Promise<void> {
+    await makeFolder(folder);
     for (const name of await readdir(folder)) {
       const path = join(folder, name);
       const found = await stat(path).catch(() => undefined);

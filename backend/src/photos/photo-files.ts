@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import pLimit from 'p-limit';
 import { isDemoId } from '../common/demo-ids';
-import { DECODERS } from '../common/thread-pool';
 import { writeAllDurably, writeDurably } from '../common/write-durably';
 import { Settings } from '../settings/settings';
 import { holdBody } from './hold-body';
@@ -24,13 +23,15 @@ export interface StoredFile {
 
 type Painter = (fileKey: string, size: PhotoSize) => Promise<Buffer>;
 
-const nameOf = (fileKey: string, size: PhotoSize) => `${fileKey}.${size}.jpg`;
+/** On the photos' own disk, under a name that backups pass over. */
+export const draftsFolder = (dataDir: string): string =>
+  resolve(dataDir, 'photos/drafts.tmp');
 
 /** The JPEGs under DATA_DIR, by a key of our own making. */
 @Injectable()
 export class PhotoFiles {
-  // Bounds memory too: a body on disk is read only in its turn.
-  private readonly preparing = pLimit(DECODERS);
+  // Bounds memory: a body on disk is read only in its turn.
+  private readonly inTurn = pLimit(4);
   private painter?: Painter;
 
   constructor(
@@ -40,22 +41,9 @@ export class PhotoFiles {
 
   /** Resolves once both sizes are safely on disk. */
   receive(body: IncomingMessage): Promise<StoredFile> {
-    return holdBody(body, this.settings.DATA_DIR, async (source) => {
-      const { full, thumbnail, width, height } = await this.preparing(() =>
-        prepareJpeg(source, this.photoSettings),
-      );
-      const fileKey = randomUUID();
-      try {
-        await writeAllDurably(this.folderOf(fileKey), {
-          [nameOf(fileKey, 'full')]: full,
-          [nameOf(fileKey, 'thumbnail')]: thumbnail,
-        });
-      } catch (error) {
-        await this.remove(fileKey);
-        throw error;
-      }
-      return { fileKey, width, height };
-    });
+    return holdBody(body, this.settings.DATA_DIR, (source) =>
+      this.inTurn(() => this.store(source)),
+    );
   }
 
   /** Demo keys have no upload behind them: they are drawn when first asked for. */
@@ -67,10 +55,7 @@ export class PhotoFiles {
     const path = this.place(fileKey, size);
     const { painter } = this;
     if (painter && isDemoId(fileKey) && !existsSync(path)) {
-      await writeDurably(
-        path,
-        await this.preparing(() => painter(fileKey, size)),
-      );
+      await writeDurably(path, await this.inTurn(() => painter(fileKey, size)));
     }
     return path;
   }
@@ -81,14 +66,33 @@ export class PhotoFiles {
     );
   }
 
-  private place(fileKey: string, size: PhotoSize): string {
-    return join(this.folderOf(fileKey), nameOf(fileKey, size));
+  private async store(source: Buffer | string): Promise<StoredFile> {
+    const fileKey = randomUUID();
+    const preparing = prepareJpeg(source, this.photoSettings);
+    const files = PHOTO_SIZES.map(
+      (size) =>
+        [
+          this.place(fileKey, size),
+          preparing.then((jpeg) => jpeg[size]),
+        ] as const,
+    );
+    try {
+      await writeAllDurably(
+        Object.fromEntries(files),
+        draftsFolder(this.settings.DATA_DIR),
+      );
+    } catch (error) {
+      await this.remove(fileKey);
+      throw error;
+    }
+    const { width, height } = await preparing;
+    return { fileKey, width, height };
   }
 
-  private folderOf(fileKey: string): string {
-    return resolve(
-      this.settings.DATA_DIR,
-      isDemoId(fileKey) ? 'cache/demo' : `photos/${fileKey.slice(0, 2)}`,
-    );
+  private place(fileKey: string, size: PhotoSize): string {
+    const folder = isDemoId(fileKey)
+      ? 'cache/demo'
+      : `photos/${fileKey.slice(0, 2)}`;
+    return resolve(this.settings.DATA_DIR, folder, `${fileKey}.${size}.jpg`);
   }
 }
