@@ -69,6 +69,24 @@ describe('planEdit', () => {
     expect(planEdit(SIZE, { ...ANALYSIS, keep }, BOTH).rotate).toBe(0);
   });
 
+  it('would rather stay tilted than lose the legs to save a head at the side', () => {
+    const portrait = { width: 2000, height: 3000 };
+    const rotation = (x) =>
+      planEdit(
+        portrait,
+        {
+          ...ANALYSIS,
+          tilt: -8,
+          keep: [
+            { x, y: 0.3, width: 0.04, height: 0.04 },
+            { ...HEAD, y: 0.15 },
+          ],
+        },
+        { crop: false, straighten: true },
+      ).rotate;
+    expect([rotation(0.2), rotation(0.1)]).toEqual([-8, 0]);
+  });
+
   it('never leaves an empty corner, nor cuts a head or a bib', () => {
     const side = fc.integer({ min: 300, max: 8000 });
     fc.assert(

@@ -20,6 +20,8 @@ type Point = [number, number];
 const SMALLEST_CROP = 0.5;
 /** A crop that keeps more of each side gains nothing, and may clip someone at the edge. */
 const LARGEST_CROP = 0.92;
+/** Stretching to a head at the edge shortens the other side. Under this share, it costs the runner's legs. */
+const LEAST_SIDE = 0.88;
 /** Platforms round the grown canvas differently, and blend the rotated border. */
 const BORDER_PIXELS = 3;
 
@@ -114,12 +116,17 @@ export function planEdit(
       ? kept
       : [[(wanted[0] + wanted[2]) / 2, (wanted[1] + wanted[3]) / 2]],
   );
-  if (!fits(core)) {
+  const edges = grow(core, bounds([...corners(wanted), ...kept]), fits);
+  const squeezed = [0, 1].some(
+    (side) =>
+      edges[side + 2]! - edges[side]! <
+      (wanted[side + 2]! - wanted[side]!) * LEAST_SIDE,
+  );
+  if (!fits(core) || squeezed) {
     return rotate
       ? planEdit(size, analysis, { ...switches, straighten: false })
       : { rotate: 0, crop: null };
   }
-  const edges = grow(core, bounds([...corners(wanted), ...kept]), fits);
   const [originX, originY, right, bottom] = edges.map((edge, side) =>
     Math.max(0, Math.round(edge - canvas[side % 2]!)),
   ) as Edges;

@@ -45,7 +45,10 @@ export async function analyse(
     runners.length > 0 &&
     people.length + bystanders.length < MOST_PEOPLE &&
     bibs.every(({ frame }) => people.some(({ body }) => holds(body, frame)));
-  const keep = [...people.map(({ head }) => head), ...bibs.map(cardOf)];
+  const keep = [
+    ...people.map(({ head }) => widen(head, 0, heightOf(head) * 0.05)),
+    ...bibs.map(cardOf),
+  ];
   const bodies = runners.map(({ body }) => widen(body, tallest * 0.1));
   return {
     tilt: await findTilt(picture, people),
