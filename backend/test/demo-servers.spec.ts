@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@event-photo-sales/contract';
 import { Database } from '../src/database/database';
-import { DemoExtras } from '../src/demo/demo-extras';
 import { DemoKeeper } from '../src/demo/demo-keeper';
+import { DemoPulse } from '../src/demo/demo-pulse';
 import { startServer } from '../src/server';
 import { count } from './support/count';
 import { createSandbox, SERVER_URL } from './support/sandbox';
@@ -39,7 +39,7 @@ test('with the demo off, nothing is made or shown', async () => {
       Date.parse(AFTERNOON) - HOUR_MS,
     );
     try {
-      alone.clock.hold(AFTERNOON);
+      alone.clock.set(AFTERNOON);
       await Promise.all(
         [
           alone.get(DemoKeeper),
@@ -51,7 +51,7 @@ test('with the demo off, nothing is made or shown', async () => {
       expect(await count(shared, scripted)).toBe(await count(alone, scripted));
       await Promise.all(
         servers.map(({ app }) =>
-          app.get(DemoExtras).add('sale', clock.now() - 3_000, true),
+          app.get(DemoPulse).beat('sale', clock.now() - 3_000, true),
         ),
       );
       expect(await count(shared, `orders where id like '%.live-%'`)).toBe(1);

@@ -8,7 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
 import { DEMO_USER_ID } from '../common/demo-ids';
 import { Database } from '../database/database';
-import { DemoExtras } from '../demo/demo-extras';
+import { DemoKeeper } from '../demo/demo-keeper';
 import { Settings } from '../settings/settings';
 import { PasswordCheck } from '../users/password-check';
 import { UserEntity } from '../users/user.entity';
@@ -24,7 +24,7 @@ export class AuthService {
     private readonly passwords: PasswordCheck,
     private readonly throttle: SignInThrottle,
     private readonly deviceKeys: DeviceKeys,
-    private readonly demo: DemoExtras,
+    private readonly demo: DemoKeeper,
     private readonly settings: Settings,
   ) {}
 
@@ -48,7 +48,7 @@ export class AuthService {
   async enterDemo(): Promise<Session> {
     if (!this.settings.DEMO)
       throw new ApiError('demo_off', 'This server has no demo');
-    await this.demo.makeRoom();
+    await this.demo.ready();
     const user = await this.db.em.findOneOrFail(UserEntity, DEMO_USER_ID);
     return this.tokens.issue(user);
   }
