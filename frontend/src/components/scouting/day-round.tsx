@@ -51,6 +51,7 @@ export function DayRound({ plan }: DayRoundProps) {
       <FlatList
         role="list"
         data={roundOf(plan.spots, assigneeId, day)}
+        windowSize={5}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
           <RoundStop

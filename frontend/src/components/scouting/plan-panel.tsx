@@ -39,6 +39,7 @@ export function PlanPanel({
     <FlatList
       data={spots}
       keyExtractor={({ spot }) => spot.id}
+      windowSize={5}
       contentContainerStyle={[styles.list, styles.stack]}
       ListHeaderComponent={
         <View style={styles.stack}>
