@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { analyse } from './engine/analyse';
 import { toBox } from './engine/area';
 import { findBibs } from './engine/bib-finder';
+import { findBystanders } from './engine/bystanders';
 import type { Person } from './engine/people-finder';
 import { openPicture, type Picture } from './engine/picture';
 import { packDescriptor } from './face-descriptor';
@@ -41,7 +42,9 @@ const TASKS: {
     bibsIn(picture, await (await peopleFinder()).find(picture)),
   async analysis(picture) {
     const people = await peopleIn(picture);
-    return analyse(picture, people, await bibsIn(picture, people));
+    const bibs = await bibsIn(picture, people);
+    const others = await findBystanders(await peopleFinder(), picture, people);
+    return analyse(picture, people, bibs, others);
   },
   async faces(picture) {
     const faces = await (
