@@ -34,7 +34,7 @@ export async function analyse(
   picture: Picture,
   people: Person[],
   bibs: NumberRead[],
-  bystanders: Area[] = [],
+  bystanders: Area[],
 ): Promise<PhotoAnalysis> {
   const tallest = Math.max(...people.map(({ body }) => heightOf(body)));
   const runners = people.filter(
