@@ -1,8 +1,12 @@
 import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { PhotoFiles } from '../src/photos/photo-files';
 import { PhotoTagsService } from '../src/photos/photo-tags.service';
+import { Settings } from '../src/settings/settings';
 import { BibReadingService } from '../src/vision/bib-reading.service';
+import { ModelProcess } from '../src/vision/model-process';
 import { bibPhoto } from './support/bib-photo';
 import { ok } from './support/clients';
 import { eventually } from './support/eventually';
@@ -55,6 +59,21 @@ describe('reading bibs', () => {
     const { app, eventId } = await api.race();
     const { id } = await upload(app, eventId, await bibPhoto([]));
     expect(await online(app, id)).toMatchObject({ bibs: [], tagSource: null });
+  });
+
+  it('takes no lone digit for a bib where it finds nobody', async () => {
+    const path = join(api.get(Settings).DATA_DIR, 'marker.jpg');
+    await sharp(await bibPhoto([5], { width: 3600 }))
+      .extract({ left: 1575, top: 1005, width: 450, height: 270 })
+      .extend({
+        top: 400,
+        bottom: 100,
+        left: 400,
+        right: 400,
+        background: '#6f8f5a',
+      })
+      .toFile(path);
+    expect(await api.get(ModelProcess).run('bibs', path)).toEqual([]);
   });
 
   it('keeps only the bibs that are on the start list', async () => {

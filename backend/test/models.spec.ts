@@ -3,8 +3,10 @@ import './support/host-arrays';
 import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import { setBackend, tensor4d } from '@tensorflow/tfjs-core';
 import { InferenceSession } from 'onnxruntime-node';
+import sharp from 'sharp';
 import { published } from '../models/write-onnx-models';
 import { CENTRED, loadModel, toPlanes } from '../src/vision/engine/onnx-model';
+import { PeopleFinder } from '../src/vision/engine/people-finder';
 import { cut, openPicture, scaled } from '../src/vision/engine/picture';
 import { CELL_PIXELS, posesIn } from '../src/vision/engine/poses';
 import { bibPhoto } from './support/bib-photo';
@@ -76,4 +78,28 @@ test('people are found where the published MoveNet finds them', async () => {
   );
   expect(theirs.length).toBeGreaterThan(1);
   expect(widestGap(ours, theirs.flat())).toBeLessThan(0.005);
+});
+
+test('distant people are found in a large photo', async () => {
+  const far = await sharp(await groupPhoto())
+    .resize({ height: 180 })
+    .toBuffer();
+  const { width } = await sharp(far).metadata();
+  const picture = await openPicture(
+    await sharp(far)
+      .extend({
+        left: 900,
+        right: 1148 - width,
+        top: 600,
+        bottom: 580,
+        background: '#777',
+      })
+      .toBuffer(),
+    2048,
+  );
+  const finder = await PeopleFinder.load();
+  const near = await finder.find(picture);
+  expect((await finder.findNearAndFar(picture)).length).toBeGreaterThan(
+    near.length,
+  );
 });

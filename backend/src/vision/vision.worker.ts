@@ -39,7 +39,7 @@ const TASKS: {
   [Task in keyof TaskResults]: (picture: Picture) => Promise<TaskResults[Task]>;
 } = {
   bibs: async (picture) =>
-    bibsIn(picture, await (await peopleFinder()).find(picture)),
+    bibsIn(picture, await (await peopleFinder()).findNearAndFar(picture)),
   async analysis(picture) {
     const people = await peopleIn(picture);
     const bibs = await bibsIn(picture, people);

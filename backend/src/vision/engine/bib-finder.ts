@@ -79,11 +79,11 @@ export async function findBibs(
   for (const torso of torsos.filter(isUnread))
     reads.push(...(await numbersOn(reader, picture, torso)));
 
-  // What may be scenery counts only on someone who has no better number.
+  // What may be scenery counts only on someone who has no better number. A lone digit always needs a wearer.
   const unread = torsos.filter(isUnread);
   const worn = reads.filter(
     (read) =>
-      !allFound ||
+      (!allFound && read.digits.length > 1) ||
       !mayBeScenery(picture, read) ||
       unread.some((torso) => holds(torso, read.frame)),
   );

@@ -67,6 +67,20 @@ function toPerson(
   };
 }
 
+const whole = ({ width, height }: Picture): Area => ({
+  left: 0,
+  top: 0,
+  right: width,
+  bottom: height,
+});
+
+const joined = (first: Person[], more: Person[]) => [
+  ...first,
+  ...more.filter(
+    (person) => !first.some(({ head }) => holds(head, centreOf(person.head))),
+  ),
+];
+
 /** Finds people and their joints, with MoveNet. */
 export class PeopleFinder {
   private constructor(private readonly model: Model) {}
@@ -76,8 +90,18 @@ export class PeopleFinder {
   }
 
   find(picture: Picture): Promise<Person[]> {
-    const { width: right, height: bottom } = picture;
-    return this.look(picture, { left: 0, top: 0, right, bottom });
+    return this.look(picture, whole(picture));
+  }
+
+  /** A large photo has readable bibs on people too small for the first look, so it gets a second. */
+  async findNearAndFar(picture: Picture): Promise<Person[]> {
+    const near = await this.find(picture);
+    const edge = Math.max(picture.width, picture.height) / 4;
+    if (edge < LONG_EDGE * 1.5) return near;
+    return joined(
+      near,
+      await this.look(picture, whole(picture), edge, MOST_PEOPLE * 2),
+    );
   }
 
   /** Looks again, closer, around those found: people side by side are easily taken for one. */
@@ -86,24 +110,23 @@ export class PeopleFinder {
     if (!first.length) return first;
     const group = union(first.map(({ body }) => body));
     const view = widen(group, heightOf(group) * 0.3, heightOf(group) * 0.15);
-    const closer = await this.look(picture, clip(view, picture));
-    const isNew = (person: Person) =>
-      !first.some(({ head }) => holds(head, centreOf(person.head)));
-    return [...first, ...closer.filter(isNew)];
+    return joined(first, await this.look(picture, clip(view, picture)));
   }
 
-  private async look(picture: Picture, view: Area): Promise<Person[]> {
-    const input = await scaled(part(picture, view), LONG_EDGE);
+  private async look(
+    picture: Picture,
+    view: Area,
+    edge = LONG_EDGE,
+    most = MOST_PEOPLE,
+  ): Promise<Person[]> {
+    const input = await scaled(part(picture, view), edge);
     const maps = (await this.model(input)) as PoseMaps;
     const place = ({ x, y }: Point): Point => ({
       x: view.left + (x * CELL_PIXELS * widthOf(view)) / input.width,
       y: view.top + (y * CELL_PIXELS * heightOf(view)) / input.height,
     });
-    return posesIn(
-      maps,
-      input.width / CELL_PIXELS,
-      MOST_PEOPLE,
-      LEAST_SCORE,
-    ).map((pose) => toPerson(pose, place, picture));
+    return posesIn(maps, input.width / CELL_PIXELS, most, LEAST_SCORE).map(
+      (pose) => toPerson(pose, place, picture),
+    );
   }
 }
