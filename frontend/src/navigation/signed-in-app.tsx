@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { useEventsPrefetch } from '../hooks/event-queries';
 import { useLiveUpdates } from '../hooks/use-live-updates';
+import { usePainted } from '../hooks/use-painted';
 import { useScoutingSync } from '../hooks/use-scouting-sync';
 import { useUploadResume } from '../hooks/use-upload-resume';
 import { createQueryClient, storedCacheOf } from '../services/query-cache';
@@ -13,15 +14,21 @@ interface SignedInAppProps {
   userId: string;
 }
 
-function RunningApp({ userId }: SignedInAppProps) {
-  useLiveUpdates(userId);
+function BackgroundWork({ userId }: SignedInAppProps) {
   useUploadResume(userId);
   useScoutingSync(userId);
   useEventsPrefetch();
+  return null;
+}
+
+function RunningApp({ userId }: SignedInAppProps) {
+  const painted = usePainted();
+  useLiveUpdates(userId);
   return (
     // Sheets and dialogs need this account's queries.
     <Portal.Host>
       <MainStack />
+      {painted && <BackgroundWork userId={userId} />}
     </Portal.Host>
   );
 }

@@ -17,6 +17,7 @@ import { HeroCard } from '../components/today/hero-card';
 import { useDay } from '../hooks/today-queries';
 import { useArrivals } from '../hooks/use-arrivals';
 import { useFormat } from '../hooks/use-format';
+import { usePainted } from '../hooks/use-painted';
 import { useTwoPanes } from '../hooks/use-two-panes';
 import { useT } from '../i18n/locale';
 import type { TabRoutes } from '../navigation/routes';
@@ -30,6 +31,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
   const t = useT();
   const format = useFormat();
   const wide = useTwoPanes();
+  const painted = usePainted();
   const { today } = useLocalDay();
   // Today is never stored as a pick, so that it turns at midnight.
   const [earlier, setEarlier] = useState<Day>();
@@ -72,7 +74,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
         arrivals={arrivals}
         onOpenBreakdown={explain}
       />
-      <ApplauseStrip photos={day?.topPhotos} isToday={isToday} />
+      {painted && <ApplauseStrip photos={day?.topPhotos} isToday={isToday} />}
     </>
   );
 

@@ -1,20 +1,14 @@
 import type { Day, FeedFilter, FeedItem } from '@event-photo-sales/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  memo,
-  type ReactNode,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDayFeed } from '../../hooks/today-queries';
 import type { Arrivals } from '../../hooks/use-arrivals';
 import { useHeldFeed } from '../../hooks/use-held-feed';
+import { usePainted } from '../../hooks/use-painted';
 import { useT } from '../../i18n/locale';
 import { useLocalDay } from '../../stores/local-day.store';
 import { space } from '../../styles/theme';
@@ -94,8 +88,7 @@ export function DayFeed({
   const data = currency ? feed.data : undefined;
   const listId = [useLocalDay().timeZone, date, filter].join();
   const { rows, unseen, reveal } = useHeldFeed(data, listId, scrolled);
-  // The list lays out its rows before it paints: a frame without them shows the total sooner.
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [date]);
 
@@ -140,17 +133,19 @@ export function DayFeed({
                 {header}
               </View>
             )}
-            <FeedFilters filter={filter} onChange={setFilter} />
+            {painted && <FeedFilters filter={filter} onChange={setFilter} />}
           </View>
         }
         ListFooterComponent={
-          <View style={[styles.row, styles.end]}>
-            <FeedEnd
-              feed={{ ...feed, data }}
-              filter={filter}
-              isToday={isToday}
-            />
-          </View>
+          painted ? (
+            <View style={[styles.row, styles.end]}>
+              <FeedEnd
+                feed={{ ...feed, data }}
+                filter={filter}
+                isToday={isToday}
+              />
+            </View>
+          ) : null
         }
         maintainVisibleContentPosition={NO_ANCHOR}
         onScroll={({ nativeEvent: { contentOffset } }) => {
