@@ -33,7 +33,7 @@ test('the feed holds still and offers "3 new", and pages without gaps or repeats
   const place = await restingBox(watched);
   for (const euros of [71, 72, 73]) await sell(euros);
   await expect(button(page, '3 new')).toBeVisible();
-  await expect(heading(page, '€2,701.00')).toBeVisible();
+  await expect(page.getByTestId('title-cover')).toHaveText('€2,701.00');
   expect(await watched.boundingBox()).toEqual(place);
 
   const seen = new Set();
@@ -57,7 +57,7 @@ test('the feed holds still and offers "3 new", and pages without gaps or repeats
     .toEqual([73, 72, 71, 70, 69]);
   await expect(button(page, '3 new')).toBeHidden();
   await scrollFeed(page, 0);
-  await expect(heading(page, 'Today')).toBeVisible();
+  await expect(page.getByTestId('title-cover')).toBeHidden();
 });
 
 test('bravos fold under "No sales yet today", arrive with a burst, and can be filtered', async ({

@@ -60,10 +60,10 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
       ? t('today.yesterday')
       : format.day(date, 'd MMMM');
   // Once the card has scrolled away, the title keeps the total in sight.
-  const todayTitle =
-    day && totalGone && !wide
+  const total =
+    day && isToday && totalGone && !wide
       ? format.money(day.net, day.currency)
-      : t('common.tabs.today');
+      : undefined;
   const dayBar = <DayBar date={date} today={today} onPick={pick} />;
   const summary = (
     <>
@@ -81,7 +81,8 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
   return (
     <Screen
       tight
-      title={isToday ? todayTitle : earlierTitle}
+      title={isToday ? t('common.tabs.today') : earlierTitle}
+      titleCover={total}
       updatedAt={updatedAt}
     >
       {!day && (error || !online) ? (

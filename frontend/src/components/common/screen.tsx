@@ -16,6 +16,8 @@ import { RoundButton } from './round-button';
 
 interface ScreenProps {
   title: string;
+  /** Shown over the title, which keeps its room so that nothing moves. */
+  titleCover?: string;
   subtitle?: ReactNode;
   /** A screen above the tabs: it gets a back button. */
   stacked?: boolean;
@@ -30,6 +32,7 @@ interface ScreenProps {
 /** Every screen's frame: safe area, header and offline banner. Its content scrolls by itself. */
 export function Screen({
   title,
+  titleCover,
   subtitle,
   stacked,
   tight,
@@ -65,9 +68,22 @@ export function Screen({
             variant={stacked ? 'titleLarge' : 'headlineMedium'}
             numberOfLines={2}
             maxFontSizeMultiplier={HEADING_MAX_SCALE}
+            style={!!titleCover && styles.covered}
           >
             {title}
           </Text>
+          {!!titleCover && (
+            <Text
+              testID="title-cover"
+              variant="headlineMedium"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={HEADING_MAX_SCALE}
+              style={StyleSheet.absoluteFill}
+            >
+              {titleCover}
+            </Text>
+          )}
           {typeof subtitle === 'string' ? (
             <Text
               variant="bodyMedium"
@@ -100,5 +116,6 @@ const styles = StyleSheet.create({
   stacked: { paddingLeft: space.xs },
   tight: { paddingBottom: 0, minHeight: space.sm + TOUCH_TARGET },
   wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  covered: { opacity: 0 },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

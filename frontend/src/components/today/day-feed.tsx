@@ -110,7 +110,8 @@ export function DayFeed({
         testID="day-feed"
         data={painted ? rows : undefined}
         keyExtractor={feedKey}
-        getItemType={(item) => item.kind}
+        // On a change of width the list also asks about rows that have just gone.
+        getItemType={(item) => item?.kind}
         renderItem={({ item }) => (
           <Row
             item={item}
