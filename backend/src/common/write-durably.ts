@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
@@ -33,6 +34,8 @@ async function allFinished(steps: Promise<unknown>[]): Promise<void> {
 /** A new folder's own name is kept by its parent. */
 export async function makeFolder(folder: string): Promise<void> {
   const path = resolve(folder);
+  // Cheaper than a trip to the thread pool, for what is nearly always so.
+  if (existsSync(path)) return;
   const first = await mkdir(path, { recursive: true });
   for (let at = path; first && at.length >= first.length; at = dirname(at))
     await syncFolder(dirname(at));

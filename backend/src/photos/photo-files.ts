@@ -6,6 +6,7 @@ import type { IncomingMessage } from 'node:http';
 import { resolve } from 'node:path';
 import pLimit from 'p-limit';
 import { isDemoId } from '../common/demo-ids';
+import { DECODERS } from '../common/thread-pool';
 import { writeAllDurably, writeDurably } from '../common/write-durably';
 import { Settings } from '../settings/settings';
 import { holdBody } from './hold-body';
@@ -30,8 +31,8 @@ export const draftsFolder = (dataDir: string): string =>
 /** The JPEGs under DATA_DIR, by a key of our own making. */
 @Injectable()
 export class PhotoFiles {
-  // Bounds memory: a body on disk is read only in its turn.
-  private readonly inTurn = pLimit(4);
+  // Bounds memory: a body on disk is read only in its turn. Two may be writing while the others decode.
+  private readonly inTurn = pLimit(DECODERS + 2);
   private painter?: Painter;
 
   constructor(
