@@ -6,16 +6,22 @@ import { createSandbox } from './sandbox';
 /** The whole API in this process, on a real port and database, with a clock that a test can set. */
 export async function startApi(env = {}, startAt?) {
   const sandbox = await createSandbox();
-  let offset = 0;
   const clock = {
-    now: () => Date.now() + offset,
+    now: () => Date.now(),
     /** The clock runs on from there. */
-    set: (at) => void (offset = new Date(at).getTime() - Date.now()),
+    set(at) {
+      const offset = new Date(at).getTime() - Date.now();
+      clock.now = () => Date.now() + offset;
+    },
+    /** The clock stands still there, however long the test takes. */
+    hold(at) {
+      clock.now = () => new Date(at).getTime();
+    },
   };
   if (startAt) clock.set(startAt);
   const server = await startServer({ ...sandbox.env, ...env }, clock);
   return {
-    ...callersOf(`http://127.0.0.1:${server.port}`, clock.now),
+    ...callersOf(`http://127.0.0.1:${server.port}`, () => clock.now()),
     clock,
     dataDir: sandbox.env.DATA_DIR,
     db: server.app.get(Database),
