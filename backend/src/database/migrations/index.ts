@@ -8,6 +8,10 @@ import vision from './007-vision';
 import requests from './008-requests';
 import scouting from './009-scouting';
 import demo from './010-demo';
+import runnerEmails from './011-runner-emails';
+import photoBibs from './012-photo-bibs';
+import buyers from './013-buyers';
+import requestDeciders from './014-request-deciders';
 
 /** Run in order, once each. A released one is never edited: add another. */
 export const migrations = [
@@ -21,4 +25,8 @@ export const migrations = [
   { name: '008-requests', sql: requests },
   { name: '009-scouting', sql: scouting },
   { name: '010-demo', sql: demo },
+  { name: '011-runner-emails', sql: runnerEmails },
+  { name: '012-photo-bibs', sql: photoBibs },
+  { name: '013-buyers', sql: buyers },
+  { name: '014-request-deciders', sql: requestDeciders },
 ];
