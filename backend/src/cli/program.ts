@@ -1,6 +1,7 @@
 import { LOCALES, VISIBILITIES } from '@event-photo-sales/contract';
 import { Command, Option } from 'commander';
 import { version } from '../../../package.json';
+import { declareCourseImport } from './course-command';
 
 // Each command's code loads when it runs, so that --help is instant.
 const website = () => import('./website-commands');
@@ -71,18 +72,9 @@ callingApi(
     (await website()).importRunners(eventId, file, options),
   );
 
-callingApi('import-course <event-id> <file.gpx>', 'add or replace a course')
-  .requiredOption(
-    '--start <instant>',
-    'the start, such as 2027-06-13T08:00+02:00',
-  )
-  .requiredOption('--pace <min/km>', 'the typical pace, such as 6:30 or 6.5')
-  .option('--fastest <min/km>', "the fastest runner's pace")
-  .option('--slowest <min/km>', "the slowest runner's pace")
-  .option('--id <course-id>', 'tells several courses apart', 'main')
-  .action(async (eventId, file, options) =>
-    (await website()).importCourse(eventId, file, options),
-  );
+declareCourseImport(
+  callingApi('import-course <event-id> <file.gpx>', 'add or replace a course'),
+);
 
 program
   .command('backup <file.tar>')
