@@ -98,6 +98,24 @@ describe('through SMTP', () => {
     expect(await greeting({ bib: 7 })).toBe('Bonjour');
   });
 
+  test('in a relay, its language is that of the runner who asked', async () => {
+    const race = await api.race();
+    await ok(
+      api.website.put(`/website/events/${race.eventId}/runners`, {
+        runners: [
+          { bib: 412, email: 'ann@example.com', locale: 'en' },
+          { bib: 412, email: 'zoe@example.com', locale: 'fr' },
+        ],
+      }),
+    );
+    const textTo = async (email) => {
+      await answer(api, race, 'approve', { email });
+      return (await mailTo(email)).text;
+    };
+    expect(await textTo('zoe@example.com')).toMatch(/^Bonjour/);
+    expect(await textTo('ann@example.com')).toMatch(/^Hello/);
+  });
+
   test("a race's name stays text, in the headers and in the body", async () => {
     const name = 'Run\r\nBcc: other@example.com\r\n.\r\n<b>5 & 10 km</b>';
     const email = await answer(api, await api.race({ name }));

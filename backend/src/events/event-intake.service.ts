@@ -9,6 +9,7 @@ import { VisionTriggers } from '../vision/vision-triggers';
 import type { PutEventDto } from './dto/put-event.dto';
 import type { RunnerDto } from './dto/put-runners.dto';
 import { EventEntity } from './event.entity';
+import { peopleByBib } from './people-by-bib';
 
 /** Stores an event, its members and its start list as the website sends them. */
 @Injectable()
@@ -60,24 +61,21 @@ export class EventIntakeService {
     });
   }
 
-  /** Replaces the whole start list. */
-  async putRunners(eventId: string, runners: RunnerDto[]): Promise<void> {
-    const bibs = runners.map((runner) => runner.bib);
-    requireDistinct('runners.bib', bibs);
+  /** Replaces the whole start list, and returns its number of bibs. */
+  async putRunners(eventId: string, runners: RunnerDto[]): Promise<number> {
+    const rows = peopleByBib(runners);
     await this.db.transaction(async () => {
       const found = await this.db.em.nativeUpdate(EventEntity, eventId, {
-        runnerCount: runners.length,
+        runnerCount: rows.length,
       });
       if (!found) throw unknownReference('event', eventId);
       await this.db.run(sql`delete from runners where event_id = ${eventId}`);
       await this.db.run(sql`
-        insert into runners (event_id, bib, email, locale)
-        select ${eventId}, * from unnest(
-          ${bibs}::integer[],
-          ${runners.map((runner) => runner.email)}::text[],
-          ${runners.map((runner) => runner.locale)}::text[])`);
+        insert into runners (event_id, bib, people)
+        select ${eventId}, * from jsonb_to_recordset(${JSON.stringify(rows)}) as (bib integer, people jsonb)`);
       this.live.changed('event', eventId);
     });
+    return rows.length;
   }
 
   /** A website that repeats its last word must not undo a change made in the app since. */

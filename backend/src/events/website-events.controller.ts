@@ -39,13 +39,18 @@ export class WebsiteEventsController {
     return { id };
   }
 
+  @Get(':id/runners')
+  @Access('website')
+  async getRunners(@Param() { id }: WebsiteIdParams): Promise<PutRunnersDto> {
+    return { runners: await this.events.runners(id) };
+  }
+
   @Put(':id/runners')
   @Access('website')
   async putRunners(
     @Param() { id }: WebsiteIdParams,
     @Body() { runners }: PutRunnersDto,
   ) {
-    await this.intake.putRunners(id, runners);
-    return { id, runnerCount: runners.length };
+    return { id, runnerCount: await this.intake.putRunners(id, runners) };
   }
 }

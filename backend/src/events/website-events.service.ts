@@ -8,6 +8,8 @@ import { notFound } from '../common/api-error';
 import { DEMO_PREFIX } from '../common/demo-ids';
 import { toPage } from '../common/to-page';
 import { Database } from '../database/database';
+import type { RunnerDto } from './dto/put-runners.dto';
+import type { BibPeople } from './people-by-bib';
 
 const PAGE_EVENTS = 200;
 
@@ -35,5 +37,16 @@ export class WebsiteEventsService {
     );
     if (!event) throw notFound('event');
     return event;
+  }
+
+  /** The start list by bib, in the form that it is sent in. */
+  async runners(id: string): Promise<RunnerDto[]> {
+    await this.get(id);
+    const rows = await this.db.rows<BibPeople>(
+      sql`select bib, people from runners where event_id = ${id} order by bib`,
+    );
+    return rows.flatMap(({ bib, people }) =>
+      people.map((person) => ({ bib, ...person })),
+    );
   }
 }

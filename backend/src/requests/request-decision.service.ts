@@ -87,7 +87,9 @@ export class RequestDecisionService {
       select r.email, r.kind, r.bib, p.number as "photoNumber", e.name as "eventName", e.gallery_url as "galleryUrl",
         coalesce(
           r.locale,
-          (select locale from runners where event_id = r.event_id and bib = r.bib),
+          (select person.locale from runners, jsonb_to_recordset(people) as person (email text, locale text)
+            where event_id = r.event_id and bib = r.bib and person.locale is not null
+            order by person.email is distinct from r.email limit 1),
           (select locale from users where id = ${userId})) as locale
       from requests r join events e on e.id = r.event_id join photos p on p.id = r.photo_id
       where r.id = ${id}`);

@@ -29,13 +29,13 @@ const signsThatHold = (
   );
 
 const CLUES = signsThatHold({
-  email_matches: sql`runner.email = r.email`,
+  email_matches: sql`runner.emails @> to_jsonb(r.email)`,
   pack_bought: sql`pack.id is not null`,
   topup_paid: TOPUP_IS_PAID,
 });
 
 const DOUBTS = signsThatHold({
-  email_differs: sql`runner.email <> r.email`,
+  email_differs: sql`runner.emails <> '[]' and not runner.emails @> to_jsonb(r.email)`,
   bib_unknown: sql`runner.bib is null and e.runner_count > 0`,
   no_pack: sql`r.kind = 'add_to_pack' and pack.id is null`,
 });
@@ -110,7 +110,7 @@ export class RequestReader {
       join events e on e.id = r.event_id
       cross join lateral (select status, purged from photos where id = r.photo_id limit 1) p
       cross join lateral (select ${PACK_ORDER_ID} as id limit 1) pack
-      left join lateral (select bib, email from runners where event_id = r.event_id and bib = r.bib limit 1) runner on true
+      left join lateral (select bib, jsonb_path_query_array(people, '$[*].email') as emails from runners where event_id = r.event_id and bib = r.bib limit 1) runner on true
       order by r.created_at desc, r.id desc`);
     const photos = await this.photos.list(
       sql`where p.id = any(${rows.map((row) => row.photoId)})`,
