@@ -9,6 +9,7 @@ export * from './live-rules';
 export * from './maps';
 export * from './money';
 export * from './order';
+export * from './payment-method';
 export * from './photo';
 export * from './request';
 export * from './sales';

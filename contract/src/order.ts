@@ -13,6 +13,8 @@ export interface OrderShare extends Amounts<Money> {
   userId: string;
   name: string;
   photoCount: number;
+  /** Its part of the refunds so far, as a positive amount. `net` is before them. */
+  refunded: Money;
 }
 
 /** `GET /orders/{id}`. Its own amounts are the whole order's, or their share for someone who has left the event. */

@@ -21,6 +21,7 @@ export interface SalesSummary extends Earnings, Amounts<Money> {
   refunds: Money;
   /** Gross over orders. */
   averageOrder: Money;
+  /** No race with a start list counts more buyers than runners. */
   buyerCount: number;
   runnerCount: number;
   /** Buyers over runners, or 0 with no runners. */

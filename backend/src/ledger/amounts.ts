@@ -18,6 +18,18 @@ export const toWireAmounts = (
   net: toMoney(net, currency),
 });
 
+/** Amounts are stored without a currency, so those stated in another would be booked as this one. */
+export function requireCurrency(
+  stated: string | undefined,
+  currency: string,
+): void {
+  if (stated !== undefined && stated.toUpperCase() !== currency)
+    throw new ApiError(
+      'invalid',
+      `currency must be this installation's, ${currency}, not "${stated}"`,
+    );
+}
+
 export function readAmount(
   field: string,
   amount: Money,

@@ -22,8 +22,6 @@ export interface Posting {
     paymentMethod: string;
     source: string;
   };
-  /** Who bought, for conversion. A refund has none. */
-  buyer?: string;
   lines: LedgerLine[];
 }
 
@@ -35,7 +33,7 @@ const quarterOf = (at: Date) =>
 export class LedgerService {
   constructor(private readonly db: Database) {}
 
-  async post({ kind, id, at, order, buyer, lines }: Posting): Promise<void> {
+  async post({ kind, id, at, order, lines }: Posting): Promise<void> {
     const sales = Number(kind === 'sale');
     // Rows are locked in owner order, so that two postings cannot deadlock.
     await this.db.run(prepared`
@@ -47,10 +45,6 @@ export class LedgerService {
         insert into ledger (kind, id, owner, order_id, event_id, at, gross, commission, fees, net, photos, weight)
         select ${kind}, ${id}, owner, ${order.id}, ${order.eventId}, ${at}, gross, commission, fees, net, photos, weight
         from line
-      ), new_buyers as (
-        insert into ledger_buyers (event_id, owner, buyer)
-        select ${order.eventId}, owner, ${buyer} from line where ${buyer !== undefined}
-        on conflict do nothing returning owner
       ), quarters as (
         insert into ledger_quarters as q (event_id, owner, at, sales, refund_count, photos, gross, commission, fees, net)
         select ${order.eventId}, owner, ${quarterOf(at)}, ${sales}, ${1 - sales}, photos, gross, commission, fees, net
@@ -61,14 +55,13 @@ export class LedgerService {
           commission = q.commission + excluded.commission, fees = q.fees + excluded.fees, net = q.net + excluded.net
       )
       insert into ledger_totals as t
-        (event_id, owner, type, payment_method, source, sales, photos, gross, commission, fees, net, new_buyers)
+        (event_id, owner, type, payment_method, source, sales, photos, gross, commission, fees, net)
       select ${order.eventId}, owner, ${order.type}, ${order.paymentMethod}, ${order.source},
-        ${sales}, photos, gross, commission, fees, net, (select count(*) from new_buyers b where b.owner = line.owner)
+        ${sales}, photos, gross, commission, fees, net
       from line
       on conflict (event_id, owner, type, payment_method, source) do update set
         sales = t.sales + excluded.sales, photos = t.photos + excluded.photos, gross = t.gross + excluded.gross,
-        commission = t.commission + excluded.commission, fees = t.fees + excluded.fees, net = t.net + excluded.net,
-        new_buyers = t.new_buyers + excluded.new_buyers`);
+        commission = t.commission + excluded.commission, fees = t.fees + excluded.fees, net = t.net + excluded.net`);
   }
 
   async countBravo(

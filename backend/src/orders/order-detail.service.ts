@@ -1,6 +1,7 @@
 import {
   type Amounts,
   type OrderDetail,
+  paymentMethodName,
   sum,
   toInstant,
   toMoney,
@@ -69,9 +70,12 @@ export class OrderDetailService {
     const sales = lines.filter(
       (line) => line.kind === 'sale' && (role || line.owner === userId),
     );
-    const refunds = lines.filter(
-      (line) => line.kind === 'refund' && line.owner === owner,
-    );
+    const refundedOf = (holder: string) => {
+      const refunds = lines.filter(
+        (line) => line.kind === 'refund' && line.owner === holder,
+      );
+      return toMoney(-sum(refunds.map((line) => line.net)), currency);
+    };
     return {
       ...fields,
       ...toWireAmounts(
@@ -81,7 +85,8 @@ export class OrderDetailService {
       id,
       currency,
       createdAt: toInstant(at),
-      refunded: toMoney(-sum(refunds.map((line) => line.net)), currency),
+      paymentMethod: paymentMethodName(order.paymentMethod),
+      refunded: refundedOf(owner),
       photoIds: order.toReview ? [] : photoIds,
       photos: photoIds.map((photoId) => this.signer.photoLinks(photoId)),
       shares: sales
@@ -91,6 +96,7 @@ export class OrderDetailService {
           userId: line.owner,
           name: line.name,
           photoCount: line.photos,
+          refunded: refundedOf(line.owner),
         })),
     };
   }

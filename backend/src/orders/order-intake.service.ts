@@ -1,4 +1,4 @@
-import { splitOrder, sum } from '@event-photo-sales/contract';
+import { paymentMethodKey, splitOrder, sum } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { ApiError, requireAll, unknownReference } from '../common/api-error';
@@ -6,8 +6,9 @@ import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
 import { prepared } from '../database/prepared';
-import { readAmount, readCreatedAt } from '../ledger/amounts';
+import { readAmount, readCreatedAt, requireCurrency } from '../ledger/amounts';
 import { TEAM } from '../ledger/books';
+import { BuyerCount } from '../ledger/buyer-count';
 import { type LedgerLine, LedgerService } from '../ledger/ledger.service';
 import { LiveLog } from '../live/live-log';
 import {
@@ -23,6 +24,7 @@ export class OrderIntakeService {
   constructor(
     private readonly db: Database,
     private readonly ledger: LedgerService,
+    private readonly buyers: BuyerCount,
     private readonly photoSales: PhotoSalesService,
     private readonly live: LiveLog,
     private readonly settings: Settings,
@@ -35,7 +37,7 @@ export class OrderIntakeService {
       if (!(await this.insert(order))) {
         const stored = await this.db.em.findOne(OrderEntity, id);
         if (!stored) throw unknownReference('eventId', order.eventId);
-        return requireSame('Order', stored, order);
+        return requireSame('Order', comparable(stored), comparable(order));
       }
       const photos = await this.photoSales.hold(order.eventId, order.photoIds);
       requireAll('photoIds', order.photoIds, photos);
@@ -46,17 +48,21 @@ export class OrderIntakeService {
         id,
         at: order.createdAt,
         order,
-        buyer: buyerOf(order),
         lines,
       });
+      await this.buyers.add(
+        order,
+        lines.map((line) => line.owner),
+      );
       this.live.publish('sale', order.eventId, id);
     });
   }
 
-  private read(id: string, dto: PutOrderDto): OrderEntity {
+  private read(id: string, { currency, ...dto }: PutOrderDto): OrderEntity {
     if (dto.type !== 'topup' && !dto.photoIds.length)
       throw new ApiError('invalid', 'photoIds may be empty only for a topup');
     const { CURRENCY } = this.settings;
+    requireCurrency(currency, CURRENCY);
     return {
       ...dto,
       id,
@@ -141,7 +147,8 @@ function toLines(
   ];
 }
 
-function buyerOf({ id, bib, buyerId }: OrderEntity): string {
-  if (bib !== null) return `bib:${bib}`;
-  return buyerId === null ? `order:${id}` : `buyer:${buyerId}`;
-}
+/** A repeat may spell its payment method another way. */
+const comparable = (order: OrderEntity): OrderEntity => ({
+  ...order,
+  paymentMethod: paymentMethodKey(order.paymentMethod),
+});

@@ -10,7 +10,7 @@ import { ApiError, unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
-import { readAmount, readCreatedAt } from '../ledger/amounts';
+import { readAmount, readCreatedAt, requireCurrency } from '../ledger/amounts';
 import { TEAM } from '../ledger/books';
 import { LedgerService } from '../ledger/ledger.service';
 import { LiveLog } from '../live/live-log';
@@ -32,6 +32,7 @@ export class RefundIntakeService {
 
   async put(id: string, dto: PutRefundDto): Promise<void> {
     const { CURRENCY } = this.settings;
+    requireCurrency(dto.currency, CURRENCY);
     const { orderId } = dto;
     const net = readAmount('net', dto.net, CURRENCY);
     const createdAt = readCreatedAt(dto.createdAt, this.clock.now());

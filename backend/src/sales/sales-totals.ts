@@ -4,6 +4,8 @@ import {
   type Day,
   type OrderSource,
   type OrderType,
+  paymentMethodKey,
+  paymentMethodName,
   phaseOf,
   type SalesSlice,
   type SalesSummary,
@@ -58,6 +60,20 @@ function breakdown<Key extends string>(
     }));
 }
 
+/** Each method's spellings make one slice, named by the most used. */
+function byPaymentMethod(rows: TotalRow[], currency: string): SalesSlice[] {
+  const names = new Map(
+    breakdown(rows, (row) => paymentMethodName(row.paymentMethod), currency)
+      .sort((a, b) => a.salesCount - b.salesCount)
+      .map(({ key }) => [paymentMethodKey(key), key]),
+  );
+  return breakdown(
+    rows,
+    (row) => names.get(paymentMethodKey(row.paymentMethod))!,
+    currency,
+  );
+}
+
 /** Totals and breakdowns, from the ledger's running totals. */
 @Injectable()
 export class SalesTotals {
@@ -89,7 +105,7 @@ export class SalesTotals {
       ),
       ...(await this.conversion(scope, eventId)),
       byType: breakdown(rows, (row) => row.type, currency),
-      byPaymentMethod: breakdown(rows, (row) => row.paymentMethod, currency),
+      byPaymentMethod: byPaymentMethod(rows, currency),
       bySource: breakdown(rows, (row) => row.source, currency),
     };
   }
@@ -98,17 +114,18 @@ export class SalesTotals {
   private async conversion({ books }: Scope, eventId?: string) {
     const all = await this.db.rows<Turnout>(sql`
       select start_date as "startDate", end_date as "endDate", time_zone as "timeZone", runner_count as runners,
-        (select coalesce(sum(new_buyers), 0) from ledger_totals where event_id = e.id and owner = book.owner) as buyers
+        coalesce((select buyers from ledger_buyer_counts where event_id = e.id and owner = book.owner), 0) as buyers
       from ${books.table(eventId ? [eventId] : books.joined)} join events e on e.id = book.event_id`);
     const now = this.clock.now();
     const races = all.filter(
       (race) => eventId || race.buyers || phaseOf(race, now) !== 'upcoming',
     );
     const runnerCount = total(races, 'runners');
-    // Buyers at a race with no start list have nothing to be a share of.
-    const buyerCount = total(
-      runnerCount ? races.filter((race) => race.runners) : races,
-      'buyers',
+    // Anonymous orders and bibs off the list can outnumber a race's runners, of which it may have none.
+    const buyerCount = sum(
+      races.map(({ buyers, runners }) =>
+        runnerCount ? Math.min(buyers, runners) : buyers,
+      ),
     );
     return {
       buyerCount,

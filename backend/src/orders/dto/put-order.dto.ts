@@ -13,8 +13,9 @@ import {
   TextField,
   WebsiteIdField,
 } from '../../common/fields';
+import { StatedCurrencyDto } from '../../ledger/stated-currency.dto';
 
-export class PutOrderDto {
+export class PutOrderDto extends StatedCurrencyDto {
   @WebsiteIdField() eventId!: string;
   @InstantField() createdAt!: string;
   @ChoiceField(ORDER_TYPES) type!: OrderType;
@@ -29,7 +30,7 @@ export class PutOrderDto {
   @TextField(200, { optional: true }) buyerId?: string;
 }
 
-export class PutRefundDto {
+export class PutRefundDto extends StatedCurrencyDto {
   @WebsiteIdField() orderId!: string;
   @InstantField() createdAt!: string;
   @MoneyField() net!: string;
