@@ -19,7 +19,7 @@ async function scan(page) {
 }
 
 /** An organizer with a past race of two days, on which a teammate sold a photo, and a race to come. */
-async function openSeason(page, api) {
+async function openSeason(page, api, unsoldRaces = []) {
   const boss = await api.website.user();
   const ana = await api.website.user({ displayName: 'Ana Roux' });
   const team = { [boss]: 'organizer', [ana]: 'photographer' };
@@ -34,6 +34,7 @@ async function openSeason(page, api) {
     endDate: '2999-01-01',
   });
   await api.website.order(eventId, [await api.website.photo(eventId, ana)]);
+  for (const race of unsoldRaces) await api.website.event(team, race);
   await openSignedIn(page, api, boss);
   await openTab(page, 'Events');
   return eventId;
@@ -118,13 +119,15 @@ test('folding and unfolding keep the chosen race', async ({ page, api }) => {
 
 test('in December, the season is saved as an image', async ({ page, api }) => {
   await page.clock.install({ time: new Date('2025-11-30T12:00Z') });
-  await openSeason(page, api);
+  await openSeason(page, api, [
+    { startDate: '2025-09-07', endDate: '2025-09-07' },
+  ]);
   await expect(page.getByTestId('lifetime')).toContainText('€20.62');
   await expect(button(page, 'season')).toBeHidden();
   await page.clock.fastForward('24:00:00');
   await button(page, 'Share my 2025 season').click();
   await expect(page.getByRole('dialog')).toContainText(
-    'Best race: Ultra du Jura',
+    '2Races1Sale1Photo soldBest race: Ultra du Jura',
   );
   const saving = page.waitForEvent('download');
   await button(page, 'Share the image').click();

@@ -70,3 +70,46 @@ test('Sales shows one race or all, day by day, in one column or two', async ({
   await button(page, /Sales$/).click();
   await expect(summary).toContainText('€31.24');
 });
+
+test('an open team order shows each share less its part of a refund', async ({
+  page,
+  api,
+}) => {
+  const { website } = api;
+  const lea = await website.user();
+  const hugo = await website.user({ displayName: 'Hugo Perrin' });
+  const eventId = await website.event({
+    [lea]: 'photographer',
+    [hugo]: 'organizer',
+  });
+  const photos = await Promise.all(
+    [lea, lea, hugo].map((userId) => website.photo(eventId, userId)),
+  );
+  const orderId = await website.order(eventId, photos, {
+    gross: '68.30',
+    commission: '10.25',
+    fees: '1.12',
+    paymentMethod: ' CARD ',
+  });
+  const sheet = page.getByRole('dialog');
+  const openOrderAs = async (userId) => {
+    await openSignedIn(page, api, userId);
+    await openTab(page, 'Sales');
+    await page
+      .getByTestId('money-row')
+      .filter({ visible: true })
+      .last()
+      .click();
+  };
+
+  await openOrderAs(lea);
+  await expect(sheet).toContainText('Net€56.93Your share€37.95');
+  await website.refund(orderId, '14.00');
+  await expect(sheet).toContainText('Net after refunds€42.93Your share€28.62');
+  await expect(sheet).toContainText(
+    '(you) · 2 photos€28.62Hugo Perrin · 1 photo€14.31PaymentCard',
+  );
+
+  await openOrderAs(hugo);
+  await expect(sheet).toContainText('Your share€14.31');
+});

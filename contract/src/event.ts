@@ -45,6 +45,8 @@ export interface LifetimeRace extends Earnings {
   startDate: Day;
 }
 
+export type SeasonRace = Omit<LifetimeRace, 'eventId'>;
+
 export interface Milestone {
   amount: Money;
   reached: boolean;
@@ -137,6 +139,20 @@ export function addEarnings(
     salesCount: sum(parts.map((part) => part.salesCount)),
     photosSold: sum(parts.map((part) => part.photosSold)),
   };
+}
+
+/** The year's races that have begun, sold or not, and any that has sold ahead of its start. */
+export function seasonOf(
+  { events, lifetime }: EventList,
+  today: Day,
+): SeasonRace[] {
+  const sold = new Set(lifetime.races.map((race) => race.eventId));
+  const unsold = events.filter(
+    (event) => !sold.has(event.id) && event.startDate <= today,
+  );
+  return [...lifetime.races, ...unsold].filter((race) =>
+    race.startDate.startsWith(today.slice(0, 4)),
+  );
 }
 
 /** 100, 250, 500, 1,000, 2,500 and so on, up to the first that is not reached. */

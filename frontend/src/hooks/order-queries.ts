@@ -3,7 +3,7 @@ import { fetchOrder } from '../services/order-service';
 
 export const useOrder = (id: string) =>
   useQuery({
-    queryKey: ['order', id],
+    queryKey: ['order-detail', id],
     queryFn: () => fetchOrder(id),
     meta: { staleOn: ['refund', 'request'] },
   });

@@ -3,16 +3,25 @@ import { I18n } from 'i18n-js';
 import { formatCount } from '../utils/format';
 import { sections } from './messages';
 
-type Paths<Tree> = {
-  [Key in keyof Tree & string]: Tree[Key] extends
-    string | { one: string; other: string }
+interface Plural {
+  one: string;
+  other: string;
+}
+
+type Paths<Tree, Leaf> = {
+  [Key in keyof Tree & string]: Tree[Key] extends Leaf
     ? Key
-    : `${Key}.${Paths<Tree[Key]>}`;
+    : Tree[Key] extends string | Plural
+      ? never
+      : `${Key}.${Paths<Tree[Key], Leaf>}`;
 }[keyof Tree & string];
 
-export type MessageKey = Paths<{
+type Messages = {
   [Name in keyof typeof sections]: (typeof sections)[Name]['en'];
-}>;
+};
+
+export type MessageKey = Paths<Messages, string | Plural>;
+export type PluralKey = Paths<Messages, Plural>;
 
 /** `count` picks between `one` and `other`, and is written in the locale's digits. */
 export type Translate = (

@@ -1,12 +1,11 @@
-import type { MoneyItem } from '@event-photo-sales/contract';
-import { order } from '../i18n/messages/order';
-import type { MessageKey, Translate } from '../i18n/translate';
+import { type MoneyItem, PAYMENT_METHODS } from '@event-photo-sales/contract';
+import type { Translate } from '../i18n/translate';
 
 /** The website names its own methods: an unknown one shows as sent. */
-export const paymentLabel = (method: string, t: Translate): string =>
-  Object.keys(order.en.payment).includes(method)
-    ? t(`order.payment.${method}` as MessageKey)
-    : method;
+export function paymentLabel(method: string, t: Translate): string {
+  const known = PAYMENT_METHODS.find((name) => name === method);
+  return known ? t(`order.payment.${known}`) : method;
+}
 
 /** "Pack · 6 photos", and never "0 photos". */
 export function orderTitle(

@@ -3,8 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { useEvent } from '../../hooks/event-queries';
 import { useEventDates } from '../../hooks/use-event-dates';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
 import { space } from '../../styles/theme';
 import { Card } from '../common/card';
 import { QueryState } from '../common/query-state';
@@ -22,13 +20,7 @@ interface EventDetailProps {
 }
 
 export function EventDetail({ eventId, titled }: EventDetailProps) {
-  const t = useT();
-  const format = useFormat();
   const datesOf = useEventDates();
-  const stat = (name: 'photos' | 'runners' | 'sales', count: number) => ({
-    label: t(`events.stat.${name}`, { count }),
-    value: format.count(count),
-  });
   return (
     <QueryState query={useEvent(eventId)}>
       {(event) => (
@@ -49,9 +41,9 @@ export function EventDetail({ eventId, titled }: EventDetailProps) {
             <Divider />
             <StatRow
               stats={[
-                stat('photos', event.photoCount),
-                stat('runners', event.runnerCount),
-                stat('sales', event.salesCount),
+                { unit: 'events.stat.photos', count: event.photoCount },
+                { unit: 'events.stat.runners', count: event.runnerCount },
+                { unit: 'events.stat.sales', count: event.salesCount },
               ]}
             />
           </Card>

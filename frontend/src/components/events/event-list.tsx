@@ -51,7 +51,7 @@ export function EventList({
       }
       ListHeaderComponent={
         <View style={styles.lifetime}>
-          <LifetimeCard lifetime={list.lifetime} currency={list.currency} />
+          <LifetimeCard list={list} />
         </View>
       }
       ListEmptyComponent={

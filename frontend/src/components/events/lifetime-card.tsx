@@ -1,4 +1,4 @@
-import { type Lifetime, toMinor, toMoney } from '@event-photo-sales/contract';
+import { type EventList, toMinor, toMoney } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -16,14 +16,14 @@ import { SeasonButton } from './season-button';
 const FIRST_RACES = 3;
 
 interface LifetimeCardProps {
-  lifetime: Lifetime;
-  currency: string;
+  list: EventList;
 }
 
-export function LifetimeCard({ lifetime, currency }: LifetimeCardProps) {
+export function LifetimeCard({ list }: LifetimeCardProps) {
   const t = useT();
   const format = useFormat();
   const [expanded, setExpanded] = useState(false);
+  const { lifetime, currency } = list;
   const { races } = lifetime;
   const next = lifetime.milestones.at(-1)!.amount;
   const [earned, goal] = [
@@ -74,7 +74,7 @@ export function LifetimeCard({ lifetime, currency }: LifetimeCardProps) {
             : t('events.lifetime.showAll', { count: races.length })}
         </PillButton>
       )}
-      <SeasonButton races={races} currency={currency} />
+      <SeasonButton list={list} />
     </Card>
   );
 }

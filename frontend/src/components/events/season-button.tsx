@@ -1,4 +1,4 @@
-import type { LifetimeRace } from '@event-photo-sales/contract';
+import { type EventList, seasonOf } from '@event-photo-sales/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -10,21 +10,21 @@ import { Sheet } from '../common/sheet';
 import { SeasonPoster } from './season-poster';
 
 interface SeasonButtonProps {
-  races: LifetimeRace[];
-  currency: string;
+  list: EventList;
 }
 
 /** In December, offers the year's races as an image, shown before it is shared. */
-export function SeasonButton({ races, currency }: SeasonButtonProps) {
+export function SeasonButton({ list }: SeasonButtonProps) {
   const t = useT();
-  const [year = '', month] = useLocalDay().today.split('-');
+  const { today } = useLocalDay();
+  const [year = '', month] = today.split('-');
   const [open, setOpen] = useState(false);
   const poster = useRef<View>(null);
   const title = t('events.season.title', { year });
   const share = useMutation({
     mutationFn: () => shareAsImage(poster.current!, title),
   });
-  const season = races.filter((race) => race.startDate.startsWith(year));
+  const season = seasonOf(list, today);
   if (month !== '12' || !season.length) return null;
 
   const invitation = t('events.season.open', { year });
@@ -40,7 +40,11 @@ export function SeasonButton({ races, currency }: SeasonButtonProps) {
       {open && (
         <Sheet title={invitation} onClose={() => setOpen(false)}>
           <View ref={poster} collapsable={false}>
-            <SeasonPoster title={title} races={season} currency={currency} />
+            <SeasonPoster
+              title={title}
+              races={season}
+              currency={list.currency}
+            />
           </View>
           <PillButton
             mode="contained"

@@ -1,8 +1,7 @@
-import { addEarnings, type LifetimeRace } from '@event-photo-sales/contract';
+import { addEarnings, type SeasonRace } from '@event-photo-sales/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
 import { useT } from '../../i18n/locale';
 import { space, useColors } from '../../styles/theme';
 import { NetFigure } from './net-figure';
@@ -11,13 +10,12 @@ import { StatRow } from './stat-row';
 interface SeasonPosterProps {
   title: string;
   /** At least one. */
-  races: LifetimeRace[];
+  races: SeasonRace[];
   currency: string;
 }
 
 export function SeasonPoster({ title, races, currency }: SeasonPosterProps) {
   const t = useT();
-  const format = useFormat();
   const colors = useColors();
   const total = addEarnings(races, currency);
   const best = races.reduce((a, b) => (Number(b.net) > Number(a.net) ? b : a));
@@ -35,20 +33,16 @@ export function SeasonPoster({ title, races, currency }: SeasonPosterProps) {
       <StatRow
         onHero
         stats={[
-          {
-            label: t('events.season.races'),
-            value: format.count(races.length),
-          },
-          { label: t('events.sales'), value: format.count(total.salesCount) },
-          {
-            label: t('events.season.photosSold'),
-            value: format.count(total.photosSold),
-          },
+          { unit: 'events.stat.races', count: races.length },
+          { unit: 'events.stat.sales', count: total.salesCount },
+          { unit: 'events.stat.photosSold', count: total.photosSold },
         ]}
       />
-      <Text variant="titleMedium" style={{ color: colors.onHero }}>
-        {t('events.season.best', { name: best.name })}
-      </Text>
+      {Number(best.net) > 0 && (
+        <Text variant="titleMedium" style={{ color: colors.onHero }}>
+          {t('events.season.best', { name: best.name })}
+        </Text>
+      )}
     </LinearGradient>
   );
 }

@@ -26,8 +26,15 @@ export function OrderFigures({ order }: OrderFiguresProps) {
   const readerId = useSession((state) => state.session?.user.id);
   const { currency, shares } = order;
   const refunded = toMinor(order.refunded, currency);
+  const kept = (part: Pick<OrderDetail, 'net' | 'refunded'>) =>
+    toMoney(
+      toMinor(part.net, currency) - toMinor(part.refunded, currency),
+      currency,
+    );
   const own = shares.find((share) => share.userId === readerId);
   const shared = shares.some((share) => share !== own);
+  // An organizer may have no share in it.
+  const ownShare = own ? kept(own) : toMoney(0, currency);
   const facts = [
     [t('order.paidWith'), paymentLabel(order.paymentMethod, t)],
     [t('order.cameFrom'), t(`order.source.${order.source}`)],
@@ -35,10 +42,7 @@ export function OrderFigures({ order }: OrderFiguresProps) {
   return (
     <>
       <Statement
-        amounts={{
-          ...order,
-          net: toMoney(toMinor(order.net, currency) - refunded, currency),
-        }}
+        amounts={{ ...order, net: kept(order) }}
         currency={currency}
         grossLabel={t('order.gross')}
         netLabel={t(refunded ? 'order.kept' : 'order.net')}
@@ -47,19 +51,21 @@ export function OrderFigures({ order }: OrderFiguresProps) {
             ? { label: t('order.refunded'), amount: order.refunded }
             : undefined
         }
-        ownShare={shared && !refunded ? own?.net : undefined}
+        ownShare={shared ? ownShare : undefined}
       />
       {shared && (
         <ShareList
-          title={t(refunded ? 'order.sharesBeforeRefunds' : 'order.shares')}
+          title={t(refunded ? 'order.sharesAfterRefunds' : 'order.shares')}
           currency={currency}
-          shares={shares.map(({ userId, name, photoCount: count, net }) => ({
-            id: userId,
-            label:
-              (userId === readerId ? t('order.you', { name }) : name) +
-              (count ? ` · ${t('order.photos', { count })}` : ''),
-            net,
-          }))}
+          shares={shares.map(
+            ({ userId, name, photoCount: count, ...share }) => ({
+              id: userId,
+              label:
+                (userId === readerId ? t('order.you', { name }) : name) +
+                (count ? ` · ${t('order.photos', { count })}` : ''),
+              net: kept(share),
+            }),
+          )}
         />
       )}
       <View

@@ -86,7 +86,9 @@ export function OrderSheet({ orderId, known, onClose }: OrderSheetProps) {
           currency={standIn.currency}
           grossLabel={t('order.gross')}
           netLabel={t(
-            standIn.sale.scope === 'share' ? 'order.yourShare' : 'order.net',
+            standIn.sale.scope === 'share'
+              ? 'order.yourShareAsSold'
+              : 'order.net',
           )}
         />
       )}

@@ -21,10 +21,7 @@ export function SummaryCard({ summary }: SummaryCardProps) {
       <Divider />
       <StatRow
         stats={[
-          {
-            label: t('sales.orderStat', { count: summary.salesCount }),
-            value: format.count(summary.salesCount),
-          },
+          { unit: 'sales.orderStat', count: summary.salesCount },
           {
             label: t('sales.averageOrder'),
             value: format.money(summary.averageOrder, currency),

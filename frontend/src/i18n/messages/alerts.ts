@@ -13,7 +13,10 @@ export const alerts = defineMessages(
     },
     bravo: { one: 'New bravo', other: '%{count} new bravos' },
     request: { one: 'New request', other: '%{count} new requests' },
-    online: { one: '1 photo is online', other: '%{count} photos are online' },
+    online: {
+      one: '%{count} photo is online',
+      other: '%{count} photos are online',
+    },
     applauded: {
       one: 'On photo %{number} · %{race}',
       other: 'On %{count} photos',
@@ -35,7 +38,7 @@ export const alerts = defineMessages(
     bravo: { one: 'Nouveau bravo', other: '%{count} nouveaux bravos' },
     request: { one: 'Nouvelle demande', other: '%{count} nouvelles demandes' },
     online: {
-      one: '1 photo est en ligne',
+      one: '%{count} photo est en ligne',
       other: '%{count} photos sont en ligne',
     },
     applauded: {

@@ -63,7 +63,7 @@ export const maps = defineMessages(
         'Connectez-vous au réseau pour voir ce qui peut être enregistré.',
       partial:
         'Une partie du parcours sort de la zone couverte par cette carte\u00a0: elle aura peu ou pas de détails.',
-      progress: '%{percent}\u00a0% enregistrés · encore %{size} environ',
+      progress: 'Enregistrée à %{percent}\u00a0% · encore %{size} environ',
       saving: 'Gardez l’app ouverte jusqu’à la fin.',
       waiting: 'En attente de réseau. La reprise sera automatique.',
       incomplete:

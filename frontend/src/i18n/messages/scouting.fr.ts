@@ -17,7 +17,10 @@ export const scoutingInFrench = {
   spotMarker: 'Spot %{label}\u00a0: %{name}',
   point: 'Sur le parcours',
   noPass: 'Aucun coureur ne passe ici ce jour-là.',
-  morePasses: { one: '1 autre passage', other: '%{count} autres passages' },
+  morePasses: {
+    one: '%{count} autre passage',
+    other: '%{count} autres passages',
+  },
   light: {
     golden: 'Lumière dorée',
     harsh: 'Lumière dure',
@@ -81,7 +84,7 @@ export const scoutingInFrench = {
   },
   edits: {
     unsent: {
-      one: '1 modification à synchroniser',
+      one: '%{count} modification à synchroniser',
       other: '%{count} modifications à synchroniser',
     },
     conflict:
@@ -98,9 +101,12 @@ export const scoutingInFrench = {
     earlier: '15 minutes plus tôt',
     later: '15 minutes plus tard',
     start: 'départ %{time}',
-    reported: { one: '1 position reçue', other: '%{count} positions reçues' },
+    reported: {
+      one: '%{count} position reçue',
+      other: '%{count} positions reçues',
+    },
     estimated: {
-      one: '1 coureur estimé d’après l’allure',
+      one: '%{count} coureur estimé d’après l’allure',
       other: '%{count} coureurs estimés d’après l’allure',
     },
     noRunners: 'Pas encore d’inscrits',

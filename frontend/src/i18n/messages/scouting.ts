@@ -21,7 +21,7 @@ export const scouting = defineMessages(
     spotMarker: 'Spot %{label}: %{name}',
     point: 'On the course',
     noPass: 'No runners pass here on this day.',
-    morePasses: { one: '1 more pass', other: '%{count} more passes' },
+    morePasses: { one: '%{count} more pass', other: '%{count} more passes' },
     light: { golden: 'Golden light', harsh: 'Harsh light', low: 'Low light' },
     bestMoment: 'Best moment: %{time}',
     sun: 'The sun is %{degrees}° high, %{side}.',
@@ -81,7 +81,7 @@ export const scouting = defineMessages(
     },
     edits: {
       unsent: {
-        one: '1 change waiting to sync',
+        one: '%{count} change waiting to sync',
         other: '%{count} changes waiting to sync',
       },
       conflict:
@@ -99,11 +99,11 @@ export const scouting = defineMessages(
       later: '15 minutes later',
       start: 'starts %{time}',
       reported: {
-        one: '1 position reported',
+        one: '%{count} position reported',
         other: '%{count} positions reported',
       },
       estimated: {
-        one: '1 runner estimated from pace',
+        one: '%{count} runner estimated from pace',
         other: '%{count} runners estimated from pace',
       },
       noRunners: 'No runners on the start list yet',
