@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../common/api-error';
+import { countOf } from '../common/count-of';
 import { Settings } from '../settings/settings';
 
 /** Stops one runaway session from taking the whole process. The website is never counted. */
@@ -24,7 +25,7 @@ export class RequestBudget {
     );
     throw new ApiError(
       'too_many_requests',
-      `Over ${limit} requests a minute. Wait ${seconds} s`,
+      `Over ${countOf(limit, 'request')} a minute. Wait ${seconds} s`,
       seconds,
     );
   }

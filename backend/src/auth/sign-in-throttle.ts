@@ -6,6 +6,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import sql, { type Sql } from 'sql-template-tag';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { countOf } from '../common/count-of';
 import { Database } from '../database/database';
 import { Secrets } from '../settings/secrets';
 
@@ -139,7 +140,7 @@ export class SignInThrottle {
     const seconds = Math.max(1, Math.ceil(waitMs / 1000));
     return new ApiError(
       'too_many_requests',
-      `Too many failed sign-ins. Try again in ${seconds} seconds`,
+      `Too many failed sign-ins. Try again in ${countOf(seconds, 'second')}`,
       seconds,
     );
   }

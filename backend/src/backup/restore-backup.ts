@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, open, readFile, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { extract } from 'tar';
+import { countOf } from '../common/count-of';
 import { OperatorError } from '../common/operator-error';
 import type { Database } from '../database/database';
 import { appliedMigrations, migrate, requireKnown } from '../database/migrate';
@@ -84,7 +85,7 @@ async function loadDatabase(
       );
       if (loaded !== rows)
         throw new OperatorError(
-          `The backup is damaged: table ${name} has ${loaded} of its ${rows} rows`,
+          `The backup is damaged: table ${name} has ${loaded} of its ${countOf(rows, 'row')}`,
         );
     }
   });

@@ -1,5 +1,6 @@
 import { createBackup } from '../backup/create-backup';
 import { restoreBackup } from '../backup/restore-backup';
+import { countOf } from '../common/count-of';
 import { readSettings } from '../settings/read-settings';
 import { Settings } from '../settings/settings';
 
@@ -20,7 +21,7 @@ export async function backup(file: string): Promise<void> {
     showProgress(),
   );
   console.log(
-    `Saved ${rows} rows and ${files} files to ${file}. It holds secrets: keep it private.`,
+    `Saved ${countOf(rows, 'row')} and ${countOf(files, 'file')} to ${file}. It holds secrets: keep it private.`,
   );
 }
 
@@ -30,5 +31,5 @@ export async function restore(file: string): Promise<void> {
     file,
     showProgress(),
   );
-  console.log(`Restored ${rows} rows and ${files} files`);
+  console.log(`Restored ${countOf(rows, 'row')} and ${countOf(files, 'file')}`);
 }

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import type { Viewer } from '../access/access.decorator';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { countOf } from '../common/count-of';
 import { Database } from '../database/database';
 import { LiveAudience } from './live-audience';
 import { LiveEntries } from './live-entries';
@@ -85,7 +86,7 @@ export class LiveHub {
     if (this.presence.countOf(userId) >= limit)
       throw new ApiError(
         'too_many_requests',
-        `This account already has ${limit} streams open`,
+        `This account already has ${countOf(limit, 'stream')} open`,
         30,
       );
   }
