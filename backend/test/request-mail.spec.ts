@@ -6,6 +6,8 @@ import { ok } from './support/clients';
 import { count } from './support/count';
 import { eventually } from './support/eventually';
 import { startMailServer } from './support/mail-server';
+import { startReceiver } from './support/receiver';
+import { PACK } from './support/request-api';
 import { startApi, useApi } from './support/test-api';
 
 let serial = 0;
@@ -57,6 +59,7 @@ describe('through SMTP', () => {
 
   test('the runner is told the outcome, with a link to the gallery', async () => {
     const race = await api.race();
+    await api.website.order(race.eventId, [race.photoId], PACK);
     const approved = await mailTo(
       await answer(api, race, 'approve', { kind: 'add_to_pack' }),
     );
@@ -163,6 +166,49 @@ describe('through SMTP', () => {
       'SMTP_URL needs a MAIL_FROM',
     ));
 });
+
+test.each([
+  [[], ['SMTP_URL and MAIL_FROM', 'WEBHOOK_URL', 'Runners are not told']],
+  [['mail'], ['WEBHOOK_URL']],
+  [['website'], ['SMTP_URL and MAIL_FROM']],
+  [['mail', 'website'], []],
+])(
+  'a decision that goes out by %j says so, and the start-up log names what is missing',
+  async (notices, advice) => {
+    const [smtp, website] = [await startMailServer(), await startReceiver()];
+    const api = await launchApi({
+      LOG_LEVEL: 'info',
+      ...(notices.includes('mail') && {
+        SMTP_URL: smtp.url,
+        MAIL_FROM: 'photos@example.com',
+      }),
+      ...(notices.includes('website') && website.env),
+    });
+    try {
+      const { app, eventId, photoId } = await api.race();
+      const id = await api.website.request(eventId, photoId);
+      expect((await ok(app.post(`/requests/${id}/reject`))).notices).toEqual(
+        notices,
+      );
+      await eventually(() =>
+        expect([smtp.taken.length, website.taken.length]).toEqual(
+          ['mail', 'website'].map((way) => Number(notices.includes(way))),
+        ),
+      );
+      expect(
+        [
+          'SMTP_URL and MAIL_FROM',
+          'WEBHOOK_URL',
+          'Runners are not told',
+        ].filter((words) => api.output().includes(words)),
+      ).toEqual(advice);
+    } finally {
+      await api.stop();
+      await smtp.stop();
+      website.stop();
+    }
+  },
+);
 
 test('without SMTP, mail is written under DATA_DIR, and the start-up log says so', async () => {
   const api = await launchApi({ LOG_LEVEL: 'info' });

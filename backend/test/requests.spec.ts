@@ -1,46 +1,10 @@
 import { DAY_MS, DELETED_PHOTO_DAYS } from '@event-photo-sales/contract';
 import { PhotoPurgeService } from '../src/gallery/photo-purge.service';
 import { ok } from './support/clients';
-import { count } from './support/count';
-import { eventually } from './support/eventually';
 import { openLive } from './support/live-client';
-import { startReceiver } from './support/receiver';
-import { useApi } from './support/test-api';
+import { PACK, useRequestApi } from './support/request-api';
 
-const env = {};
-let receiver;
-beforeAll(async () => {
-  receiver = await startReceiver();
-  Object.assign(env, receiver.env);
-});
-afterAll(() => receiver.stop());
-const api = useApi(env);
-
-const PACK = { type: 'pack', bib: 412 };
-
-/** A race whose `photoId` has bib 412, and whose `missedId` has none. */
-async function race() {
-  const made = await api.race();
-  const { app, eventId, userId } = made;
-  const missedId = await api.website.photo(eventId, userId, { bibs: '' });
-  return {
-    ...made,
-    missedId,
-    claim: (fields = {}) => api.website.request(eventId, missedId, fields),
-    read: (id) => ok(app.get(`/requests/${id}`)),
-    approve: (id) => app.post(`/requests/${id}/approve`),
-    reject: (id) => app.post(`/requests/${id}/reject`),
-    missed: () => ok(app.get(`/photos/${missedId}`)),
-  };
-}
-const mailsAbout = (email) =>
-  count(api, `pgboss.job where name = 'mail' and data ->> 'to' = '${email}'`);
-const hookAbout = (id) =>
-  eventually(() => {
-    const hooks = receiver.taken.filter(({ data }) => data.requestId === id);
-    expect(hooks).toHaveLength(1);
-    return hooks[0];
-  });
+const { api, race, mailsAbout, hookAbout } = useRequestApi();
 
 describe('the pending list', () => {
   test("pages through the user's events, newest first, while requests come and go", async () => {

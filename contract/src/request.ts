@@ -12,6 +12,22 @@ export type RequestClue = 'email_matches' | 'pack_bought' | 'topup_paid';
 /** What speaks against it. */
 export type RequestDoubt = 'email_differs' | 'bib_unknown' | 'no_pack';
 
+/** What an approval did. Each gives the photo the bib; `tagged` sells nothing. */
+export type ApprovalOutcome = 'tagged' | 'sold' | 'added_to_pack';
+
+/** A way by which a decision goes out: to the runner, or as a webhook. */
+export type RequestNotice = 'mail' | 'website';
+
+/** A photo is sold only to a runner who has paid. */
+export function outcomeOfApproving(
+  kind: RequestKind,
+  paid: { pack: boolean; topup: boolean },
+): ApprovalOutcome {
+  if (kind !== 'add_to_pack') return 'tagged';
+  if (paid.pack) return 'added_to_pack';
+  return paid.topup ? 'sold' : 'tagged';
+}
+
 /** The reply of `POST /requests/{id}/approve` and `/reject`. It never holds the runner's email. */
 export interface RunnerRequest {
   id: string;
@@ -30,6 +46,12 @@ export interface RunnerRequest {
   approvable: boolean;
   /** The pack that an approval added the photo to. */
   packOrderId: string | null;
+  /** Null unless it is approved. */
+  outcome: ApprovalOutcome | null;
+  /** The reader decided it, in this very session. */
+  decidedHere: boolean;
+  /** The ways by which its decision went out. */
+  notices: RequestNotice[];
 }
 
 /** `GET /requests/{id}`, in any state. */

@@ -28,6 +28,22 @@ function booksIn(eventId: string, userId: string, role?: Role): Books {
   );
 }
 
+const follows = (owner: string, photographerId?: string) =>
+  owner === TEAM || owner === photographerId;
+
+/** A teammate's photo that goes online raises no alert, but its bibs are news to every member. */
+function entryFor(
+  books: Books,
+  entry: LiveEntry,
+  { photographers }: Subjects,
+): LiveEntry {
+  const { type, eventId, id } = entry;
+  return type === 'online' &&
+    !follows(books.ownerIn(eventId), photographers.get(id))
+    ? { ...entry, type: 'change', topic: 'photo' }
+    : entry;
+}
+
 /** Who may see each entry, and as what. */
 @Injectable()
 export class LiveAudience {
@@ -60,10 +76,11 @@ export class LiveAudience {
       for (const userId of users) {
         if (!isListening(userId)) continue;
         const books = booksIn(eventId, userId, roles.get(userId));
-        const data = this.seenBy(books, entry, subjects);
+        const seen = entryFor(books, entry, subjects);
+        const data = this.seenBy(books, seen, subjects);
         if (!data) continue;
         if (!mail.has(userId)) mail.set(userId, []);
-        mail.get(userId)!.push({ seq, type, data } as LiveEvent);
+        mail.get(userId)!.push({ seq, type: seen.type, data } as LiveEvent);
       }
     }
     return mail;
@@ -75,8 +92,6 @@ export class LiveAudience {
     subjects: Subjects,
   ): LiveData[LiveType] | undefined {
     const owner = books.ownerIn(eventId);
-    const follows = (photographerId?: string) =>
-      owner === TEAM || owner === photographerId;
     const subject = { id, eventId, createdAt: toInstant(at) };
     switch (type) {
       case 'sale':
@@ -87,12 +102,11 @@ export class LiveAudience {
       }
       case 'bravo': {
         const bravo = subjects.bravos.get(id);
-        if (!bravo || !follows(bravo.photographerId)) return undefined;
+        if (!bravo || !follows(owner, bravo.photographerId)) return undefined;
         const applause = subjects.applause.get(bravo.photoId) ?? [];
         return { ...this.feed.toBravoItem(bravo), applause };
       }
       case 'online':
-        return follows(subjects.photographers.get(id)) ? subject : undefined;
       case 'request':
         return subject;
       case 'change':

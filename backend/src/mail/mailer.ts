@@ -28,6 +28,8 @@ const QUEUE = {
 
 @Injectable()
 export class Mailer {
+  /** False when mail is only written to a folder. */
+  readonly sends: boolean;
   private readonly queue: Queue<QueuedMail>;
 
   constructor(
@@ -37,9 +39,12 @@ export class Mailer {
   ) {
     if (SMTP_URL && !MAIL_FROM)
       throw new OperatorError('Bad setting: SMTP_URL needs a MAIL_FROM');
+    this.sends = !!SMTP_URL;
     const folder = resolve(DATA_DIR, 'mail');
     if (!SMTP_URL)
-      log.info(`SMTP_URL is not set: mail is written to ${folder}, not sent`);
+      log.info(
+        `SMTP_URL is not set: mail is written to ${folder}, not sent. Set SMTP_URL and MAIL_FROM to send it`,
+      );
     const deliver = SMTP_URL ? bySmtp(SMTP_URL) : toFolder(folder);
     const from = MAIL_FROM ?? 'no-reply@localhost';
     const domain = /@([^@>]+)>?$/.exec(from)![1];

@@ -15,6 +15,7 @@ import {
   type HeldPhoto,
   PhotoSalesService,
 } from '../photos/photo-sales.service';
+import { RequestPayments } from '../requests/request-payments';
 import { Settings } from '../settings/settings';
 import type { PutOrderDto } from './dto/put-order.dto';
 import { OrderEntity } from './order.entity';
@@ -26,6 +27,7 @@ export class OrderIntakeService {
     private readonly ledger: LedgerService,
     private readonly buyers: BuyerCount,
     private readonly photoSales: PhotoSalesService,
+    private readonly requests: RequestPayments,
     private readonly live: LiveLog,
     private readonly settings: Settings,
     private readonly clock: Clock,
@@ -39,6 +41,7 @@ export class OrderIntakeService {
         if (!stored) throw unknownReference('eventId', order.eventId);
         return requireSame('Order', comparable(stored), comparable(order));
       }
+      await this.requests.ordered(order);
       const photos = await this.photoSales.hold(order.eventId, order.photoIds);
       requireAll('photoIds', order.photoIds, photos);
       const lines = toLines(order, await this.earners(order, photos));

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { PhotosModule } from '../photos/photos.module';
+import { RequestsModule } from '../requests/requests.module';
 import { OrderDetailService } from './order-detail.service';
 import { OrderIntakeService } from './order-intake.service';
 import { OrderEntity, RefundEntity } from './order.entity';
@@ -11,6 +12,7 @@ import { RefundIntakeService } from './refund-intake.service';
   imports: [
     MikroOrmModule.forFeature([OrderEntity, RefundEntity]),
     PhotosModule,
+    RequestsModule,
   ],
   controllers: [OrdersController],
   providers: [OrderDetailService, OrderIntakeService, RefundIntakeService],

@@ -14,6 +14,7 @@ import { readAmount, readCreatedAt, requireCurrency } from '../ledger/amounts';
 import { TEAM } from '../ledger/books';
 import { LedgerService } from '../ledger/ledger.service';
 import { LiveLog } from '../live/live-log';
+import { RequestPayments } from '../requests/request-payments';
 import { Settings } from '../settings/settings';
 import type { PutRefundDto } from './dto/put-order.dto';
 import { OrderEntity, RefundEntity } from './order.entity';
@@ -25,6 +26,7 @@ export class RefundIntakeService {
   constructor(
     private readonly db: Database,
     private readonly ledger: LedgerService,
+    private readonly requests: RequestPayments,
     private readonly live: LiveLog,
     private readonly settings: Settings,
     private readonly clock: Clock,
@@ -82,6 +84,7 @@ export class RefundIntakeService {
         lines,
       });
       this.live.publish('refund', order.eventId, id);
+      await this.requests.refunded(order);
     });
   }
 

@@ -8,11 +8,17 @@ import {
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
+import type { Viewer } from '../access/access.decorator';
 import { notFound } from '../common/api-error';
 import { toPage } from '../common/to-page';
 import { Database } from '../database/database';
 import { PhotoReader } from '../photos/photo-reader';
-import { APPROVABLE, PACK_ORDER_ID, TOPUP_IS_PAID } from './request-rules';
+import {
+  APPROVABLE,
+  CLAIM,
+  PACK_ORDER_ID,
+  TOPUP_IS_PAID,
+} from './request-rules';
 
 const PAGE_SIZE = 30;
 const BIB_PHOTOS = 30;
@@ -48,19 +54,20 @@ export class RequestReader {
     private readonly photos: PhotoReader,
   ) {}
 
-  pending(userId: string, cursor?: string): Promise<RequestPage> {
+  pending(viewer: Viewer, cursor?: string): Promise<RequestPage> {
     const [at, id] = cursor?.split('~') ?? [];
     const older = cursor
       ? sql`(created_at, id) < (${new Date(Number(at))}, ${id})`
       : sql`true`;
     const perEvent = (select: Sql, rest: Sql = sql``) => sql`
       members m, lateral (select ${select} from requests where event_id = m.event_id and state = 'pending' ${rest}) found
-      where m.user_id = ${userId}`;
+      where m.user_id = ${viewer.id}`;
     const newest = sql`order by created_at desc, id desc limit ${PAGE_SIZE + 1}`;
     return this.db.snapshot(async () => {
       const [requests, nextCursor] = toPage(
         await this.list(
           sql`select found.* from ${perEvent(sql`*`, sql`and ${older} ${newest}`)} ${newest}`,
+          viewer,
         ),
         PAGE_SIZE,
         (last) => `${Date.parse(last.createdAt)}~${last.id}`,
@@ -72,17 +79,18 @@ export class RequestReader {
     });
   }
 
-  async get(id: string): Promise<RunnerRequest> {
+  async get(id: string, viewer: Viewer): Promise<RunnerRequest> {
     const [request] = await this.list(
       sql`select * from requests where id = ${id}`,
+      viewer,
     );
     if (!request) throw notFound('request');
     return request;
   }
 
-  detail(id: string): Promise<RequestDetail> {
+  detail(id: string, viewer: Viewer): Promise<RequestDetail> {
     return this.db.snapshot(async () => {
-      const request = await this.get(id);
+      const request = await this.get(id, viewer);
       const others = await this.db.rows<{ id: string }>(sql`
         select id from photos
         where bib_keys(event_id, bibs) @> bib_keys(${request.eventId}, ${[request.bib]})
@@ -100,10 +108,14 @@ export class RequestReader {
   }
 
   /** `requests` selects whole rows of `requests`. */
-  private async list(requests: Sql): Promise<RunnerRequest[]> {
+  private async list(
+    requests: Sql,
+    { sessionId }: Viewer,
+  ): Promise<RunnerRequest[]> {
     // `limit 1` keeps each look-up on its index, whatever the planner believes of the tables.
     const rows = await this.db.rows<Row>(sql`
-      select r.id, r.event_id as "eventId", r.photo_id as "photoId", r.bib, r.kind, r.state, r.created_at as at,
+      select ${CLAIM}, r.state, r.created_at as at, r.outcome, r.notices,
+        r.decided_in_session is not distinct from ${sessionId} as "decidedHere",
         r.pack_order_id as "packOrderId", ${CLUES} as clues, ${DOUBTS} as doubts, ${APPROVABLE} as approvable,
         (select min(id) from faces where photo_id = r.photo_id having count(*) = 1) as "faceId"
       from (${requests}) r

@@ -2,7 +2,10 @@ import sql from 'sql-template-tag';
 
 // Each of these is about a request `r` and its photo `p`.
 
-const NOT_REFUNDED = sql`
+export const CLAIM = sql`r.id, r.event_id as "eventId", r.photo_id as "photoId", r.bib, r.kind`;
+
+/** Of an order `o`. */
+export const NOT_REFUNDED = sql`
   coalesce((select sum(net) from refunds where order_id = o.id) < o.gross - o.commission - o.fees, true)`;
 
 /** The bib's latest pack that still stands, or null. */

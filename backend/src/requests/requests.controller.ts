@@ -23,13 +23,16 @@ export class RequestsController {
     @Query() { cursor }: RequestPageQueryDto,
     @CurrentViewer() viewer: Viewer,
   ): Promise<RequestPage> {
-    return this.reader.pending(viewer.id, cursor);
+    return this.reader.pending(viewer, cursor);
   }
 
   @Get(':id')
   @Access('request')
-  detail(@Param() { id }: IdParams): Promise<RequestDetail> {
-    return this.reader.detail(id);
+  detail(
+    @Param() { id }: IdParams,
+    @CurrentViewer() viewer: Viewer,
+  ): Promise<RequestDetail> {
+    return this.reader.detail(id, viewer);
   }
 
   @Post(':id/approve')
@@ -39,7 +42,7 @@ export class RequestsController {
     @Param() { id }: IdParams,
     @CurrentViewer() viewer: Viewer,
   ): Promise<RunnerRequest> {
-    return this.decisions.decide(id, 'approved', viewer.id);
+    return this.decisions.decide(id, 'approved', viewer);
   }
 
   @Post(':id/reject')
@@ -49,6 +52,6 @@ export class RequestsController {
     @Param() { id }: IdParams,
     @CurrentViewer() viewer: Viewer,
   ): Promise<RunnerRequest> {
-    return this.decisions.decide(id, 'rejected', viewer.id);
+    return this.decisions.decide(id, 'rejected', viewer);
   }
 }

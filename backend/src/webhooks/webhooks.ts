@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 import { Clock } from '../common/clock';
 import { isDemoId } from '../common/demo-ids';
+import { log } from '../common/log';
 import { Jobs, type Queue } from '../jobs/jobs';
 import { Secrets } from '../settings/secrets';
 import { WebhookSettings } from './webhook-settings';
@@ -26,7 +27,12 @@ export class Webhooks {
     jobs: Jobs,
     private readonly clock: Clock,
   ) {
-    if (!WEBHOOK_URL) return;
+    if (!WEBHOOK_URL) {
+      log.info(
+        'WEBHOOK_URL is not set: set it to tell the website of changes made in the app',
+      );
+      return;
+    }
     const signer = new Webhook(
       WEBHOOK_SECRET ?? secrets.text('webhook-secret'),
     );
@@ -41,6 +47,10 @@ export class Webhooks {
     this.queue = jobs.define<Delivery>('webhook', options, (delivery) =>
       deliver(WEBHOOK_URL, signer, delivery),
     );
+  }
+
+  get sends(): boolean {
+    return !!this.queue;
   }
 
   /** Queued with the open transaction, which it needs. The demo's events tell nobody. */

@@ -12,19 +12,24 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useT } from '../i18n/locale';
-import { toFailure } from '../services/failure';
 import {
   fetchPendingRequests,
   fetchRequest,
+  isLate,
   sendDecision,
 } from '../services/request-service';
+import type { LiveTopic } from '../services/query-cache';
 import { showFailure, showToast } from '../stores/toast.store';
+import { describeDecision } from '../utils/request-words';
 
 export const REQUESTS_KEY = ['requests'];
 const PENDING_KEY = [...REQUESTS_KEY, 'pending'];
 const detailKey = (id: string) => [...REQUESTS_KEY, 'detail', id];
 
 type Pages = InfiniteData<RequestPage>;
+
+// An order or a refund that moves a clue comes as `request`, and a start list as `event`.
+const CLUE_TOPICS: LiveTopic[] = ['request', 'event'];
 
 // The tab's badge keeps this mounted, so it does not follow every sale and photo.
 const PENDING = {
@@ -33,7 +38,7 @@ const PENDING = {
     fetchPendingRequests(pageParam ?? undefined),
   initialPageParam: null,
   getNextPageParam: (page: RequestPage) => page.nextCursor,
-  meta: { staleOn: ['request' as const] },
+  meta: { staleOn: CLUE_TOPICS },
 };
 
 const requestsOf = ({ pages }: Pages) => pages.flatMap((page) => page.requests);
@@ -49,10 +54,7 @@ export const useRequest = (id: string, eventId?: string) =>
   useQuery({
     queryKey: detailKey(id),
     queryFn: () => fetchRequest(id),
-    meta: {
-      eventId,
-      staleOn: ['request', 'photo', 'online', 'sale', 'refund'],
-    },
+    meta: { eventId, staleOn: [...CLUE_TOPICS, 'photo', 'online'] },
   });
 
 function without(id: string, data: Pages): Pages {
@@ -81,7 +83,12 @@ export function useDecision({ id }: RunnerRequest, onHandled?: () => void) {
   const mutation = useMutation({
     mutationFn: (decision: RequestDecision) => sendDecision(id, decision),
     onSuccess: async (decided, decision) => {
-      showToast(t(`requests.told.${decision}`));
+      const words = describeDecision(decided, t);
+      showToast(
+        decided.state === decision
+          ? words
+          : `${t('requests.earlier')} ${words}`,
+      );
       await leaveList();
       client.setQueryData<RequestDetail>(
         detailKey(id),
@@ -106,5 +113,3 @@ export function useDecision({ id }: RunnerRequest, onHandled?: () => void) {
       }),
   };
 }
-
-const isLate = (error: unknown) => toFailure(error).code === 'already_handled';

@@ -35,7 +35,7 @@ export function RequestsScreen({
     [navigation],
   );
 
-  // Sales and start lists change the clues.
+  // The stream may be down, and the clues out of date.
   useFocusEffect(
     useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
   );

@@ -4,6 +4,7 @@ import type {
   RequestPage,
   RunnerRequest,
 } from '@event-photo-sales/contract';
+import { toFailure } from './failure';
 import { http } from './http';
 
 const ACTIONS = { approved: 'approve', rejected: 'reject' };
@@ -16,8 +17,21 @@ export const fetchPendingRequests = async (
 export const fetchRequest = async (id: string): Promise<RequestDetail> =>
   (await http.get<RequestDetail>(`/requests/${id}`)).data;
 
-export const sendDecision = async (
+export const isLate = (error: unknown): boolean =>
+  toFailure(error).code === 'already_handled';
+
+/** If this phone had decided already, and the reply was lost, that decision is returned. */
+export async function sendDecision(
   id: string,
   decision: RequestDecision,
-): Promise<RunnerRequest> =>
-  (await http.post<RunnerRequest>(`/requests/${id}/${ACTIONS[decision]}`)).data;
+): Promise<RunnerRequest> {
+  try {
+    const path = `/requests/${id}/${ACTIONS[decision]}`;
+    return (await http.post<RunnerRequest>(path)).data;
+  } catch (error) {
+    if (!isLate(error)) throw error;
+    const handled = await fetchRequest(id).catch(() => undefined);
+    if (handled?.decidedHere) return handled;
+    throw error;
+  }
+}

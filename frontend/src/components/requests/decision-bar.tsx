@@ -1,21 +1,17 @@
 import type { RunnerRequest } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useDecision } from '../../hooks/request-queries';
 import { useT } from '../../i18n/locale';
 import { useConnection } from '../../stores/connection.store';
 import { space, useColors } from '../../styles/theme';
+import { effectOf } from '../../utils/request-words';
 import { PillButton } from '../common/pill-button';
 import { QuietText } from '../common/quiet-text';
+import { DecisionStatus } from './decision-status';
 
 interface DecisionBarProps {
   request: RunnerRequest;
   onHandled?: () => void;
-}
-
-function effectOf({ approvable, photo, kind }: RunnerRequest) {
-  if (!approvable) return 'blocked';
-  return photo.status === 'deleted' ? 'restores' : kind;
 }
 
 /** Approve and Reject while the request is pending, and then its outcome. */
@@ -26,11 +22,11 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
   const { sending, decide } = useDecision(request, onHandled);
   const { state, bib } = request;
   if (state !== 'pending')
-    return (
-      <Text role="status" variant="titleMedium" style={styles.outcome}>
-        {t(`requests.state.${state}`)}
-      </Text>
-    );
+    return <DecisionStatus request={request} state={state} />;
+  const effect = effectOf(request);
+  const approve = t(
+    effect === 'unpaid' ? 'requests.approveUnpaid' : 'requests.approve',
+  );
   const waiting = !online || !!sending;
   return (
     <>
@@ -53,14 +49,14 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
           style={styles.button}
           loading={sending === 'approved'}
           disabled={waiting || !request.approvable}
-          accessibilityLabel={t('requests.approve')}
+          accessibilityLabel={approve}
           onPress={() => decide('approved')}
         >
-          {t('requests.approve')}
+          {approve}
         </PillButton>
       </View>
       <QuietText variant="bodySmall" style={styles.effect}>
-        {t(`requests.effect.${online ? effectOf(request) : 'offline'}`, {
+        {t(`requests.effect.${online ? effect : 'offline'}`, {
           bib,
         })}
       </QuietText>
@@ -72,5 +68,4 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
   effect: { textAlign: 'center' },
-  outcome: { textAlign: 'center', paddingVertical: space.sm },
 });

@@ -28,22 +28,37 @@ export const requests = defineMessages(
     bibPhotosFailed: 'Not loaded. Try again',
     deleted: 'Photo deleted',
     effect: {
-      thats_me: 'Approving tags this photo with bib %{bib}.',
-      add_to_pack: 'Approving adds this photo to the pack, and marks it sold.',
+      tagged: 'Approving tags this photo with bib %{bib}.',
+      unpaid:
+        'No pack or paid top-up: approving only tags this photo with bib %{bib}, and does not sell it.',
+      sold: 'The top-up is paid: approving marks this photo sold.',
+      added_to_pack:
+        'Approving adds this photo to the pack, and marks it sold.',
       restores: 'The runner has paid: approving brings this photo back.',
       blocked: 'Its photo was deleted, so this request can only be rejected.',
       offline: 'Deciding needs a connection.',
     },
     approve: 'Approve',
+    approveUnpaid: 'Approve: bib only',
     reject: 'Reject',
-    told: {
-      approved: 'Approved. The runner will be told.',
-      rejected: 'Rejected. The runner will be told.',
+    done: {
+      tagged: 'Approved: the photo has bib %{bib}.',
+      unpaid: 'Approved: the photo has bib %{bib}, and nothing was sold.',
+      sold: 'Approved: the photo is sold to the runner.',
+      added_to_pack: 'Approved: the photo is in the runner’s pack.',
+      rejected: 'Rejected.',
     },
-    state: {
-      approved: 'Approved',
-      rejected: 'Rejected',
-      resolved_by_staff: 'Already handled by staff',
+    told: {
+      both: 'The runner will get an email, and the website will be told.',
+      mail: 'The runner will get an email.',
+      website: 'The website will be told. This server sends no email.',
+      nobody: 'The runner is not told: this server sends no email.',
+    },
+    earlier: 'Your earlier decision stands.',
+    elsewhere: {
+      approved: 'It was approved by a teammate, or on another device.',
+      rejected: 'It was rejected by a teammate, or on another device.',
+      resolved_by_staff: 'The platform’s staff decided it.',
     },
     next: 'Next request',
     face: {
@@ -101,23 +116,41 @@ export const requests = defineMessages(
     bibPhotosFailed: 'Non chargées. Réessayer',
     deleted: 'Photo supprimée',
     effect: {
-      thats_me: 'Accepter attribue le dossard %{bib} à cette photo.',
-      add_to_pack: 'Accepter ajoute cette photo au pack et la marque vendue.',
+      tagged: 'Accepter attribue le dossard %{bib} à cette photo.',
+      unpaid:
+        'Ni pack ni complément payé\u00a0: accepter attribue le dossard %{bib} à cette photo, sans la vendre.',
+      sold: 'Le complément est payé\u00a0: accepter marque cette photo vendue.',
+      added_to_pack: 'Accepter ajoute cette photo au pack et la marque vendue.',
       restores: 'Le coureur a payé\u00a0: accepter rétablit cette photo.',
       blocked:
         'Sa photo a été supprimée\u00a0: cette demande ne peut être que refusée.',
       offline: 'Il faut une connexion pour décider.',
     },
     approve: 'Accepter',
+    approveUnpaid: 'Accepter sans vendre',
     reject: 'Refuser',
-    told: {
-      approved: 'Acceptée. Le coureur sera prévenu.',
-      rejected: 'Refusée. Le coureur sera prévenu.',
+    done: {
+      tagged: 'Acceptée\u00a0: la photo porte le dossard %{bib}.',
+      unpaid:
+        'Acceptée\u00a0: la photo porte le dossard %{bib}, et rien n’a été vendu.',
+      sold: 'Acceptée\u00a0: la photo est vendue au coureur.',
+      added_to_pack: 'Acceptée\u00a0: la photo est dans le pack du coureur.',
+      rejected: 'Refusée.',
     },
-    state: {
-      approved: 'Acceptée',
-      rejected: 'Refusée',
-      resolved_by_staff: 'Déjà traitée par la plateforme',
+    told: {
+      both: 'Le coureur recevra un e-mail, et le site sera prévenu.',
+      mail: 'Le coureur recevra un e-mail.',
+      website: 'Le site sera prévenu. Ce serveur n’envoie pas d’e-mail.',
+      nobody:
+        'Le coureur n’est pas prévenu\u00a0: ce serveur n’envoie pas d’e-mail.',
+    },
+    earlier: 'Votre première décision est maintenue.',
+    elsewhere: {
+      approved:
+        'Elle a été acceptée par un coéquipier, ou sur un autre appareil.',
+      rejected:
+        'Elle a été refusée par un coéquipier, ou sur un autre appareil.',
+      resolved_by_staff: 'La plateforme s’en est chargée.',
     },
     next: 'Demande suivante',
     face: {
