@@ -1,3 +1,4 @@
+import requestDeciders from '../src/database/migrations/014-request-deciders';
 import { ok } from './support/clients';
 import { PACK, useRequestApi } from './support/request-api';
 
@@ -119,4 +120,23 @@ describe('a payment that comes after the approval', () => {
       expect((await made.mails()).at(-1)).not.toContain('you can buy it');
     }
   });
+});
+
+test('approvals stored by 0.1.0 keep what their runners were told', async () => {
+  const { id, approve, reject, claim, read, pack } = await asked();
+  const kind = 'add_to_pack';
+  const ids = [id, await claim({ kind, bib: 7 }), await claim()];
+  await pack();
+  for (const each of ids) await ok(approve(each));
+  const rejected = await claim({ kind });
+  await ok(reject(rejected));
+  await api.db.execute(`
+    alter table requests drop decided_by, drop decided_in_session, drop outcome, drop notices;
+    ${requestDeciders}`);
+  expect(await Promise.all([...ids, rejected].map(read))).toMatchObject(
+    ['added_to_pack', 'sold', 'tagged', null].map((outcome) => ({
+      outcome,
+      decidedHere: false,
+    })),
+  );
 });
