@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { PhotoFiles } from '../src/photos/photo-files';
-import { PhotoTagsService } from '../src/photos/photo-tags.service';
 import { Settings } from '../src/settings/settings';
 import { BibReadingService } from '../src/vision/bib-reading.service';
 import { ModelProcess } from '../src/vision/model-process';
@@ -89,15 +88,15 @@ describe('reading bibs', () => {
     expect((await online(app, id)).bibs).toEqual([412]);
   });
 
-  it('never overwrites a tag set by hand during the reading', async () => {
+  it('obeys a correction made during the reading', async () => {
     const { app, eventId } = await api.race();
     const held = holdModels(api);
-    const { id } = await upload(app, eventId, await bibPhoto([412]));
+    const { id } = await upload(app, eventId, await bibPhoto([412, 7093]));
     await held.reached;
-    await api.get(PhotoTagsService).replace(id, [9]);
+    await ok(app.patch(`/photos/${id}/bibs`, { add: [9], remove: [412] }));
     held.release();
     expect(await online(app, id)).toMatchObject({
-      bibs: [9],
+      bibs: [9, 7093],
       tagSource: 'hand',
     });
   });

@@ -1,13 +1,8 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { extract } from 'tar';
 import { spawnApi } from './support/api-process';
 import { ok, sha256 } from './support/clients';
-import { runCommand } from './support/command-line';
-import { createSandbox } from './support/sandbox';
-
-// Each folder holds what a release stored, and what it answered from it. Never rewrite one.
-const FIXTURES = join(__dirname, 'fixtures');
+import { FIXTURES, RELEASED_FORMS } from './support/released';
 
 async function expectWhole(release, env) {
   const { replies, photos } = JSON.parse(
@@ -32,22 +27,8 @@ async function expectWhole(release, env) {
 }
 
 describe.each(readdirSync(FIXTURES))('release %s', (release) => {
-  test('its data folder opens whole', async () => {
-    const { env, remove } = await createSandbox({ embedded: true });
-    rmSync(join(env.DATA_DIR, 'database'), { recursive: true, force: true });
-    await extract({
-      file: join(FIXTURES, release, 'data.tar.br'),
-      cwd: env.DATA_DIR,
-      preserveOwner: false,
-    });
-    await expectWhole(release, env).finally(remove);
-  });
-
-  test('its backup restores whole', async () => {
-    const { env, remove } = await createSandbox();
-    expect(
-      await runCommand(['restore', join(FIXTURES, release, 'backup.tar')], env),
-    ).toMatchObject({ code: 0 });
+  test.each(RELEASED_FORMS)('its %s opens whole', async (_, open) => {
+    const { env, remove } = await open(release);
     await expectWhole(release, env).finally(remove);
   });
 });

@@ -39,9 +39,24 @@ export interface DeletionOutcome {
   forbidden: string[];
 }
 
+/** `PUT /photos/{id}/bibs`: the whole list. */
 export interface BibCorrection {
   bibs: number[];
 }
+
+/** `PATCH /photos/{id}/bibs`. Bibs that it does not name stay as they are. */
+export interface BibChanges {
+  add?: number[];
+  remove?: number[];
+}
+
+export const bibChanges = (
+  from: number[],
+  to: number[],
+): Required<BibChanges> => ({
+  add: to.filter((bib) => !from.includes(bib)),
+  remove: from.filter((bib) => !to.includes(bib)),
+});
 
 export const MAX_PHOTOS_PER_DELETION = 500;
 export const MAX_BIBS_PER_PHOTO = 200;

@@ -73,6 +73,7 @@ export class EventIntakeService {
       await this.db.run(sql`
         insert into runners (event_id, bib, people)
         select ${eventId}, * from jsonb_to_recordset(${JSON.stringify(rows)}) as (bib integer, people jsonb)`);
+      await this.vision.startListSaved(eventId);
       this.live.changed('event', eventId);
     });
     return rows.length;

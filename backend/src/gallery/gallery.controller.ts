@@ -10,6 +10,7 @@ import {
   Get,
   HttpCode,
   Param,
+  Patch,
   Post,
   Put,
   Query,
@@ -21,6 +22,7 @@ import {
 } from '../access/access.decorator';
 import { IdParams } from '../common/id-params.dto';
 import {
+  BibChangesDto,
   BibCorrectionDto,
   GalleryQueryDto,
   PhotoSelectionDto,
@@ -62,6 +64,16 @@ export class GalleryController {
     @CurrentMembership() editor: Membership,
   ): Promise<Photo> {
     return this.editing.deleteOne(editor, id);
+  }
+
+  @Patch('photos/:id/bibs')
+  @Access('photo')
+  changeBibs(
+    @Param() { id }: IdParams,
+    @Body() changes: BibChangesDto,
+    @CurrentMembership() editor: Membership,
+  ): Promise<Photo> {
+    return this.editing.correctBibs(editor, id, changes);
   }
 
   @Put('photos/:id/bibs')

@@ -1,4 +1,5 @@
 import {
+  type BibChanges,
   type DeletionOutcome,
   mayEditPhoto,
   type Photo,
@@ -6,7 +7,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import type { Membership } from '../access/access.decorator';
-import { ApiError, notFound, requireAll } from '../common/api-error';
+import { ApiError, requireAll } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { LiveLog } from '../live/live-log';
@@ -44,10 +45,10 @@ export class PhotoEditingService {
   async correctBibs(
     editor: Membership,
     id: string,
-    bibs: number[],
+    wanted: BibChanges | number[],
   ): Promise<Photo> {
     if (!mayEditPhoto(editor, await this.reader.get(id))) throw notYours();
-    if (!(await this.tags.replace(id, bibs)).length) throw notFound('photo');
+    await this.tags.correct(id, wanted);
     return this.reader.get(id);
   }
 

@@ -20,6 +20,8 @@ type Handler<Data> = (
 export interface Queue<Data> {
   /** Stored with the open transaction, which it needs. */
   send(data: Data, options?: PgBoss.SendOptions): Promise<void>;
+  /** The same for many jobs, in one statement. */
+  sendAll(all: Data[]): Promise<void>;
 }
 
 export const createBoss = (
@@ -102,6 +104,14 @@ export class Jobs implements OnModuleDestroy {
       send: async (data, sendOptions = {}) => {
         this.db.afterCommit(wake);
         await this.boss.send(name, data, { ...sendOptions, db: preparing });
+      },
+      sendAll: async (all) => {
+        if (!all.length) return;
+        this.db.afterCommit(wake);
+        await this.boss.insert(
+          all.map((data) => ({ name, data })),
+          { db: preparing },
+        );
       },
     };
   }

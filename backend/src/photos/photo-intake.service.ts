@@ -12,6 +12,7 @@ import { LiveLog } from '../live/live-log';
 import { VisionTriggers } from '../vision/vision-triggers';
 import { PhotoFiles, type StoredFile } from './photo-files';
 import { PHOTO_COLUMNS, PhotoReader } from './photo-reader';
+import { PhotoTagsService } from './photo-tags.service';
 
 interface Upload {
   eventId: string;
@@ -32,6 +33,7 @@ export class PhotoIntakeService {
     private readonly db: Database,
     private readonly files: PhotoFiles,
     private readonly reader: PhotoReader,
+    private readonly tags: PhotoTagsService,
     private readonly live: LiveLog,
     private readonly vision: VisionTriggers,
     private readonly clock: Clock,
@@ -108,11 +110,20 @@ export class PhotoIntakeService {
   ): Promise<Photo> {
     const [stored] = await this.reader.read(prepared`
       insert into photos as p
-        (id, event_id, photographer_id, sha256, file_key, width, height, bibs, tag_source, status, created_at, number)
+        (id, event_id, photographer_id, sha256, file_key, width, height, status, created_at, number)
       values (${id}, ${eventId}, ${photographerId}, ${sha256}, ${fileKey}, ${width}, ${height},
-        ${bibs ?? []}, ${bibs?.length ? 'ai' : null}, ${bibs ? 'online' : 'processing'}, ${new Date(this.clock.now())},
+        ${bibs ? 'online' : 'processing'}, ${new Date(this.clock.now())},
         coalesce(${number}, (select number + 1 from photos where event_id = ${eventId} order by photos.number desc limit 1), 1))
       returning ${PHOTO_COLUMNS}`);
-    return stored!;
+    if (!bibs?.length) return stored!;
+    await this.tags.record(
+      bibs.map((bib) => ({
+        photoId: id,
+        bib,
+        source: 'website',
+        verdict: 'present',
+      })),
+    );
+    return this.reader.get(id);
   }
 }

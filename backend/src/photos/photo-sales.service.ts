@@ -38,7 +38,7 @@ export class PhotoSalesService {
         status = case when status = 'deleted' and not purged then 'online' else status end
       where id = any(${photos.map((photo) => photo.id)}) and not sold`);
     for (const { id, eventId } of photos.filter((photo) => photo.deleted)) {
-      await this.vision.photoStored(id);
+      await this.vision.photoRestored(id);
       await this.webhooks.send('photo.restored', { eventId, photoId: id });
       this.live.changed('photo', eventId, id);
     }

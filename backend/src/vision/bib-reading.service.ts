@@ -4,11 +4,13 @@ import { Database } from '../database/database';
 import { prepared } from '../database/prepared';
 import { Jobs, type Queue } from '../jobs/jobs';
 import { LiveLog } from '../live/live-log';
+import type { TaggedPhoto } from '../photos/bib-rule';
 import { PhotoFiles } from '../photos/photo-files';
+import { PhotoTagsService } from '../photos/photo-tags.service';
 import { Webhooks } from '../webhooks/webhooks';
-import { chooseBibs } from './choose-bibs';
 import { ModelProcess } from './model-process';
 import type { BibRead } from './vision-tasks';
+import { readerMarks } from './weigh-reads';
 
 interface Reading {
   photoId: string;
@@ -23,6 +25,7 @@ export class BibReadingService implements OnApplicationBootstrap {
     private readonly db: Database,
     private readonly files: PhotoFiles,
     private readonly models: ModelProcess,
+    private readonly tags: PhotoTagsService,
     private readonly live: LiveLog,
     private readonly webhooks: Webhooks,
     jobs: Jobs,
@@ -87,43 +90,19 @@ export class BibReadingService implements OnApplicationBootstrap {
         where id = ${photoId} and status <> 'deleted' for no key update`);
       if (!photo) return;
       const { eventId, status } = photo;
-      const tagged = reads && (await this.tag(photoId, eventId, reads));
-      if (status === 'online' && !tagged) return;
+      const tagged = reads ? await this.tag(photoId, reads) : [];
+      if (status === 'online') return this.tags.announce(tagged);
       const stored = await this.db.row<{ bibs: number[] }>(sql`
         update photos set status = 'online' where id = ${photoId} returning bibs`);
-      const data = { eventId, photoId, ...stored };
-      if (status === 'processing') {
-        await this.webhooks.send('photo.online', data);
-        this.live.publish('online', eventId, photoId);
-      } else {
-        await this.webhooks.send('photo.tagged', data);
-        this.live.changed('photo', eventId, photoId);
-      }
+      await this.webhooks.send('photo.online', { eventId, photoId, ...stored });
+      this.live.publish('online', eventId, photoId);
     });
   }
 
-  /** Whether the photo gained bibs. */
-  private async tag(
-    photoId: string,
-    eventId: string,
-    reads: BibRead[],
-  ): Promise<boolean> {
-    if (
-      !(await this.db.run(
-        sql`delete from unread_photos where photo_id = ${photoId}`,
-      ))
-    )
-      return false;
-    const startList = await this.db.row<{ bibs: number[] }>(sql`
-      select array(
-        select bib from runners
-        where event_id = ${eventId} and bib = any(${reads.map(({ digits }) => Number(digits))})
-      ) as bibs
-      from events where id = ${eventId} and runner_count > 0`);
-    const bibs = chooseBibs(reads, startList?.bibs);
-    if (!bibs.length) return false;
-    return !!(await this.db.run(sql`
-      update photos set bibs = ${bibs}, tag_source = 'ai'
-      where id = ${photoId} and tag_source is distinct from 'hand'`));
+  private async tag(photoId: string, reads: BibRead[]): Promise<TaggedPhoto[]> {
+    const unread = await this.db.run(
+      sql`delete from unread_photos where photo_id = ${photoId}`,
+    );
+    return unread ? this.tags.record(readerMarks(photoId, reads)) : [];
   }
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AnalysisService } from './analysis.service';
 import { BibReadingService } from './bib-reading.service';
+import { BibRereadingService } from './bib-rereading.service';
 import { FaceIndexService } from './face-index.service';
 import { FaceMatchService } from './face-match.service';
 import { ModelProcess } from './model-process';
@@ -13,6 +14,7 @@ import { VisionController } from './vision.controller';
     ModelProcess,
     AnalysisService,
     BibReadingService,
+    BibRereadingService,
     FaceIndexService,
     FaceMatchService,
     VisionTriggers,

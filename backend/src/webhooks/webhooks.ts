@@ -54,17 +54,24 @@ export class Webhooks {
   }
 
   /** Queued with the open transaction, which it needs. The demo's events tell nobody. */
-  async send<Data extends { eventId: string }>(
+  send<Data extends { eventId: string }>(
     type: string,
     data: Data,
   ): Promise<void> {
-    if (isDemoId(data.eventId)) return;
-    const body = JSON.stringify({
-      type,
-      timestamp: toInstant(this.clock.now()),
-      data,
-    });
-    await this.queue?.send({ id: `msg_${randomUUID()}`, body });
+    return this.sendAll(type, [data]);
+  }
+
+  /** One webhook for each. */
+  async sendAll(type: string, all: { eventId: string }[]): Promise<void> {
+    const timestamp = toInstant(this.clock.now());
+    await this.queue?.sendAll(
+      all
+        .filter(({ eventId }) => !isDemoId(eventId))
+        .map((data) => ({
+          id: `msg_${randomUUID()}`,
+          body: JSON.stringify({ type, timestamp, data }),
+        })),
+    );
   }
 }
 

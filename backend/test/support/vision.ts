@@ -67,3 +67,10 @@ export const portrait = async (who: 0 | 1) =>
     .extract({ left: [100, 600][who], top: 100, width: 500, height: 1300 })
     .jpeg()
     .toBuffer();
+
+export const putStartList = (api, eventId, bibs) =>
+  ok(
+    api.website.put(`/website/events/${eventId}/runners`, {
+      runners: bibs.map((bib) => ({ bib })),
+    }),
+  );

@@ -1,4 +1,5 @@
 import {
+  type BibChanges,
   type BibCorrection,
   type GalleryQuery,
   MAX_BIB,
@@ -40,6 +41,13 @@ export class PhotoSelectionDto implements PhotoSelection {
 
 export class BibCorrectionDto implements BibCorrection {
   @IntegerField(0, MAX_BIB, { list: MAX_BIBS_PER_PHOTO }) bibs!: number[];
+}
+
+export class BibChangesDto implements BibChanges {
+  @IntegerField(0, MAX_BIB, { list: MAX_BIBS_PER_PHOTO, optional: true })
+  add?: number[];
+  @IntegerField(0, MAX_BIB, { list: MAX_BIBS_PER_PHOTO, optional: true })
+  remove?: number[];
 }
 
 export class PutLikeDto {
