@@ -111,3 +111,48 @@ test('the viewer corrects bibs and deletes', async ({ page, api }) => {
   await expect(page.getByText('1 photo deleted.')).toBeVisible();
   expect((await ok(app.get(`/events/${eventId}`))).photoCount).toBe(1);
 });
+
+test('Correct bibs saves only what the user changed', async ({ page, api }) => {
+  const { app, eventId, photoId } = await openGrid(page, api, 1);
+  const stored = () => ok(app.get(`/photos/${photoId}`));
+  const claim = async (bib) => {
+    const id = await api.website.request(eventId, photoId, { bib });
+    await ok(app.post(`/requests/${id}/approve`));
+  };
+  await button(page, 'Photo 1,').click();
+  await button(page, 'Correct bibs').click();
+  await button(page, 'Remove bib 412').click();
+  await button(page, 'Put bib 412 back').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  expect(await stored()).toMatchObject({ bibs: [412], tagSource: 'ai' });
+
+  await button(page, 'Correct bibs').click();
+  await button(page, 'Remove bib 412').click();
+  await claim(9);
+  await expect(page.getByText('Bibs 412, 9')).toBeAttached();
+  await page.getByLabel('Bib number').fill('7');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Bibs 9, 7')).toBeVisible();
+  expect(await stored()).toMatchObject({ bibs: [9, 7], tagSource: 'hand' });
+});
+
+test('a photo of a pack shows all its bibs', async ({ page, api }) => {
+  const bibs = [1208, 4127, 7093, 15816, 2290, 3341];
+  const { eventId, userId } = await openGrid(page, api, 1);
+  await api.website.photo(eventId, userId, { bibs: bibs.join() });
+  const caption = button(page, `Photo 2, bibs ${bibs.join(', ')}`).getByText(
+    `#2 · ${bibs.join(', ')}`,
+  );
+  await expect(caption).toBeInViewport({ ratio: 1 });
+  expect(
+    await caption.evaluate((text) => text.scrollWidth - text.clientWidth),
+  ).toBe(0);
+  await caption.click();
+  await expect(page.getByText(`Bibs ${bibs.join(', ')}`)).toBeInViewport();
+  await button(page, 'Correct bibs').click();
+  for (const bib of bibs)
+    await expect(button(page, `Remove bib ${bib}`)).toBeInViewport({
+      ratio: 0.99,
+    });
+});

@@ -1,4 +1,5 @@
 import {
+  type BibChanges,
   type GalleryPage,
   MINUTE_MS,
   type Photo,
@@ -91,7 +92,7 @@ export function useCorrectBibs({ id, eventId }: Photo) {
   const client = useQueryClient();
   const editGallery = useGalleryEdit(eventId);
   return useMutation({
-    mutationFn: (bibs: number[]) => saveBibs(id, bibs),
+    mutationFn: (changes: BibChanges) => saveBibs(id, changes),
     onSuccess: async (saved) => {
       await client.cancelQueries({ queryKey: photoKey(id) });
       client.setQueryData(photoKey(id), saved);

@@ -1,4 +1,5 @@
 import type {
+  BibChanges,
   DeletionOutcome,
   GalleryPage,
   GalleryQuery,
@@ -24,6 +25,6 @@ export const deletePhotos = async (
 
 export const saveBibs = async (
   photoId: string,
-  bibs: number[],
+  changes: BibChanges,
 ): Promise<Photo> =>
-  (await http.put<Photo>(`/photos/${photoId}/bibs`, { bibs })).data;
+  (await http.patch<Photo>(`/photos/${photoId}/bibs`, changes)).data;

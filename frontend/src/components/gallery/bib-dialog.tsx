@@ -1,14 +1,14 @@
-import type { Photo } from '@event-photo-sales/contract';
+import { bibChanges, type Photo } from '@event-photo-sales/contract';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Dialog, HelperText, Portal, TextInput } from 'react-native-paper';
 import { useCorrectBibs } from '../../hooks/gallery-queries';
 import { useT } from '../../i18n/locale';
 import { describeFailure } from '../../services/failure';
-import { space, TOUCH_TARGET } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { ModalView } from '../common/modal-view';
 import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
+import { BibPills } from './bib-pills';
 import { numberField } from './number-field';
 
 interface BibDialogProps {
@@ -20,12 +20,22 @@ interface BibDialogProps {
 export function BibDialog({ photo, onClose }: BibDialogProps) {
   const t = useT();
   const correction = useCorrectBibs(photo);
-  const [bibs, setBibs] = useState(photo.bibs);
+  // Changes are measured from the bibs as they were shown, whatever the photo has gained since.
+  const [opened] = useState(photo.bibs);
+  const [listed, setListed] = useState(opened);
+  const [kept, setKept] = useState(opened);
   const [digits, setDigits] = useState('');
-  const withTyped = digits ? [...new Set([...bibs, Number(digits)])] : bibs;
+  const withTyped = (bibs: number[]) =>
+    digits ? [...new Set([...bibs, Number(digits)])] : bibs;
   const add = () => {
-    setBibs(withTyped);
+    setListed(withTyped(listed));
+    setKept(withTyped(kept));
     setDigits('');
+  };
+  const save = () => {
+    const changes = bibChanges(opened, withTyped(kept));
+    if (!changes.add.length && !changes.remove.length) onClose();
+    else correction.mutate(changes, { onSuccess: onClose });
   };
   return (
     <Portal>
@@ -41,24 +51,6 @@ export function BibDialog({ photo, onClose }: BibDialogProps) {
             {t('gallery.correct')}
           </Dialog.Title>
           <Dialog.Content style={styles.content}>
-            <ScrollView
-              horizontal
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.bibs}
-            >
-              {bibs.map((bib) => (
-                <PillButton
-                  key={bib}
-                  mode="contained-tonal"
-                  icon="close"
-                  accessibilityLabel={t('gallery.removeBib', { bib })}
-                  onPress={() => setBibs(bibs.filter((other) => other !== bib))}
-                >
-                  {String(bib)}
-                </PillButton>
-              ))}
-              {!bibs.length && <QuietText>{t('gallery.noBib')}</QuietText>}
-            </ScrollView>
             <TextInput
               {...numberField(digits, setDigits)}
               mode="outlined"
@@ -74,6 +66,8 @@ export function BibDialog({ photo, onClose }: BibDialogProps) {
                 />
               }
             />
+            {/* Under the field, which so holds still when they take a new row. */}
+            <BibPills listed={listed} kept={kept} onChange={setKept} />
             {correction.error && (
               <HelperText type="error" role="alert" padding="none">
                 {describeFailure(correction.error, t)}
@@ -85,9 +79,7 @@ export function BibDialog({ photo, onClose }: BibDialogProps) {
             <PillButton
               loading={correction.isPending}
               disabled={correction.isPending}
-              onPress={() =>
-                correction.mutate(withTyped, { onSuccess: onClose })
-              }
+              onPress={save}
             >
               {t('common.save')}
             </PillButton>
@@ -109,5 +101,4 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: 0 },
   content: { gap: space.sm, paddingBottom: space.sm },
-  bibs: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: space.xs },
 });

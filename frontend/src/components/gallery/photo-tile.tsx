@@ -7,6 +7,8 @@ import { Icon } from '../common/icon';
 import { PhotoImage } from '../common/photo-image';
 
 export const TILE_MARGIN = 2;
+/** As many as fit on a tile. It counts the rest, which the viewer shows. */
+const TILE_BIBS = 8;
 
 interface PhotoTileProps {
   photo: Photo;
@@ -33,6 +35,8 @@ export function PhotoTile({
       : waiting,
     sold && t('gallery.sold'),
   ];
+  const more = bibs.length > TILE_BIBS ? ` +${bibs.length - TILE_BIBS}` : '';
+  const shown = bibs.slice(0, TILE_BIBS).join(', ') + more;
   const onScrim = { color: colors.onPhoto, backgroundColor: colors.photoScrim };
   return (
     <Pressable
@@ -77,12 +81,8 @@ export function PhotoTile({
           </Text>
         )}
       </View>
-      <Text
-        variant="labelMedium"
-        numberOfLines={1}
-        style={[styles.caption, onScrim]}
-      >
-        {[`#${number}`, bibs.join(', ') || waiting].filter(Boolean).join(' · ')}
+      <Text variant="labelMedium" style={[styles.caption, onScrim]}>
+        {[`#${number}`, shown || waiting].filter(Boolean).join(' · ')}
       </Text>
     </Pressable>
   );

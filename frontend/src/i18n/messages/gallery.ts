@@ -55,6 +55,7 @@ export const gallery = defineMessages(
     bibField: 'Bib number',
     addBib: 'Add this bib',
     removeBib: 'Remove bib %{bib}',
+    restoreBib: 'Put bib %{bib} back',
   },
   {
     search: 'Dossard ou numéro de photo',
@@ -114,5 +115,6 @@ export const gallery = defineMessages(
     bibField: 'Numéro de dossard',
     addBib: 'Ajouter ce dossard',
     removeBib: 'Retirer le dossard %{bib}',
+    restoreBib: 'Remettre le dossard %{bib}',
   },
 );
