@@ -1,6 +1,6 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ok, PASSWORD } from './support/clients';
+import { clientFor, ok, PASSWORD } from './support/clients';
 import { runCommand } from './support/command-line';
 import { useApi } from './support/test-api';
 
@@ -60,6 +60,41 @@ test('an operator sets up a race with no website', async () => {
   ]);
 });
 
+test('an import says what it used and left out, and a useless file wipes nothing', async () => {
+  await run(`add-event relay ${EVENT} --organizer lea`);
+  const key = readFileSync(join(api.dataDir, 'secrets/website-key'), 'utf8');
+  const stored = () =>
+    ok(clientFor(api.url, key.trim()).get('/website/events/relay/runners'));
+  const runners = [
+    { bib: 87 },
+    { bib: 412, email: 'a@example.com' },
+    { bib: 412, email: 'b@example.com' },
+  ];
+  const list = save(
+    'relay.csv',
+    'No.,Assigned Bib,Leg1,Leg2\n1,412,a@example.com,b@example.com\n2,,,\n3,87,,',
+  );
+  expect(
+    await run(
+      `import-runners relay ${list} --email-column Leg1 --email-column 4`,
+    ),
+  ).toEqual({
+    code: 0,
+    stdout:
+      'Bibs are from "Assigned Bib" (column 2), and emails from "Leg1" (column 3) and "Leg2" (column 4).\n' +
+      'Start list of relay saved. Runners: 2, with an email: 1 (2 emails, as some bibs have several)\n',
+    stderr: 'warning: 1 row has no bib. Left out: line 3.\n',
+  });
+  expect(await stored()).toEqual({ runners });
+
+  const early = save('early.csv', 'No.,Name,Bib\n1,Ana,\n2,Ben,TBD');
+  expect(await run(`import-runners relay ${early}`)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('the start list stays as it was'),
+  });
+  expect(await stored()).toEqual({ runners });
+});
+
 test('a fault is one line that names it', async () => {
   const faults = [
     ['add-user ben --email ben --name Ben', 'email must be an email address'],
@@ -68,12 +103,12 @@ test('a fault is one line that names it', async () => {
       'members.userId: "ghost" is unknown',
     ],
     [
-      `import-runners cretes ${save('bad.csv', 'bib\n1\ntwo')}`,
-      'Row 3: bib "two" is not a whole number',
+      `import-runners cretes ${save('bad.csv', 'bib,bib\n1,2')}`,
+      '"bib" (column 1) and "bib" (column 2) fit equally well. Choose with --bib-column, by heading or by number.',
     ],
     [
       'import-runners cretes missing.csv',
-      "ENOENT: no such file or directory, open 'missing.csv'",
+      "ENOENT: no such file or directory, stat 'missing.csv'",
     ],
   ];
   for (const [line, message] of faults)

@@ -65,9 +65,13 @@ callingApi(
 )
   .option(
     '--bib-column <heading>',
-    'the column of bibs, when its heading is unusual',
+    'the column of bibs, by its heading or its number from 1 (default: the one that fits best)',
   )
-  .option('--email-column <heading>', 'the column of emails, likewise')
+  .option(
+    '--email-column <heading>',
+    'the column of emails, likewise; repeat it for several',
+    (name, earlier: string[] = []) => [...earlier, name],
+  )
   .action(async (eventId, file, options) =>
     (await website()).importRunners(eventId, file, options),
   );

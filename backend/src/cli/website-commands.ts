@@ -1,5 +1,5 @@
 import type { Locale, Visibility } from '@event-photo-sales/contract';
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { OperatorError } from '../common/operator-error';
 import type { PutEventDto } from '../events/dto/put-event.dto';
 import type { PutUserDto } from '../users/dto/put-user.dto';
@@ -72,6 +72,8 @@ export async function addEvent(
   console.log(`Event ${id} saved. Members: ${members.length}`);
 }
 
+const MAX_LIST_MEGABYTES = 100;
+
 export async function importRunners(
   eventId: string,
   file: string,
@@ -79,10 +81,28 @@ export async function importRunners(
 ): Promise<void> {
   // Its email check loads the API's validation, which the other commands do without.
   const { readStartList } = await import('./start-list');
-  const runners = readStartList(await readFile(file), options);
-  console.error(`Sending ${runners.length} runners…`);
-  await putAsWebsite(['events', eventId, 'runners'], { runners }, options);
+  if ((await stat(file)).size > MAX_LIST_MEGABYTES * 1e6)
+    throw new OperatorError(
+      `${file} is over ${MAX_LIST_MEGABYTES} MB. Take out the columns that are not needed.`,
+    );
+  const { runners, source, warnings } = readStartList(
+    await readFile(file),
+    options,
+  );
+  console.log(source);
+  for (const warning of warnings) console.error(`warning: ${warning}`);
+  const { runnerCount } = await putAsWebsite<{ runnerCount: number }>(
+    ['events', eventId, 'runners'],
+    { runners },
+    options,
+  );
+  const emailed = runners.filter((runner) => runner.email);
+  const bibCount = new Set(emailed.map((runner) => runner.bib)).size;
+  const shared =
+    emailed.length > bibCount
+      ? ` (${emailed.length} emails, as some bibs have several)`
+      : '';
   console.log(
-    `Start list of ${eventId} saved. Runners: ${runners.length}, with an email: ${runners.filter((runner) => runner.email).length}`,
+    `Start list of ${eventId} saved. Runners: ${runnerCount}, with an email: ${bibCount}${shared}`,
   );
 }
