@@ -78,7 +78,7 @@ describe('a course', () => {
   test.each([
     ['no track or route', { gpx: '<gpx><wpt lat="1" lon="2"/></gpx>' }],
     ['not valid XML', { gpx: gpxFile(two).slice(0, -20) }],
-    ['line 2: a trkpt needs a lat', { gpx: gpxFile([north(0), ['', 6]]) }],
+    ['line 2: a trkpt needs a lat', { gpx: gpxFile([north(0), [91, 6]]) }],
     [
       'entity',
       {

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { readFile } from 'node:fs/promises';
 import { OperatorError } from '../common/operator-error';
+import { otherFormatFault } from '../scouting/gpx/other-format';
 import { type ApiOptions, putAsWebsite } from './website-client';
 
 interface CourseOptions extends ApiOptions {
@@ -9,6 +10,7 @@ interface CourseOptions extends ApiOptions {
   pace: string;
   fastest?: string;
   slowest?: string;
+  track?: string[];
 }
 
 function readPace(option: string, text?: string): number | undefined {
@@ -35,7 +37,11 @@ async function importCourse(
     fastestPaceMinPerKm: readPace('fastest', options.fastest),
     slowestPaceMinPerKm: readPace('slowest', options.slowest),
     gpx: await readFile(file, 'utf8'),
+    track: options.track,
   };
+  // Sent as JSON, a binary file may grow past the API's limit, and be refused for its size instead.
+  const fault = otherFormatFault(course.gpx);
+  if (fault) throw new OperatorError(fault);
   console.error(`Sending ${file}…`);
   const { lengthKm } = await putAsWebsite<{ lengthKm: number }>(
     ['events', eventId, 'courses', options.id],
@@ -57,5 +63,10 @@ export function declareCourseImport(command: Command): void {
     .option('--fastest <min/km>', "the fastest runner's pace")
     .option('--slowest <min/km>', "the slowest runner's pace")
     .option('--id <course-id>', 'tells several courses apart', 'main')
+    .option(
+      '--track <name>',
+      'the track to use, by name or number; repeat it to join several',
+      (track, earlier: string[] = []) => [...earlier, track],
+    )
     .action(importCourse);
 }

@@ -4,8 +4,9 @@ import sql from 'sql-template-tag';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { PutCourseDto } from './dto/course.dto';
+import { hasFix } from './gpx/points';
+import { readGpx } from './gpx/read-gpx';
 import { PlanChanges } from './plan-changes';
-import { readGpx } from './read-gpx';
 import { thinLine } from './thin-line';
 
 const MAX_COURSES = 30;
@@ -13,10 +14,16 @@ const MAX_LENGTH_KM = 5_000;
 
 const invalid = (message: string) => new ApiError('invalid', message);
 
-async function pointsOf({ gpx, polyline }: PutCourseDto): Promise<LatLng[]> {
-  if (gpx !== undefined && !polyline) return readGpx(gpx);
-  if (polyline && gpx === undefined) return polyline;
-  throw invalid('Send either gpx or polyline');
+async function pointsOf({
+  gpx,
+  polyline,
+  track,
+}: PutCourseDto): Promise<LatLng[]> {
+  if (gpx !== undefined && !polyline) return readGpx(gpx, [track ?? []].flat());
+  if (!polyline || gpx !== undefined)
+    throw invalid('Send either gpx or polyline');
+  if (track !== undefined) throw invalid('track goes with gpx, not polyline');
+  return polyline.filter(hasFix);
 }
 
 /** The maps, the bounds and the pass times would all go the long way round the Earth. */
