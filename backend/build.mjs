@@ -39,6 +39,7 @@ await build({
   packages: 'external',
   alias: {
     '@event-photo-sales/contract': '../contract/src/index.ts',
+    '@event-photo-sales/contract/camera': '../contract/src/camera/index.ts',
     ...Object.fromEntries(contractPackages),
   },
   plugins: [

@@ -1,14 +1,12 @@
+import { withProfile } from '@event-photo-sales/contract/camera';
 import { LRUCache } from 'lru-cache';
 import { createHash } from 'node:crypto';
 import sharp, { type Metadata } from 'sharp';
 
 const LEVELS = [16, 64, 128, 192, 240];
-const PROFILE_MARKER = Buffer.from([0xff, 0xe2]);
-/** Then the part's number, and how many there are. */
-const PROFILE_HEADER = Buffer.from('ICC_PROFILE\0\x01\x01');
 
 /** A small JPEG of every mix of those levels, under that profile. */
-async function colourChart(icc: Buffer): Promise<Buffer> {
+async function colourChart(icc: Buffer): Promise<Uint8Array> {
   const colours = LEVELS.flatMap((red) =>
     LEVELS.flatMap((green) => LEVELS.flatMap((blue) => [red, green, blue])),
   );
@@ -17,16 +15,7 @@ async function colourChart(icc: Buffer): Promise<Buffer> {
   })
     .jpeg({ quality: 100, chromaSubsampling: '4:4:4' })
     .toBuffer();
-  const length = Buffer.alloc(2);
-  length.writeUInt16BE(length.length + PROFILE_HEADER.length + icc.length);
-  return Buffer.concat([
-    chart.subarray(0, 2),
-    PROFILE_MARKER,
-    length,
-    PROFILE_HEADER,
-    icc,
-    chart.subarray(2),
-  ]);
+  return withProfile(chart, icc);
 }
 
 async function changesNoColour(icc: Buffer): Promise<boolean> {

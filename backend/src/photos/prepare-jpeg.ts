@@ -1,3 +1,7 @@
+import {
+  lacksCameraProfile,
+  withCameraProfile,
+} from '@event-photo-sales/contract/camera';
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
@@ -13,6 +17,7 @@ const MAX_PROGRESSIVE_MEGAPIXELS = 64;
 const decoding = pLimit(DECODERS);
 const progressiveDecoding = pLimit(1);
 const THUMBNAIL_SHORT_EDGE = 360;
+const EXIF_HEADER = 'Exif\0\0';
 
 // Each file is read once, and a cached one could not be deleted on Windows.
 sharp.cache(false);
@@ -43,6 +48,22 @@ export async function inspect(source: string | Buffer): Promise<Metadata> {
   return metadata;
 }
 
+const bytesOf = async (source: string | Buffer) =>
+  typeof source === 'string' ? readFile(source) : source;
+
+/** Asks the EXIF block first, so that other large files are not read into memory. */
+async function profiledCopy(
+  source: string | Buffer,
+  { exif, icc, space }: Metadata,
+): Promise<Uint8Array | undefined> {
+  return exif &&
+    !icc &&
+    space === 'srgb' &&
+    lacksCameraProfile(exif.subarray(EXIF_HEADER.length))
+    ? withCameraProfile(await bytesOf(source))
+    : undefined;
+}
+
 /** What the app has prepared is spared a second compression. */
 async function asItIs(
   source: string | Buffer,
@@ -56,8 +77,7 @@ async function asItIs(
     !(await isSrgb(metadata))
   )
     return undefined;
-  const jpeg = typeof source === 'string' ? await readFile(source) : source;
-  return bareJpeg(jpeg, settings.PHOTO_QUALITY);
+  return bareJpeg(await bytesOf(source), settings.PHOTO_QUALITY);
 }
 
 /** Upright, in sRGB, within the platform's size and quality, and without metadata. */
@@ -67,8 +87,10 @@ export async function prepareJpeg(
 ): Promise<PreparedJpeg> {
   const metadata = await inspect(source);
   const edge = settings.PHOTO_LONG_EDGE;
-  const fit = await asItIs(source, metadata, settings);
-  const open = () => sharp(source, { autoOrient: true, failOn: 'truncated' });
+  const profiled = await profiledCopy(source, metadata);
+  const fit = profiled ? undefined : await asItIs(source, metadata, settings);
+  const open = () =>
+    sharp(profiled ?? source, { autoOrient: true, failOn: 'truncated' });
   const render = (image: Sharp, quality: number) => {
     const run = () =>
       decoding(() =>

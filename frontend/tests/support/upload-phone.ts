@@ -100,7 +100,7 @@ class Entry {
 export const fileSystem = {
   File: Entry,
   Directory: Entry,
-  Paths: { document: 'file:///documents' },
+  Paths: { document: 'file:///documents', cache: 'file:///cache' },
 };
 
 export const crypto = {

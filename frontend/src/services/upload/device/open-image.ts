@@ -1,8 +1,11 @@
+import { withCameraProfile } from '@event-photo-sales/contract/camera';
+import { File, Paths } from 'expo-file-system';
 import {
   ImageManipulator,
   type ImageManipulatorContext,
   SaveFormat,
 } from 'expo-image-manipulator';
+import { newId } from '../../../utils/new-id';
 import type { OpenImage } from './device.types';
 import { moveToShelf, shelved } from './shelf';
 
@@ -10,8 +13,22 @@ import { moveToShelf, shelved } from './shelf';
 const render = (context: ImageManipulatorContext) =>
   context.renderAsync().finally(() => context.release());
 
+/** The manipulator opens files only, and the original must keep its bytes. */
+async function decode(original: File) {
+  const profiled = withCameraProfile(await original.bytes());
+  if (!profiled) return render(ImageManipulator.manipulate(original.uri));
+  const copy = new File(Paths.cache, `${newId()}.jpg`);
+  try {
+    copy.create();
+    copy.write(profiled);
+    return await render(ImageManipulator.manipulate(copy.uri));
+  } finally {
+    if (copy.exists) copy.delete();
+  }
+}
+
 export async function openImage(source: string): Promise<OpenImage> {
-  const image = await render(ImageManipulator.manipulate(shelved(source).uri));
+  const image = await decode(shelved(source));
   return {
     width: image.width,
     height: image.height,

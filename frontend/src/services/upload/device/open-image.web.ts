@@ -1,3 +1,4 @@
+import { withCameraProfile } from '@event-photo-sales/contract/camera';
 import type { JpegOrder, OpenImage } from './device.types';
 import { shelve, shelved } from './shelf.web';
 
@@ -30,7 +31,9 @@ function draw(
 
 /** Not expo-image-manipulator, whose browser version resamples in script and encodes a PNG of each step. */
 export async function openImage(source: string): Promise<OpenImage> {
-  const image = await createImageBitmap(await shelved(source));
+  const file = await shelved(source);
+  const profiled = withCameraProfile(new Uint8Array(await file.arrayBuffer()));
+  const image = await createImageBitmap(profiled ? new Blob([profiled]) : file);
   return {
     width: image.width,
     height: image.height,
