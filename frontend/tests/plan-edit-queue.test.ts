@@ -1,6 +1,7 @@
 import {
   addSpotEdit,
   moveSpotEdit,
+  swapRoundsEdit,
   withEdits,
 } from '@event-photo-sales/contract';
 import { QueryClient } from '@tanstack/react-query';
@@ -182,6 +183,21 @@ test("one's own edits in a row are no conflict; overwriting another's is", async
   expect(toast()).toBe(
     'Someone else also changed Bridge. Your change replaced theirs.',
   );
+});
+
+test('a queued swap keeps what a teammate changed meanwhile: the order, a name, a place', async () => {
+  goOffline();
+  const mine = { assigneeId: race.lea, day: FIRST_DAY };
+  await edit(swapRoundsEdit(shown(), mine, { day: SECOND_DAY }));
+  const changed = { order: 3, name: 'Old bridge', ...placeAt(3) };
+  await ok(race.putSpot('Bridge', 3, changed));
+  goOnline();
+  await drained();
+  expect(await race.spot('Old bridge')).toMatchObject({
+    ...changed,
+    day: SECOND_DAY,
+  });
+  expect(toast()).toBeUndefined();
 });
 
 test('a refused edit is undone with a message, and the next still goes', async () => {

@@ -10,7 +10,7 @@ export interface NewSpot extends Omit<PlacedSpot, 'eventId' | 'assigneeId'> {
 /** Gives a spot to another person or day. What it leaves out stays as it is. */
 export interface SpotMove {
   id: string;
-  order: number;
+  order?: number;
   day?: Day;
   assigneeId?: string;
   /** What the editor saw, to tell when someone else's change is overwritten. */
@@ -38,7 +38,7 @@ export const movedSpot = <Moved extends PlacedSpot>(
   { order, day, assigneeId }: SpotMove,
 ): Moved => ({
   ...spot,
-  order,
+  order: order ?? spot.order,
   day: day ?? spot.day,
   assigneeId: assigneeId ?? spot.assigneeId,
 });
@@ -48,7 +48,6 @@ type Destination = Pick<SpotMove, 'day' | 'assigneeId'>;
 const moveOf = (spot: Spot, to: Destination): SpotMove => ({
   ...to,
   id: spot.id,
-  order: spot.order,
   seenDay: spot.day,
   seenAssigneeId: spot.assigneeId ?? undefined,
 });

@@ -34,7 +34,7 @@ class NewSpotDto extends PointDto implements NewSpot {
 
 class SpotMoveDto implements SpotMove {
   @WebsiteIdField() id!: string;
-  @OrderField() order!: number;
+  @OrderField(true) order?: number;
   @DayField({ optional: true }) day?: string;
   @WebsiteIdField({ optional: true }) assigneeId?: string;
   @DayField() seenDay!: string;
