@@ -22,6 +22,11 @@ export function GalleryCard({ event }: GalleryCardProps) {
   const t = useT();
   const change = useSetVisibility(event.id);
   const address = fullAddress(event.galleryUrl);
+  // Sent again, the value on show would undo a change that this phone has yet to hear of.
+  const choose = (visibility: RaceEvent['visibility']) => {
+    if (!change.isPending && visibility !== event.visibility)
+      change.mutate(visibility);
+  };
   const share = async () => {
     if ((await shareLink(event.name, address)) === 'copied')
       showToast(t('events.linkCopied'));
@@ -38,7 +43,7 @@ export function GalleryCard({ event }: GalleryCardProps) {
               key={visibility}
               label={t(`events.visibility.${visibility}`)}
               selected={visibility === event.visibility}
-              onPress={() => change.isPending || change.mutate(visibility)}
+              onPress={() => choose(visibility)}
             />
           ))}
           {change.isPending && (
