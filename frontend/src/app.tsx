@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './components/common/icon';
+import { TapGuard } from './components/common/tap-guard';
 import { ToastHost } from './components/common/toast-host';
 import { useLaunch } from './hooks/use-launch';
 import { usePageLanguage } from './hooks/use-page-language';
@@ -42,15 +43,17 @@ export function App() {
       style={[styles.fill, { backgroundColor: theme.colors.background }]}
     >
       <SafeAreaProvider>
-        <PaperProvider theme={theme} settings={paperSettings}>
-          <StatusBar style="auto" />
-          {ready && (
-            <ErrorBoundary key={userId} FallbackComponent={CrashScreen}>
-              {userId ? <SignedInApp userId={userId} /> : <SignInScreen />}
-            </ErrorBoundary>
-          )}
-          <ToastHost />
-        </PaperProvider>
+        <TapGuard>
+          <PaperProvider theme={theme} settings={paperSettings}>
+            <StatusBar style="auto" />
+            {ready && (
+              <ErrorBoundary key={userId} FallbackComponent={CrashScreen}>
+                {userId ? <SignedInApp userId={userId} /> : <SignInScreen />}
+              </ErrorBoundary>
+            )}
+            <ToastHost />
+          </PaperProvider>
+        </TapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

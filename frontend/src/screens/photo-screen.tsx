@@ -9,6 +9,7 @@ import { OfflineBanner } from '../components/common/offline-banner';
 import { PillButton } from '../components/common/pill-button';
 import { QuietText } from '../components/common/quiet-text';
 import { RoundButton } from '../components/common/round-button';
+import { ToastRoom } from '../components/common/toast-room';
 import { PhotoActions } from '../components/gallery/photo-actions';
 import { GalleryPosition } from '../components/photo-viewer/gallery-position';
 import { PhotoFacts } from '../components/photo-viewer/photo-facts';
@@ -95,6 +96,7 @@ export function PhotoScreen({ route, navigation }: StackProps<'Photo'>) {
           )}
         </View>
         <OfflineBanner updatedAt={dataUpdatedAt} />
+        <ToastRoom />
         <PhotoStage
           photoIds={ids}
           index={index}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../components/common/notice';
 import { PillButton } from '../components/common/pill-button';
 import { Screen } from '../components/common/screen';
+import { ToastRoom } from '../components/common/toast-room';
 import {
   GalleryFilters,
   type GalleryView,
@@ -94,6 +95,7 @@ export function PhotosScreen({ route, navigation }: StackProps<'Photos'>) {
           empty={empty}
         />
       </View>
+      <ToastRoom />
       {selected && (
         <SelectionBar
           eventId={eventId}

@@ -7,6 +7,7 @@ import { loadMore, MorePages } from '../components/common/more-pages';
 import { Notice } from '../components/common/notice';
 import { QueryState } from '../components/common/query-state';
 import { Screen } from '../components/common/screen';
+import { ToastRoom } from '../components/common/toast-room';
 import { OpenRequest } from '../components/requests/open-request';
 import { RequestRow } from '../components/requests/request-row';
 import {
@@ -79,6 +80,7 @@ export function RequestsScreen({
               />
             )}
           </QueryState>
+          <ToastRoom />
         </View>
         {requestId && (
           <OpenRequest

@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FailureNotice } from '../components/common/query-state';
 import { Screen } from '../components/common/screen';
+import { ToastRoom } from '../components/common/toast-room';
 import { OrderSheet } from '../components/orders/order-sheet';
 import { ApplauseStrip } from '../components/today/applause-strip';
 import { BreakdownSheet } from '../components/today/breakdown-sheet';
@@ -111,6 +112,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
           />
         </View>
       )}
+      {!isToday && <ToastRoom style={{ marginBottom: FLOATING_ROOM }} />}
       {!isToday && (
         <FloatingButton
           edge="bottom"

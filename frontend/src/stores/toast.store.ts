@@ -7,10 +7,33 @@ export const useToast = create<{ toast: { text: string } | null }>(() => ({
   toast: null,
 }));
 
-export const showToast = (text: string): void =>
+/**
+ * A list scrolled to its end shifts when a toast gives its room back. So after
+ * a scroll the toast outstays its time, until the next tap has landed.
+ */
+let stay: 'timed' | 'held' | 'overdue' = 'timed';
+
+export function showToast(text: string): void {
+  stay = stay !== 'timed' && useToast.getState().toast ? 'held' : 'timed';
   useToast.setState({ toast: { text } });
+}
 
 export function showFailure(error: unknown): void {
   if (toFailure(error).code !== 'cancelled')
     showToast(describeFailure(error, say));
+}
+
+export const dismissToast = (): void => useToast.setState({ toast: null });
+
+export function holdToast(): void {
+  if (stay === 'timed' && useToast.getState().toast) stay = 'held';
+}
+
+export function expireToast(): void {
+  if (stay === 'timed') dismissToast();
+  else stay = 'overdue';
+}
+
+export function releaseToast(): void {
+  if (stay === 'overdue') dismissToast();
 }

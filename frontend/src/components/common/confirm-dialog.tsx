@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal, Text } from 'react-native-paper';
 import { useT } from '../../i18n/locale';
 import { useColors } from '../../styles/theme';
 import { ModalView } from './modal-view';
 import { PillButton } from './pill-button';
+import { useToastHeadroom } from './toast';
 
 interface ConfirmDialogProps {
   title: string;
@@ -23,14 +24,21 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const t = useT();
   const colors = useColors();
+  const headroom = useToastHeadroom();
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={onCancel}
+        style={[styles.dialog, { marginVertical: headroom }]}
+      >
         <ModalView role="alertdialog" label={title} onEscape={onCancel}>
           <Dialog.Title style={styles.title}>{title}</Dialog.Title>
-          <Dialog.Content>
-            <Text variant="bodyMedium">{message}</Text>
-          </Dialog.Content>
+          <ScrollView>
+            <Dialog.Content>
+              <Text variant="bodyMedium">{message}</Text>
+            </Dialog.Content>
+          </ScrollView>
           <Dialog.Actions style={styles.actions}>
             <PillButton onPress={onCancel}>{t('common.cancel')}</PillButton>
             <PillButton textColor={colors.error} onPress={onConfirm}>
@@ -44,7 +52,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 420, alignSelf: 'center' },
+  dialog: { width: '88%', maxWidth: 420, alignSelf: 'center', flexShrink: 1 },
   title: { marginTop: 0 },
   actions: { flexWrap: 'wrap' },
 });

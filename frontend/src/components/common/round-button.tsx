@@ -1,14 +1,27 @@
 import { StyleSheet } from 'react-native';
 import { IconButton, type IconButtonProps } from 'react-native-paper';
+import { allowRepeat } from '../../stores/tap.store';
 import { TOUCH_TARGET } from '../../styles/theme';
 
 interface RoundButtonProps extends Omit<IconButtonProps, 'theme' | 'ref'> {
   accessibilityLabel: string;
 }
 
+/** Arrows step through days, weeks and photos: each tap counts, however quick. */
+const STEPS: unknown[] = ['chevron-left', 'chevron-right'];
+
 /** Paper's icon button, large enough for a thumb and never without a label. */
-export function RoundButton({ style, ...props }: RoundButtonProps) {
-  return <IconButton {...props} style={[styles.button, style]} />;
+export function RoundButton({ style, onPress, ...props }: RoundButtonProps) {
+  return (
+    <IconButton
+      {...props}
+      onPress={(event) => {
+        if (STEPS.includes(props.icon)) allowRepeat();
+        onPress?.(event);
+      }}
+      style={[styles.button, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

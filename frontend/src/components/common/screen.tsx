@@ -13,6 +13,7 @@ import {
 import { DemoBadge } from './demo-badge';
 import { OfflineBanner } from './offline-banner';
 import { RoundButton } from './round-button';
+import { ToastRoom } from './toast-room';
 
 interface ScreenProps {
   title: string;
@@ -29,7 +30,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** Every screen's frame: safe area, header and offline banner. Its content scrolls by itself. */
+/** Every screen's frame: safe area, header, offline banner and a toast's room. Its content scrolls by itself. */
 export function Screen({
   title,
   titleCover,
@@ -100,6 +101,7 @@ export function Screen({
       </View>
       <OfflineBanner updatedAt={updatedAt} />
       <View style={styles.fill}>{children}</View>
+      <ToastRoom kind="screen" />
     </SafeAreaView>
   );
 }

@@ -2,10 +2,11 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/locale';
@@ -18,6 +19,7 @@ import {
 import { ModalView } from './modal-view';
 import { QuietText } from './quiet-text';
 import { RoundButton } from './round-button';
+import { useToastHeadroom } from './toast';
 
 const MAX_WIDTH = 560;
 
@@ -31,6 +33,7 @@ interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const t = useT();
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -39,7 +42,16 @@ function Backdrop(props: BottomSheetBackdropProps) {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={t('common.close')}
-    />
+      pressBehavior="none"
+    >
+      {/* A press, unlike the backdrop's own gesture, goes through the double-tap guard. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={styles.fill}
+        onPress={() => close()}
+      />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -48,7 +60,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const t = useT();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const headroom = useToastHeadroom();
   const focused = useIsFocused();
 
   if (!focused) return null;
@@ -60,8 +73,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
         accessibilityRole="none"
         accessibilityLabel={null}
         onClose={onClose}
-        topInset={insets.top}
-        maxDynamicContentSize={height * 0.92}
+        topInset={insets.top + headroom}
         backdropComponent={Backdrop}
         style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
         backgroundStyle={[
@@ -107,6 +119,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

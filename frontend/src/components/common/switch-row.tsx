@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch, Text } from 'react-native-paper';
+import { isStrayChange } from '../../stores/tap.store';
 import { space, TOUCH_TARGET } from '../../styles/theme';
 import { QuietText } from './quiet-text';
 
@@ -37,7 +38,10 @@ export function SwitchRow({
         hitSlop={space.md}
         value={value}
         disabled={disabled}
-        onValueChange={onChange}
+        // A phone's switch takes its touches itself, past the guard.
+        onValueChange={(on) => {
+          if (!isStrayChange()) onChange(on);
+        }}
       />
     </View>
   );

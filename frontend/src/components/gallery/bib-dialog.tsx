@@ -8,6 +8,7 @@ import { describeFailure } from '../../services/failure';
 import { space } from '../../styles/theme';
 import { ModalView } from '../common/modal-view';
 import { PillButton } from '../common/pill-button';
+import { useToastHeadroom } from '../common/toast';
 import { BibPills } from './bib-pills';
 import { numberField } from './number-field';
 
@@ -19,6 +20,7 @@ interface BibDialogProps {
 /** One bib at a time, since a number pad has no comma. A tap outside loses nothing. */
 export function BibDialog({ photo, onClose }: BibDialogProps) {
   const t = useT();
+  const headroom = useToastHeadroom();
   const correction = useCorrectBibs(photo);
   // Changes are measured from the bibs as they were shown, whatever the photo has gained since.
   const [opened] = useState(photo.bibs);
@@ -44,7 +46,7 @@ export function BibDialog({ photo, onClose }: BibDialogProps) {
         dismissable={false}
         dismissableBackButton
         onDismiss={onClose}
-        style={styles.dialog}
+        style={[styles.dialog, { marginTop: headroom }]}
       >
         <ModalView label={t('gallery.correct')} onEscape={onClose}>
           <Dialog.Title style={styles.title}>
@@ -96,7 +98,6 @@ const styles = StyleSheet.create({
     width: '88%',
     maxWidth: 420,
     alignSelf: 'center',
-    marginTop: space.lg,
     marginBottom: 'auto',
   },
   title: { marginTop: 0 },

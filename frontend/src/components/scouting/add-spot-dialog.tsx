@@ -17,6 +17,7 @@ import { space } from '../../styles/theme';
 import { ModalView } from '../common/modal-view';
 import { PillButton } from '../common/pill-button';
 import { QuietText } from '../common/quiet-text';
+import { useToastHeadroom } from '../common/toast';
 import { ChoiceRow } from './choice-row';
 import { FormField } from './form-field';
 
@@ -28,6 +29,7 @@ interface AddSpotDialogProps {
 
 export function AddSpotDialog({ plan, draft, onClose }: AddSpotDialogProps) {
   const t = useT();
+  const headroom = useToastHeadroom();
   const words = usePlanWords(plan, draft.day);
   const { fields, faults, courses, course, ...form } = useNewSpot(plan, draft);
   const save = async () => (await form.save()) && onClose();
@@ -45,7 +47,7 @@ export function AddSpotDialog({ plan, draft, onClose }: AddSpotDialogProps) {
             visible
             dismissable={untouched}
             onDismiss={onClose}
-            style={styles.dialog}
+            style={[styles.dialog, { marginTop: headroom }]}
           >
             <ModalView
               label={t('scouting.add.title')}
@@ -118,6 +120,8 @@ const styles = StyleSheet.create({
     width: '92%',
     maxWidth: 420,
     maxHeight: '96%',
+    flexShrink: 1,
+    marginBottom: space.sm,
     alignSelf: 'center',
   },
   title: { marginTop: 0 },

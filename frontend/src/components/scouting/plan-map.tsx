@@ -15,6 +15,7 @@ import { useTwoPanes } from '../../hooks/use-two-panes';
 import { useT } from '../../i18n/locale';
 import { showToast } from '../../stores/toast.store';
 import { labelledSpots } from '../../utils/plan-markers';
+import { ToastRoom } from '../common/toast-room';
 import { RaceMap } from '../map/race-map';
 import { AddSpotDialog } from './add-spot-dialog';
 import { ChoiceRow } from './choice-row';
@@ -94,6 +95,7 @@ export function PlanMap({ plan }: PlanMapProps) {
             teammates={teammates}
             onPressSpot={pressMarker}
           />
+          <ToastRoom />
         </View>
       </View>
       {spot && <SpotSheet plan={plan} spot={spot} onClose={close} />}

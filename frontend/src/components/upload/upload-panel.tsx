@@ -17,6 +17,7 @@ import { showToast } from '../../stores/toast.store';
 import { space } from '../../styles/theme';
 import { Notice } from '../common/notice';
 import { Loading } from '../common/query-state';
+import { ToastRoom } from '../common/toast-room';
 import { statusOf } from './describe-item';
 import { EditSwitches } from './edit-switches';
 import { ListActions } from './list-actions';
@@ -110,6 +111,7 @@ export function UploadPanel({ queue, eventId, onSeePhotos }: UploadPanelProps) {
           />
         </View>
       </View>
+      <ToastRoom />
       {items.length > 0 && (
         <SendBar
           queue={queue}
