@@ -183,6 +183,12 @@ test('a toast has room under a list, beside the map and above a dialog', async (
   await restingBox(page.getByLabel(/^Spot 1:/).first());
   const refuseSharing = () => page.getByRole('switch').click();
   await refused(body, refuseSharing);
+  await refused(body, async () => {
+    await refuseSharing();
+    await button(page, 'My day').click();
+    await restingBox(button(page, 'Add a spot'));
+  });
+  await button(page, 'Back').click();
   const dialog = page.getByRole('dialog');
   await refused(dialog, async () => {
     await refuseSharing();

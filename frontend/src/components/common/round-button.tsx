@@ -7,8 +7,13 @@ interface RoundButtonProps extends Omit<IconButtonProps, 'theme' | 'ref'> {
   accessibilityLabel: string;
 }
 
-/** Arrows step through days, weeks and photos: each tap counts, however quick. */
-const STEPS: unknown[] = ['chevron-left', 'chevron-right'];
+/** Arrows step through days, photos and minutes: each tap counts, however quick. */
+const STEPS: unknown[] = [
+  'chevron-left',
+  'chevron-right',
+  'rewind-15',
+  'fast-forward-15',
+];
 
 /** Paper's icon button, large enough for a thumb and never without a label. */
 export function RoundButton({ style, onPress, ...props }: RoundButtonProps) {

@@ -8,6 +8,7 @@ import { useT } from '../../i18n/locale';
 import { space } from '../../styles/theme';
 import { Notice } from '../common/notice';
 import { PillButton } from '../common/pill-button';
+import { ToastRoom } from '../common/toast-room';
 import { AddSpotDialog } from './add-spot-dialog';
 import { ChoiceRow } from './choice-row';
 import { RoundStop } from './round-stop';
@@ -69,6 +70,7 @@ export function DayRound({ plan }: DayRoundProps) {
           />
         }
       />
+      <ToastRoom />
       <View style={styles.actions}>
         {(days.length > 1 || people.size > 1) && (
           <PillButton
