@@ -117,6 +117,8 @@ describe.each(RELEASED_FORMS)("photos in 0.1.0's %s", (form, open) => {
     expect(await tags()).toMatchObject({
       ...kept,
       late: 'ai 7093',
+      corrected: 'hand 88,5,7093',
+      emptied: 'hand 7093',
       claimed: 'hand 9,7093',
     });
 
@@ -126,8 +128,19 @@ describe.each(RELEASED_FORMS)("photos in 0.1.0's %s", (form, open) => {
       ...kept,
       late: 'ai 7093,412',
       sent: 'ai 9,7093,412',
+      corrected: 'hand 88,5,7093',
+      emptied: 'hand 7093',
       claimed: 'hand 9,7093,412',
     });
+  });
+
+  test("keep the website's bib, which the list of that time did not have", async () => {
+    await putStartList(api, 'cretes', [412]);
+    expect(await tags()).toMatchObject({
+      late: 'ai 412',
+      sent: 'ai 9,7093,412',
+    });
+    await putStartList(api, 'cretes', [412, 7093]);
   });
 
   test('are read once an order brings them back, if they were deleted', async () => {

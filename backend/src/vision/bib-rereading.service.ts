@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { logFailure } from '../common/log';
 import { Database } from '../database/database';
 import { Jobs, type Queue } from '../jobs/jobs';
+import type { BibMark } from '../photos/bib-rule';
 import { PhotoFiles } from '../photos/photo-files';
 import { PhotoTagsService } from '../photos/photo-tags.service';
 import { ModelProcess } from './model-process';
@@ -91,18 +92,44 @@ export class BibRereadingService implements OnApplicationBootstrap {
     await this.db.run(
       sql`select from photos where id = ${photoId} for no key update`,
     );
-    const stillDue = await this.db.run(
-      reads
-        ? sql`delete from photos_to_reread where photo_id = ${photoId}`
-        : sql`update photos_to_reread set failed = true where photo_id = ${photoId}`,
+    if (!reads) {
+      await this.db.run(
+        sql`update photos_to_reread set failed = true where photo_id = ${photoId}`,
+      );
+      return;
+    }
+    const due = await this.db.row<{ byHand: boolean }>(
+      sql`delete from photos_to_reread where photo_id = ${photoId} returning by_hand as "byHand"`,
     );
-    if (!stillDue || !reads) return;
+    if (!due) return;
     const marks = readerMarks(photoId, reads);
-    // A bib that the reader finds again was its own. Any other came from the website, and stays.
-    const found = marks.filter(({ verdict }) => verdict !== 'doubtful');
-    await this.db.run(sql`
-      delete from bib_marks
-      where photo_id = ${photoId} and source = 'inherited' and bib = any(${found.map(({ bib }) => bib)})`);
+    const given = await this.givenAtFirst(photoId, marks);
+    // Of those, a person removed the ones that are gone. Any other inherited bib came from the website, and stays.
+    await this.db.run(
+      due.byHand
+        ? sql`
+          insert into bib_marks (photo_id, bib, source, verdict)
+          select ${photoId}, unnest(${given}::integer[]), 'hand', 'absent' on conflict do nothing`
+        : sql`
+          delete from bib_marks where photo_id = ${photoId} and source = 'inherited' and bib = any(${given})`,
+    );
     await this.tags.announce(await this.tags.record(marks));
+  }
+
+  /** The bibs that the first reading gave the photo, under the start list of that time. */
+  private async givenAtFirst(
+    photoId: string,
+    marks: BibMark[],
+  ): Promise<number[]> {
+    const list = await this.db.row<{ listed: number[] }>(sql`
+      select array(select bib from unnest(${marks.map(({ bib }) => bib)}::integer[]) bib where bib = any(l.bibs)) as listed
+      from inherited_start_lists l join photos p using (event_id) where p.id = ${photoId}`);
+    return marks
+      .filter(({ bib, verdict }) =>
+        list
+          ? verdict !== 'doubtful' && list.listed.includes(bib)
+          : verdict === 'sure',
+      )
+      .map(({ bib }) => bib);
   }
 }

@@ -14,17 +14,24 @@ select id, bib, case tag_source when 'hand' then 'hand' else 'inherited' end, 'p
 from photos, unnest(bibs) bib
 on conflict do nothing;
 
--- Photos whose reads were not kept. Those tagged by hand are left out: nothing says
--- which bibs a person removed from them, and a second reading would bring those back.
+-- Photos whose reads were not kept.
 create table photos_to_reread (
   photo_id text collate "C" primary key references photos on delete cascade,
+  by_hand boolean not null,
   due_at timestamptz,
   failed boolean not null default false
 );
 create index on photos_to_reread (due_at) where due_at is not null and not failed;
-insert into photos_to_reread (photo_id)
-select id from photos
-where tag_source is distinct from 'hand' and not exists (select from unread_photos where photo_id = id);
+insert into photos_to_reread (photo_id, by_hand)
+select id, tag_source is not distinct from 'hand' from photos
+where not exists (select from unread_photos where photo_id = id);
+
+-- The start lists that they were read under, to tell what the reader gave them from what people did.
+create table inherited_start_lists (
+  event_id text collate "C" primary key references events on delete cascade,
+  bibs integer[] not null
+);
+insert into inherited_start_lists select event_id, array_agg(bib) from runners group by event_id;
 
 -- The bibs of the start list that was last applied, to tell a repeat from a change.
 create function start_list_digest(event text) returns bytea
