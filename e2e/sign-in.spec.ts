@@ -25,7 +25,7 @@ async function submit(page, userId, password = PASSWORD) {
 async function signOut(page) {
   await openTab(page, 'Settings');
   await button(page, 'Sign out').click();
-  await expect(page.getByText('not sent yet will be dropped')).toBeVisible();
+  await expect(page.getByText('is waiting to be sent')).toBeVisible();
   await button(page, 'Sign out').last().click();
   await expect(field(page, 'Email')).toBeVisible();
 }

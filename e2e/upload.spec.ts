@@ -2,9 +2,20 @@ import { rm, writeFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import sharp from 'sharp';
 import { bibPhoto } from '../backend/test/support/bib-photo';
-import { ok, plainJpeg, sha256 } from '../backend/test/support/clients';
+import {
+  ok,
+  PASSWORD,
+  plainJpeg,
+  sha256,
+} from '../backend/test/support/clients';
 import { inspectScene, LEVEL } from '../backend/test/support/level-scene';
-import { expect, openSignedIn, openTab, test } from './support/fixtures';
+import {
+  expect,
+  openSignedIn,
+  openTab,
+  restingBox,
+  test,
+} from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name });
 const status = (page, text) =>
@@ -166,4 +177,84 @@ test('a queue made offline survives a reload, and only then does the first scree
       script.includes('/upload-settings'),
     ),
   ).toBe(false);
+});
+
+test.describe('on a phone', () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+  const twoPhotos = async () => ({
+    'a.jpg': await plainJpeg(90, 60),
+    'b.jpg': await plainJpeg(91, 60),
+  });
+
+  test("a second tap on Send's place stops nothing, and Stop tells what arrived", async ({
+    page,
+    api,
+  }) => {
+    await openUpload(page, api);
+    await pick(page, await twoPhotos());
+    let arrived = false;
+    // The first photo reaches the API, and its reply never comes.
+    await page.route(
+      /photos\?sha256=/,
+      async (route) => {
+        await route.fetch({ postData: await plainJpeg(90, 60) });
+        arrived = true;
+      },
+      { times: 1 },
+    );
+    const send = await restingBox(button(page, 'Send 2 photos'));
+    const tapSend = (share) =>
+      page.mouse.click(send.x + share * send.width, send.y + send.height / 2);
+    await button(page, 'Send 2 photos').click();
+    await expect(button(page, 'Sending…')).toBeVisible();
+    for (const share of [0.1, 0.5, 0.9]) await tapSend(share);
+    expect(await restingBox(button(page, 'Sending…'))).toEqual(send);
+    await expect.poll(() => arrived).toBe(true);
+    await expect(page.getByText('2 to go')).toBeVisible();
+
+    await button(page, 'Stop sending').click();
+    await expect(status(page, 'Sent')).toHaveCount(1);
+    await button(page, 'Send 1 photo').click();
+    await expect(page.getByText('2 sent')).toBeVisible();
+  });
+
+  test('queued photos outlast an expired session, the demo and a cancelled sign-in', async ({
+    page,
+    api,
+  }) => {
+    test.slow();
+    const race = await openUpload(page, api);
+    await pick(page, await twoPhotos());
+    await page.route(
+      /photos\?sha256=/,
+      (route) =>
+        route.fulfill({
+          status: 401,
+          json: { code: 'unauthorized', message: '' },
+        }),
+      { times: 1 },
+    );
+    await button(page, 'Send 2 photos').click();
+    await button(page, 'Try the demo').click();
+    await openTab(page, 'Settings');
+    await page.reload();
+    await openTab(page, 'Settings');
+    await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+
+    async function signIn(userId) {
+      await page.getByLabel('Email').fill(`${userId}@example.com`);
+      await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    }
+    await signIn(await api.website.user());
+    await expect(page.getByRole('alertdialog')).toContainText('2 photos');
+    await button(page, 'Cancel').click();
+    await signIn(race.userId);
+    await expect
+      .poll(
+        async () =>
+          (await ok(race.app.get(`/events/${race.eventId}`))).photoCount,
+      )
+      .toBe(3);
+  });
 });

@@ -22,7 +22,7 @@ import { setOnline } from '../src/stores/connection.store';
 import { endSession, useSession } from '../src/stores/session.store';
 import { device } from './support/device';
 import { useRealApi } from './support/real-api';
-import { phone, refusal } from './support/upload-phone';
+import { hang, phone, refusal } from './support/upload-phone';
 
 const api = useRealApi({
   PHOTO_LONG_EDGE: '900',
@@ -31,8 +31,8 @@ const api = useRealApi({
 });
 let race, queue;
 
-async function enter(userId) {
-  await signIn({ email: `${userId}@example.com`, password: PASSWORD });
+async function enter(userId, options?) {
+  await signIn({ email: `${userId}@example.com`, password: PASSWORD }, options);
   queue = await openUploads(userId);
 }
 const items = () => queue.list.state.items;
@@ -43,7 +43,6 @@ const allReady = () =>
     expect(items().every((item) => isReady(item, queue.list.state))).toBe(true),
   );
 const pick = async () => queue.add(race.eventId, await pickPhotos());
-const hang = () => new Promise(() => {});
 
 beforeEach(async () => {
   race = await api.race();
@@ -149,7 +148,9 @@ describe('with a transfer under way', () => {
     await queue.stopSending(race.eventId);
     await allReady();
     await statesBecome('picked', 'picked');
-    expect(await hasStoredWork(race.userId)).toBe(false);
+    await eventually(async () =>
+      expect(await hasStoredWork(race.userId)).toBe(false),
+    );
     await queue.clear(race.eventId);
     expect([phone.disk.size, await uploadedTo(race)]).toEqual([0, []]);
   });
@@ -174,7 +175,7 @@ describe('with a transfer under way', () => {
 
   test('and not for the next account', async () => {
     await endSession({ expired: true });
-    await enter(await api.website.user());
+    await enter(await api.website.user(), { eraseWork: true });
     expect([items(), phone.disk.size]).toEqual([[], 0]);
   });
 });

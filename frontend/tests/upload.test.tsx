@@ -11,18 +11,12 @@ import { useToast } from '../src/stores/toast.store';
 import { device } from './support/device';
 import { openApp, openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
-import { flip, press, pressLabel, shown } from './support/screen';
+import { flip, goToUpload, press, shown } from './support/screen';
 import { phone, refusal } from './support/upload-phone';
 
 jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi({ DEMO: 'true', RUN_JOBS: 'false' });
-
-async function goToUpload() {
-  await pressLabel('Events');
-  await press(/Trail des Crêtes/);
-  await press(/Upload/);
-}
 
 async function pickInNewRace(before = async (_race) => {}) {
   const race = await api.race();

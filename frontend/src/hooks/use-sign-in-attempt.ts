@@ -26,5 +26,5 @@ export function useSignInAttempt() {
     }
   }
 
-  return { ...state, start };
+  return { ...state, start, reset: () => setState({}) };
 }

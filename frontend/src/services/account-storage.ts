@@ -1,43 +1,98 @@
+import type { Session } from '@event-photo-sales/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+// The device holds one account's data, its owner's. The demo only visits, beside it.
 const PREFIX = 'account/';
 const OWNER_KEY = `${PREFIX}owner`;
+const VISITOR_KEY = `${PREFIX}visitor`;
 
-let owner: string | undefined;
-const wipeListeners = new Set<() => unknown>();
+let inUse: string | undefined;
+const writers = new Set<string>();
 
-/** One user's keys. A late write, made after they have gone, is dropped. */
+function listeners<Details extends unknown[] = []>() {
+  const all = new Set<(...details: Details) => unknown>();
+  return {
+    add: (listener: (...details: Details) => unknown) => void all.add(listener),
+    tell: (...details: Details) =>
+      Promise.allSettled([...all].map(async (each) => each(...details))),
+  };
+}
+const changes = listeners();
+const wipes = listeners();
+const erasures = listeners<[userId: string]>();
+
+/** For what is held in memory, which the next account must not see. */
+export const onAccountChange = changes.add;
+/** For files, when no account's data is to stay. */
+export const onAccountWipe = wipes.add;
+/** For files, when one account's go and another's stay. */
+export const onAccountErase = erasures.add;
+
+const prefixOf = (userId: string) => `${PREFIX}${userId}/`;
+
+/** One user's keys. A late write, made after they are erased, is dropped. */
 export function accountStorage(userId: string) {
-  const keyOf = (name: string) => `${PREFIX}${userId}/${name}`;
+  const keyOf = (name: string) => prefixOf(userId) + name;
   return {
     getItem: (name: string) => AsyncStorage.getItem(keyOf(name)),
     setItem: async (name: string, value: string) => {
-      if (owner === userId) await AsyncStorage.setItem(keyOf(name), value);
+      if (writers.has(userId)) await AsyncStorage.setItem(keyOf(name), value);
     },
     removeItem: (name: string) => AsyncStorage.removeItem(keyOf(name)),
   };
 }
 
-/** For an account's data that is kept elsewhere: files, or a store in memory. */
-export function onAccountWipe(listener: () => unknown): void {
-  wipeListeners.add(listener);
-}
+/** Only this account's data may be shown. */
+export const isAccountInUse = (userId: string): boolean => inUse === userId;
 
-export async function wipeAccountStorage(): Promise<void> {
-  owner = undefined;
-  await Promise.allSettled(
-    [...wipeListeners].map(async (listener) => listener()),
-  );
+export const readOwner = (): Promise<string | null> =>
+  AsyncStorage.getItem(OWNER_KEY);
+
+async function removeKeys(prefix: string): Promise<void> {
   await AsyncStorage.multiRemove(
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX)),
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
   );
 }
 
-/** Erases what another account left behind. */
-export async function claimAccountStorage(userId: string): Promise<void> {
-  if ((await AsyncStorage.getItem(OWNER_KEY)) !== userId) {
-    await wipeAccountStorage();
-    await AsyncStorage.setItem(OWNER_KEY, userId);
-  }
-  owner = userId;
+async function switchTo(userId: string | undefined): Promise<void> {
+  inUse = userId;
+  await changes.tell();
+}
+
+async function wipe(): Promise<void> {
+  writers.clear();
+  await Promise.all([switchTo(undefined), wipes.tell()]);
+  await removeKeys(PREFIX);
+}
+
+async function erase(userId: string, roleKey: string): Promise<void> {
+  writers.delete(userId);
+  if (inUse === userId) await switchTo(undefined);
+  await erasures.tell(userId);
+  await removeKeys(prefixOf(userId));
+  await AsyncStorage.removeItem(roleKey);
+}
+
+/** Erases what another account left behind, except that the demo leaves the owner's data alone. */
+export async function claimAccountStorage({
+  id,
+  isDemo,
+}: Session['user']): Promise<void> {
+  const owner = await readOwner();
+  const visitor = await AsyncStorage.getItem(VISITOR_KEY);
+  if (owner !== id && (!isDemo || (!owner && visitor !== id))) await wipe();
+  else if (visitor && visitor !== id) await erase(visitor, VISITOR_KEY);
+  if (owner !== id && visitor !== id)
+    await AsyncStorage.setItem(isDemo ? VISITOR_KEY : OWNER_KEY, id);
+  writers.add(id);
+  if (inUse !== id) await switchTo(id);
+}
+
+/** Erases the data of an account that signed out, and nobody else's. */
+export async function releaseAccountStorage(userId: string): Promise<void> {
+  const owner = await readOwner();
+  const visitor = await AsyncStorage.getItem(VISITOR_KEY);
+  if ([owner, visitor].every((id) => !id || id === userId)) await wipe();
+  else if (userId === owner) await erase(userId, OWNER_KEY);
+  else if (userId === visitor) await erase(userId, VISITOR_KEY);
 }

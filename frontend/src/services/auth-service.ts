@@ -13,16 +13,27 @@ import {
 import { toFailure } from './failure';
 import { http } from './http';
 import { sessionVault } from './session-vault';
+import { findUnsentWork, WorkWouldBeLost } from './unsent-work';
 
 // A keychain that fails must stop neither a sign-in nor a sign-out.
 const ignore = () => undefined;
 
-export async function signIn(credentials: Credentials): Promise<void> {
+/** Throws `WorkWouldBeLost` if another account has unsent work here, unless told to erase it. */
+export async function signIn(
+  credentials: Credentials,
+  { eraseWork = false } = {},
+): Promise<void> {
   const { data } = await http.post<LoginReply>('/auth/login', {
     ...credentials,
     deviceKey: await sessionVault.read('deviceKey').catch(ignore),
   });
   const { deviceKey, ...session } = data;
+  const work = !eraseWork && (await findUnsentWork(session.user.id));
+  if (work) {
+    // No session stays open while the user decides: a yes signs in again.
+    await giveUp(session.token);
+    throw new WorkWouldBeLost(work);
+  }
   await sessionVault.write('deviceKey', deviceKey).catch(ignore);
   await beginSession(session);
 }
@@ -67,13 +78,13 @@ export async function finishSignOuts(): Promise<void> {
   await Promise.all((await readUnrevoked()).map(revoke));
 }
 
-/** Waits for no network. */
+/** Waits for no network: the token is revoked now or later. */
+async function giveUp(token: string): Promise<void> {
+  await editUnrevoked((tokens) => [...tokens, token]);
+  void revoke(token);
+}
+
 export async function signOut(): Promise<void> {
   const token = useSession.getState().session?.token;
-  if (!token) return;
-  await Promise.all([
-    editUnrevoked((tokens) => [...tokens, token]),
-    endSession(),
-  ]);
-  void revoke(token);
+  if (token) await Promise.all([giveUp(token), endSession()]);
 }

@@ -1,6 +1,10 @@
 import type { Instant, PlanEdit } from '@event-photo-sales/contract';
 import { create } from 'zustand';
-import { accountStorage, onAccountWipe } from '../services/account-storage';
+import {
+  accountStorage,
+  isAccountInUse,
+  onAccountChange,
+} from '../services/account-storage';
 import { createTurns } from '../utils/in-turn';
 
 /**
@@ -10,19 +14,26 @@ import { createTurns } from '../utils/in-turn';
 function storedState<State extends object>(key: string, empty: State) {
   const useStore = create<State>(() => empty);
   const inTurn = createTurns();
-  onAccountWipe(() => inTurn(async () => useStore.setState(empty, true)));
+  onAccountChange(() => inTurn(async () => useStore.setState(empty, true)));
+  /** Shows nothing. */
+  const peek = async (userId: string): Promise<State> => {
+    const text = await accountStorage(userId).getItem(key);
+    return text ? JSON.parse(text) : empty;
+  };
   const update = (userId: string, change?: (state: State) => Partial<State>) =>
     inTurn(async () => {
-      const storage = accountStorage(userId);
-      const text = await storage.getItem(key);
-      const stored: State = text ? JSON.parse(text) : empty;
+      const stored = await peek(userId);
       const state = { ...stored, ...change?.(stored) };
-      if (change) await storage.setItem(key, JSON.stringify(state));
-      if (JSON.stringify(state) !== JSON.stringify(useStore.getState()))
+      const text = JSON.stringify(state);
+      if (change) await accountStorage(userId).setItem(key, text);
+      if (
+        isAccountInUse(userId) &&
+        text !== JSON.stringify(useStore.getState())
+      )
         useStore.setState(state, true);
       return state;
     });
-  return { useStore, update, read: (userId: string) => update(userId) };
+  return { useStore, peek, update, read: (userId: string) => update(userId) };
 }
 
 export interface PendingEdit {

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { say } from '../i18n/say';
 import {
   claimAccountStorage,
-  wipeAccountStorage,
+  releaseAccountStorage,
 } from '../services/account-storage';
 import { sessionVault } from '../services/session-vault';
 import { createTurns } from '../utils/in-turn';
@@ -54,7 +54,7 @@ async function readStoredState(): Promise<SessionState> {
   try {
     const session = await sessionVault.read('session');
     if (!session) return { status: 'signedOut' };
-    await claimAccountStorage(session.user.id);
+    await claimAccountStorage(session.user);
     return { status: 'signedIn', session };
   } catch {
     return { status: 'signedOut', reason: 'unreadable' };
@@ -73,7 +73,7 @@ export async function restoreSession(): Promise<Session | undefined> {
 
 export const beginSession = (session: Session): Promise<void> =>
   inSessionTurn(async () => {
-    await claimAccountStorage(session.user.id);
+    await claimAccountStorage(session.user);
     await sessionVault
       .write('session', session)
       .catch(() => showToast(say('signIn.notRemembered')));
@@ -88,7 +88,7 @@ export const replaceSession = (old: Session, renewed: Session): Promise<void> =>
     await sessionVault.write('session', renewed);
   });
 
-/** An expired session keeps its unsent work, until another account signs in. */
+/** An expired session keeps its unsent work, until its owner is back or another account agrees to erase it. */
 export async function endSession({ expired = false } = {}): Promise<void> {
   const user = useSession.getState().session?.user;
   become(
@@ -106,6 +106,7 @@ export async function endSession({ expired = false } = {}): Promise<void> {
     ...[...endListeners].map(async (listener) => listener()),
   ]);
   await inSessionTurn(async () => {
-    if (!expired && !useSession.getState().session) await wipeAccountStorage();
+    if (user && !expired && useSession.getState().session?.user.id !== user.id)
+      await releaseAccountStorage(user.id);
   });
 }

@@ -25,3 +25,9 @@ export const rowsBecome = (count) =>
   waitFor(() =>
     expect(screen.queryAllByTestId('money-row').length).toBe(count),
   );
+
+export async function goToUpload() {
+  await pressLabel('Events');
+  await press(/Trail des Crêtes/);
+  await press(/Upload/);
+}

@@ -12,6 +12,8 @@ export const phone = {
   transfers: [] as { sha256: string; body: Buffer }[],
   /** Stands between the phone and the API. `deliver` makes the real call. */
   network: (deliver, _call) => deliver(),
+  /** Awaited before a picked or rendered file moves to that address. */
+  beforeMove: (_uri): unknown => undefined,
   /** Called after each change to the disk. */
   onWrite: () => {},
   openImages: { now: 0, most: 0 },
@@ -24,6 +26,8 @@ export const resetPhone = () =>
     transfers: [],
     openImages: { now: 0, most: 0 },
   });
+
+export const hang = () => new Promise(() => {});
 
 export const refusal = (status, code?) => ({
   status,
@@ -62,7 +66,10 @@ class Entry {
   bytes = async () => read(this.uri);
   text = async () => String(read(this.uri));
   write = (content) => phone.disk.set(this.uri, Buffer.from(content));
-  move = async (target) => this.moveSync(target);
+  async move(target) {
+    await phone.beforeMove(target.uri);
+    this.moveSync(target);
+  }
   moveSync(target) {
     phone.disk.set(target.uri, read(this.uri));
     this.delete();

@@ -1,33 +1,44 @@
 import { useState } from 'react';
 import { useT } from '../../i18n/locale';
 import { signOut } from '../../services/auth-service';
+import { findUnsentWork, type UnsentWork } from '../../services/unsent-work';
 import { useIsDemo } from '../../stores/session.store';
 import { useColors } from '../../styles/theme';
+import { describeUnsent } from '../../utils/describe-unsent';
 import { ConfirmDialog } from '../common/confirm-dialog';
 import { PillButton } from '../common/pill-button';
 
-/** Asks first, except in the demo, which has nothing to lose. */
+/** Says what would be lost and asks, except in the demo, which has nothing to lose. */
 export function SignOutButton() {
   const t = useT();
   const colors = useColors();
   const isDemo = useIsDemo();
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<{ work?: UnsentWork }>();
+  const ask = async () => setAsking({ work: await findUnsentWork() });
   return (
     <>
       <PillButton
         mode="outlined"
         textColor={colors.error}
-        onPress={isDemo ? signOut : () => setAsking(true)}
+        onPress={isDemo ? signOut : ask}
       >
         {t('settings.signOut')}
       </PillButton>
       {asking && (
         <ConfirmDialog
           title={t('settings.signOutTitle')}
-          message={t('settings.signOutWarning')}
-          confirmLabel={t('settings.signOut')}
+          message={
+            asking.work
+              ? t('settings.signOutLoss', {
+                  work: describeUnsent(asking.work, t),
+                })
+              : t('settings.signOutSafe')
+          }
+          confirmLabel={t(
+            asking.work ? 'settings.eraseAndSignOut' : 'settings.signOut',
+          )}
           onConfirm={signOut}
-          onCancel={() => setAsking(false)}
+          onCancel={() => setAsking(undefined)}
         />
       )}
     </>

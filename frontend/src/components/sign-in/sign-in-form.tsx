@@ -1,12 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useSignInAttempt } from '../../hooks/use-sign-in-attempt';
 import { useT } from '../../i18n/locale';
 import { enterDemo, signIn } from '../../services/auth-service';
+import { WorkWouldBeLost } from '../../services/unsent-work';
 import { useSession } from '../../stores/session.store';
 import { space, TOUCH_TARGET } from '../../styles/theme';
+import { describeUnsent } from '../../utils/describe-unsent';
+import { ConfirmDialog } from '../common/confirm-dialog';
 import { CredentialField, type TypedCredentials } from './credential-field';
 import { EntryButton } from './entry-button';
 import { FailureMessage } from './failure-message';
@@ -17,19 +20,23 @@ export function SignInForm() {
   const ended = useSession((state) =>
     state.status === 'signedOut' ? state : undefined,
   );
-  const { running, failed, error, start } = useSignInAttempt();
+  const { running, failed, error, start, reset } = useSignInAttempt();
   const [passwordShown, setPasswordShown] = useState(false);
   const { control, handleSubmit, setFocus } = useForm<TypedCredentials>({
     defaultValues: { email: ended?.email ?? '', password: '' },
   });
-  const submit = () =>
+  const enter = (eraseWork: boolean) =>
     handleSubmit((credentials) =>
-      start('account', () => signIn(credentials)),
+      start('account', () => signIn(credentials, { eraseWork })),
     )();
+  const submit = () => enter(false);
+  const atRisk = error instanceof WorkWouldBeLost && error.work;
+  // It would cover the dialog's buttons.
+  useEffect(() => void (atRisk && Keyboard.dismiss()), [atRisk]);
 
   return (
     <View style={styles.form}>
-      {ended?.reason && !failed && (
+      {ended?.reason && (!failed || atRisk) && (
         <FormMessage
           calm
           icon="information-outline"
@@ -64,7 +71,7 @@ export function SignInForm() {
           />
         }
       />
-      {failed === 'account' && <FailureMessage error={error} />}
+      {failed === 'account' && !atRisk && <FailureMessage error={error} />}
       <EntryButton
         mode="contained"
         hint={t('signIn.accountHint')}
@@ -85,6 +92,17 @@ export function SignInForm() {
       >
         {t('signIn.demo')}
       </EntryButton>
+      {atRisk && (
+        <ConfirmDialog
+          title={t('signIn.unsent.title')}
+          message={t('signIn.unsent.message', {
+            work: describeUnsent(atRisk, t),
+          })}
+          confirmLabel={t('signIn.unsent.erase')}
+          onConfirm={() => enter(true)}
+          onCancel={reset}
+        />
+      )}
     </View>
   );
 }

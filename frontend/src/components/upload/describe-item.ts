@@ -2,6 +2,7 @@ import type { MessageKey, Translate } from '../../i18n/translate';
 import { upload } from '../../i18n/messages/upload';
 import {
   type Choices,
+  isInDoubt,
   isReady,
   isSetAside,
   needsAnalysis,
@@ -18,6 +19,8 @@ export function statusOf(
 ): Status {
   const { state } = item;
   if (state !== 'picked' && state !== 'queued') return state;
+  if (isInDoubt(item) && (item.unwanted || !item.absent))
+    return online ? 'checking' : 'checkWaits';
   if (isSetAside(item, choices)) return 'aside';
   if (state === 'queued')
     return !online ? 'waiting' : item.serverErrors ? 'retrying' : 'queued';

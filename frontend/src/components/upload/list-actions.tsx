@@ -25,7 +25,7 @@ export function ListActions({
 }: ListActionsProps) {
   const t = useT();
   const [asking, setAsking] = useState(false);
-  const clearable = items.filter((item) => !isOnItsWay(item));
+  const clearable = items.filter((item) => !isOnItsWay(item) && !item.unwanted);
   const unsent = clearable.filter((item) => !isFinished(item)).length;
   return (
     <View style={styles.row}>

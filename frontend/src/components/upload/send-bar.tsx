@@ -1,49 +1,44 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { type ButtonProps, Text } from 'react-native-paper';
+import { useAwakeWhile } from '../../hooks/use-awake-while';
 import { useT } from '../../i18n/locale';
 import {
   type Choices,
+  type Intake,
   isOnItsWay,
   isSendable,
   isSetAside,
+  photosLeftIn,
   type UploadItem,
 } from '../../services/upload/upload-item';
 import type { UploadQueue } from '../../services/upload/upload-queue';
 import { useIsDemo } from '../../stores/session.store';
 import { showToast } from '../../stores/toast.store';
-import { HEADING_MAX_SCALE, space, useColors } from '../../styles/theme';
+import {
+  HEADING_MAX_SCALE,
+  space,
+  TOUCH_TARGET,
+  useColors,
+} from '../../styles/theme';
 import { PillButton } from '../common/pill-button';
 import { Meter } from '../events/meter';
-
-const AWAKE_TAG = 'upload';
 
 interface SendBarProps {
   queue: UploadQueue;
   eventId: string;
   items: UploadItem[];
+  /** Those still bringing photos in. */
+  intakes: Intake[];
   choices: Choices;
   onSeePhotos: () => void;
 }
 
-/** A locked phone suspends the app, and the queue with it. A browser may refuse. */
-function useAwakeWhile(sending: boolean): void {
-  useEffect(() => {
-    if (!sending) return;
-    const lock = activateKeepAwakeAsync(AWAKE_TAG);
-    lock.catch(() => undefined);
-    return () =>
-      void lock
-        .then(() => deactivateKeepAwake(AWAKE_TAG))
-        .catch(() => undefined);
-  }, [sending]);
-}
-
+/** Stop and Send each keep a place of their own, so that a second tap on one never reaches the other. */
 export function SendBar({
   queue,
   eventId,
   items,
+  intakes,
   choices,
   onSeePhotos,
 }: SendBarProps) {
@@ -53,10 +48,13 @@ export function SendBar({
   const inState = (state: UploadItem['state']) =>
     items.filter((item) => item.state === state);
   const failed = inState('failed').map((item) => item.id);
-  const sendable = items.filter((item) => isSendable(item, choices)).length;
+  const sentAhead = intakes.filter((intake) => intake.edits);
+  const sendable =
+    items.filter((item) => isSendable(item, choices)).length +
+    photosLeftIn(intakes.filter((intake) => !intake.edits));
   const counts = {
     done: inState('done').length,
-    left: items.filter(isOnItsWay).length,
+    left: items.filter(isOnItsWay).length + photosLeftIn(sentAhead),
     duplicate: inState('duplicate').length,
     aside: inState('picked').filter((item) => isSetAside(item, choices)).length,
     failed: failed.length,
@@ -65,12 +63,24 @@ export function SendBar({
     .filter((name) => counts[name])
     .map((name) => t(`upload.count.${name}`, { count: counts[name] }))
     .join(' · ');
-  useAwakeWhile(counts.left > 0);
+  const sending = counts.left > 0 || sentAhead.length > 0;
+  useAwakeWhile(sending || intakes.length > 0);
 
-  const send = () =>
-    isDemo
-      ? showToast(t('common.failure.demo_read_only'))
-      : queue.send(eventId);
+  const main: ButtonProps = sendable
+    ? {
+        children: t('upload.send', { count: sendable }),
+        onPress: () =>
+          isDemo
+            ? showToast(t('common.failure.demo_read_only'))
+            : queue.send(eventId),
+      }
+    : sending
+      ? { children: t('upload.sending'), disabled: true }
+      : {
+          children: t('upload.seePhotos'),
+          mode: 'outlined',
+          onPress: onSeePhotos,
+        };
   return (
     <View
       style={[
@@ -79,56 +89,38 @@ export function SendBar({
       ]}
     >
       {summary !== '' && (
-        <Text
-          role="status"
-          maxFontSizeMultiplier={HEADING_MAX_SCALE}
-          variant="bodyMedium"
-          style={styles.summary}
+        <View style={styles.line}>
+          <View style={styles.progress}>
+            <Text
+              role="status"
+              maxFontSizeMultiplier={HEADING_MAX_SCALE}
+              variant="bodyMedium"
+            >
+              {summary}
+            </Text>
+            {counts.left > 0 && (
+              <Meter share={counts.done / (counts.done + counts.left)} />
+            )}
+          </View>
+          {counts.failed > 1 && (
+            <PillButton onPress={() => queue.retry(failed)}>
+              {t('upload.retryAll')}
+            </PillButton>
+          )}
+        </View>
+      )}
+      <View style={styles.line}>
+        <PillButton
+          mode="outlined"
+          compact
+          contentStyle={styles.stop}
+          accessibilityLabel={t('upload.stopSending')}
+          disabled={!sending}
+          onPress={() => queue.stopSending(eventId)}
         >
-          {summary}
-        </Text>
-      )}
-      {counts.left > 0 && (
-        <Meter share={counts.done / (counts.done + counts.left)} />
-      )}
-      <View style={styles.buttons}>
-        {counts.failed > 1 && (
-          <PillButton
-            mode="outlined"
-            style={styles.button}
-            onPress={() => queue.retry(failed)}
-          >
-            {t('upload.retryAll')}
-          </PillButton>
-        )}
-        {counts.left > 0 && (
-          <PillButton
-            mode="outlined"
-            style={styles.button}
-            onPress={() => queue.stopSending(eventId)}
-          >
-            {t('upload.stop')}
-          </PillButton>
-        )}
-        {sendable > 0 && (
-          <PillButton
-            mode="contained"
-            icon="cloud-upload-outline"
-            style={styles.button}
-            onPress={send}
-          >
-            {t('upload.send', { count: sendable })}
-          </PillButton>
-        )}
-        {!sendable && !counts.left && (
-          <PillButton
-            mode="outlined"
-            style={styles.button}
-            onPress={onSeePhotos}
-          >
-            {t('upload.seePhotos')}
-          </PillButton>
-        )}
+          {t('upload.stop')}
+        </PillButton>
+        <PillButton mode="contained" compact style={styles.main} {...main} />
       </View>
     </View>
   );
@@ -136,17 +128,21 @@ export function SendBar({
 
 const styles = StyleSheet.create({
   bar: {
-    gap: space.sm,
+    alignItems: 'center',
+    gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  summary: { textAlign: 'center' },
-  buttons: {
+  line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
+    alignItems: 'center',
     gap: space.sm,
+    width: '100%',
+    maxWidth: 520,
+    minHeight: TOUCH_TARGET,
   },
-  button: { flexGrow: 1, maxWidth: 360 },
+  progress: { flex: 1, gap: space.xs },
+  stop: { paddingHorizontal: space.sm },
+  main: { flex: 1 },
 });

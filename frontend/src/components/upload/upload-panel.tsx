@@ -13,11 +13,11 @@ import {
 } from '../../services/upload/upload-item';
 import type { UploadQueue } from '../../services/upload/upload-queue';
 import { useConnection } from '../../stores/connection.store';
-import { showToast } from '../../stores/toast.store';
 import { space } from '../../styles/theme';
 import { Notice } from '../common/notice';
 import { Loading } from '../common/query-state';
 import { ToastRoom } from '../common/toast-room';
+import { CutNotice } from './cut-notice';
 import { statusOf } from './describe-item';
 import { EditSwitches } from './edit-switches';
 import { ListActions } from './list-actions';
@@ -43,14 +43,15 @@ export function UploadPanel({ queue, eventId, onSeePhotos }: UploadPanelProps) {
     (item) => item.id === previewId && !isFinished(item),
   );
 
-  const [picking, setPicking] = useState(false);
+  const intakes = state.intakes.filter((intake) => intake.eventId === eventId);
+  const cut = intakes.filter((intake) => intake.cut);
+  const coming = intakes.filter((intake) => !intake.cut);
+  const picking = coming.length > 0;
+
   // Called straight from the tap, or a browser would refuse to open its picker.
   function pick() {
-    setPicking(true);
-    pickPhotos()
-      .then((photos) => queue.add(eventId, photos))
-      .catch(() => showToast(t('upload.notPicked')))
-      .finally(() => setPicking(false));
+    // What is drawn lags the list, so a second tap can come before the button is disabled.
+    if (!queue.intakes.isBusy(eventId)) void queue.add(eventId, pickPhotos());
   }
   const open = useCallback(
     ({ id, photo }: UploadItem) =>
@@ -88,6 +89,12 @@ export function UploadPanel({ queue, eventId, onSeePhotos }: UploadPanelProps) {
             ListEmptyComponent={empty}
             ListHeaderComponent={
               <>
+                {cut.length > 0 && (
+                  <CutNotice
+                    intakes={cut}
+                    onDismiss={() => queue.intakes.dismissCut(eventId)}
+                  />
+                )}
                 {!twoPanes && switches}
                 {items.length > 0 && (
                   <ListActions
@@ -117,6 +124,7 @@ export function UploadPanel({ queue, eventId, onSeePhotos }: UploadPanelProps) {
           queue={queue}
           eventId={eventId}
           items={items}
+          intakes={coming}
           choices={state}
           onSeePhotos={onSeePhotos}
         />

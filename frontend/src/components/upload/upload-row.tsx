@@ -74,7 +74,7 @@ export const UploadRow = memo(function UploadRow({
             )
           )}
         </View>
-        {!isFinished(item) && (
+        {!isFinished(item) && !item.unwanted && (
           <RoundButton
             icon="close"
             accessibilityLabel={t('upload.remove', { name })}

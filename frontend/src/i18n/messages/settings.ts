@@ -24,8 +24,9 @@ export const settings = defineMessages(
     languageNames,
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
-    signOutWarning:
-      'Uploads and plan edits that are not sent yet will be dropped.',
+    signOutSafe: 'No photo or plan edit is waiting to be sent.',
+    signOutLoss: 'Signing out erases what is not sent yet: %{work}.',
+    eraseAndSignOut: 'Erase and sign out',
   },
   {
     account: 'Compte',
@@ -47,7 +48,10 @@ export const settings = defineMessages(
     languageNames,
     signOut: 'Se déconnecter',
     signOutTitle: 'Se déconnecter\u00a0?',
-    signOutWarning:
-      'Les photos et les modifications du plan qui ne sont pas encore envoyées seront abandonnées.',
+    signOutSafe:
+      'Aucune photo ni modification du plan n’attend d’être envoyée.',
+    signOutLoss:
+      'Vous déconnecter efface ce qui n’est pas encore envoyé\u00a0: %{work}.',
+    eraseAndSignOut: 'Effacer et se déconnecter',
   },
 );

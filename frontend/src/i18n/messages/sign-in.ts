@@ -28,6 +28,15 @@ export const signIn = defineMessages(
     unreadable: "This device couldn't read your saved session. Sign in again.",
     notRemembered:
       "This device couldn't save your session. You'll have to sign in next time.",
+    unsent: {
+      photos: { one: '1 photo', other: '%{count} photos' },
+      edits: { one: '1 plan edit', other: '%{count} plan edits' },
+      and: ' and ',
+      title: 'Erase unsent work?',
+      message:
+        'Another account has unsent work on this device: %{work}. Signing in erases it. To send it, sign in with that account first.',
+      erase: 'Erase and sign in',
+    },
     crash: {
       title: 'Something went wrong',
       hint: 'Your sales and photos are safe.',
@@ -60,6 +69,18 @@ export const signIn = defineMessages(
     unreadable: 'Cet appareil n’a pas pu lire votre session. Reconnectez-vous.',
     notRemembered:
       'Cet appareil n’a pas pu enregistrer votre session. Il faudra vous reconnecter.',
+    unsent: {
+      photos: { one: '1 photo', other: '%{count} photos' },
+      edits: {
+        one: '1 modification du plan',
+        other: '%{count} modifications du plan',
+      },
+      and: ' et ',
+      title: 'Effacer le travail non envoyé\u00a0?',
+      message:
+        'Un autre compte a du travail non envoyé sur cet appareil\u00a0: %{work}. Vous connecter l’efface. Pour l’envoyer, connectez-vous d’abord avec ce compte.',
+      erase: 'Effacer et se connecter',
+    },
     crash: {
       title: 'Une erreur est survenue',
       hint: 'Vos ventes et vos photos sont en sécurité.',

@@ -14,6 +14,16 @@ export const upload = defineMessages(
       other:
         "%{count} photos couldn't be added. Free some space and pick them again.",
     },
+    cut: {
+      photos: {
+        one: "1 picked photo wasn't added.",
+        other: "%{count} picked photos weren't added.",
+      },
+      uncounted: 'Your last pick was interrupted.',
+      here: 'Pick the same photos again: none is sent twice.',
+      elsewhere: 'Open Upload in the race to pick again.',
+      dismiss: 'Dismiss this message',
+    },
     notStored:
       "The list couldn't be saved. Keep the app open, and free some space.",
     switch: {
@@ -38,6 +48,8 @@ export const upload = defineMessages(
       waiting: 'Queued, waiting for a connection',
       retrying: 'Server error, trying again…',
       uploading: 'Sending, %{percent}%',
+      checking: 'Checking whether it arrived…',
+      checkWaits: 'May have arrived. Waiting for a connection to check',
       done: 'Sent',
       duplicate: 'Already online',
       failed: 'Failed',
@@ -68,7 +80,9 @@ export const upload = defineMessages(
     },
     clearHint: 'The originals stay in your library.',
     send: { one: 'Send 1 photo', other: 'Send %{count} photos' },
-    stop: 'Stop sending',
+    sending: 'Sending…',
+    stop: 'Stop',
+    stopSending: 'Stop sending',
     retryAll: 'Retry all',
     seePhotos: 'See the photos',
     count: {
@@ -95,6 +109,16 @@ export const upload = defineMessages(
       other:
         '%{count} photos n’ont pas pu être ajoutées. Libérez de l’espace et recommencez.',
     },
+    cut: {
+      photos: {
+        one: '1 photo choisie n’a pas été ajoutée.',
+        other: '%{count} photos choisies n’ont pas été ajoutées.',
+      },
+      uncounted: 'Votre dernière sélection a été interrompue.',
+      here: 'Choisissez à nouveau les mêmes photos\u00a0: aucune ne part deux fois.',
+      elsewhere: 'Ouvrez l’envoi de la course pour recommencer.',
+      dismiss: 'Fermer ce message',
+    },
     notStored:
       'La liste n’a pas pu être enregistrée. Gardez l’app ouverte et libérez de l’espace.',
     switch: {
@@ -119,6 +143,8 @@ export const upload = defineMessages(
       waiting: 'En attente d’une connexion',
       retrying: 'Erreur du serveur, nouvel essai…',
       uploading: 'Envoi, %{percent}\u00a0%',
+      checking: 'Vérification de son arrivée…',
+      checkWaits: 'Peut-être arrivée. La vérification attend une connexion',
       done: 'Envoyée',
       duplicate: 'Déjà en ligne',
       failed: 'Échec',
@@ -151,7 +177,9 @@ export const upload = defineMessages(
     },
     clearHint: 'Les originaux restent dans votre photothèque.',
     send: { one: 'Envoyer 1 photo', other: 'Envoyer %{count} photos' },
-    stop: 'Arrêter l’envoi',
+    sending: 'Envoi en cours…',
+    stop: 'Arrêter',
+    stopSending: 'Arrêter l’envoi',
     retryAll: 'Tout réessayer',
     seePhotos: 'Voir les photos',
     count: {

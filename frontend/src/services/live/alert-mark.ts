@@ -1,4 +1,4 @@
-import { accountStorage, onAccountWipe } from '../account-storage';
+import { accountStorage, onAccountChange } from '../account-storage';
 
 const KEY = 'alert-mark/1';
 
@@ -9,7 +9,7 @@ export interface AlertMark {
 }
 
 let mark: AlertMark | undefined;
-onAccountWipe(() => (mark = undefined));
+onAccountChange(() => (mark = undefined));
 
 export async function loadMark(userId: string): Promise<AlertMark | undefined> {
   const stored = await accountStorage(userId).getItem(KEY);

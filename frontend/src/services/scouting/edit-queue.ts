@@ -9,6 +9,7 @@ import {
 } from '../../stores/scouting.store';
 import { showToast } from '../../stores/toast.store';
 import { newId } from '../../utils/new-id';
+import { isAccountInUse } from '../account-storage';
 import { toFailure } from '../failure';
 import { planKey, sendEdit } from './scouting-service';
 
@@ -73,7 +74,8 @@ export function sendEditsInOrder(
   async function drain() {
     for (;;) {
       const [next] = (await pendingEdits.read(userId)).edits;
-      if (!next || stopped) return;
+      // Sent in another account's name, an edit would be refused, and so lost.
+      if (!next || stopped || !isAccountInUse(userId)) return;
       await deliver(client, next);
       await pendingEdits.update(userId, ({ edits }) => ({
         edits: edits.filter(({ id }) => id !== next.id),

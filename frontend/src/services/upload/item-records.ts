@@ -1,13 +1,25 @@
 import { shelf } from './device/shelf';
-import { isFinished, originalOf, type UploadItem } from './upload-item';
+import {
+  type Intake,
+  isFinished,
+  originalOf,
+  type UploadItem,
+} from './upload-item';
 
 // One small record for each photo, so that a change costs the same in a queue of thousands.
 const RECORD_SUFFIX = '.v1.json';
 
-const recordOf = ({ id }: UploadItem) => id + RECORD_SUFFIX;
+interface StoredRecord {
+  userId: string;
+  item?: UploadItem;
+  intake?: Intake;
+}
+
+const recordOf = ({ id }: { id: string }) => id + RECORD_SUFFIX;
 
 /** The record comes first: a kill between deletions then leaves only strays. */
-function filesOf(item: UploadItem | undefined): string[] {
+function filesOf({ item, intake }: Partial<StoredRecord>): string[] {
+  if (intake) return [recordOf(intake)];
   if (!item || isFinished(item)) return [];
   const { prepared } = item;
   return [
@@ -23,38 +35,78 @@ export async function storeChange(
   before?: UploadItem,
   after?: UploadItem,
 ): Promise<void> {
-  const kept = filesOf(after);
+  const kept = filesOf({ item: after });
   if (after && kept.length)
     await shelf.writeText(
       recordOf(after),
       JSON.stringify({ userId, item: after }),
     );
-  for (const name of filesOf(before))
+  for (const name of filesOf({ item: before }))
     if (!kept.includes(name)) await shelf.remove(name);
 }
 
-/** Also deletes the files of no item, which a killed app leaves. */
-export async function readItems(userId: string): Promise<UploadItem[]> {
-  const names = await shelf.names();
-  const items: UploadItem[] = [];
-  for (const name of names.filter((name) => name.endsWith(RECORD_SUFFIX))) {
-    const item = parse(await shelf.readText(name), userId);
-    if (item)
-      items.push(
-        item.state === 'uploading' ? { ...item, state: 'queued' } : item,
-      );
-  }
-  const kept = new Set(items.flatMap(filesOf));
-  for (const name of names) if (!kept.has(name)) await shelf.remove(name);
-  return items.sort((a, b) => a.position - b.position);
+export const storeIntake = (userId: string, intake: Intake): Promise<void> =>
+  shelf.writeText(recordOf(intake), JSON.stringify({ userId, intake }));
+
+export const removeIntake = (intake: Intake): Promise<void> =>
+  shelf.remove(recordOf(intake));
+
+/** Every account's. */
+async function readRecords(): Promise<StoredRecord[]> {
+  const names = (await shelf.names()).filter((name) =>
+    name.endsWith(RECORD_SUFFIX),
+  );
+  const texts = await Promise.all(names.map(readUnlessGone));
+  return texts.flatMap((text) => {
+    try {
+      return JSON.parse(text) as StoredRecord;
+    } catch {
+      // Cut short by a power loss: one photo must not lock the others out.
+      return [];
+    }
+  });
 }
 
-function parse(text: string, userId: string): UploadItem | undefined {
-  try {
-    const record: { userId: string; item: UploadItem } = JSON.parse(text);
-    return record.userId === userId ? record.item : undefined;
-  } catch {
-    // Cut short by a power loss: one photo must not lock the others out.
-    return undefined;
-  }
+/** A running queue deletes the record of each photo that it sends. */
+const readUnlessGone = (name: string): Promise<string> =>
+  shelf.readText(name).catch(async (error) => {
+    if ((await shelf.names()).includes(name)) throw error;
+    return '';
+  });
+
+function queueOf(userId: string, records: StoredRecord[]) {
+  const own = records.filter((record) => record.userId === userId);
+  const items = own
+    .flatMap(({ item }): UploadItem | UploadItem[] =>
+      item?.state === 'uploading' ? { ...item, state: 'queued' } : (item ?? []),
+    )
+    .sort((a, b) => a.position - b.position);
+  const intakes = own
+    .flatMap(({ intake }) => intake ?? [])
+    .map((intake) =>
+      // A kill can fall between the photo's record and its intake's.
+      intake.left && !intake.cut && items.some(({ id }) => id === intake.nextId)
+        ? { ...intake, left: intake.left - 1 }
+        : intake,
+    );
+  return { items, intakes };
+}
+
+/** Changes nothing, so it is safe beside a running queue. */
+export const peekQueue = async (userId: string) =>
+  queueOf(userId, await readRecords());
+
+/** Also deletes the files of no record, which a killed app leaves. */
+export async function readQueue(userId: string) {
+  const records = await readRecords();
+  const kept = new Set(records.flatMap(filesOf));
+  for (const name of await shelf.names())
+    if (!kept.has(name)) await shelf.remove(name);
+  return queueOf(userId, records);
+}
+
+export async function eraseQueue(userId: string): Promise<void> {
+  for (const record of await readRecords())
+    if (record.userId === userId)
+      for (const name of filesOf(record)) await shelf.remove(name);
 }

@@ -90,7 +90,8 @@ export class Preparer {
       (other) => other.eventId === item.eventId && other.sha256 === sha256,
     );
     // An old outcome gives way: the photo may have been deleted from the gallery since.
-    const repeat = twin && !isFinished(twin) && twin.state !== 'failed';
+    const repeat =
+      twin && !isFinished(twin) && twin.state !== 'failed' && !twin.unwanted;
     if (repeat) showToast(say('upload.pickedTwice', { name: item.name }));
     await this.list.change(({ id }) =>
       id === (repeat ? item : twin)?.id ? null : id === item.id && { sha256 },

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { useConnection } from '../../stores/connection.store';
 import type { Task } from './lane';
-import { Setbacks } from './setbacks';
+import { isRefusal, Setbacks } from './setbacks';
 import { isOnItsWay, isReady, type UploadItem } from './upload-item';
 import type { UploadList } from './upload-list';
 import { findOnline, uploadPhoto } from './upload-service';
@@ -51,14 +51,14 @@ export class Sender {
       const { restMs, ...verdict } = transfer.signal.aborted
         ? { restMs: 0, failure: undefined }
         : this.setbacks.judge(error, item);
-      await this.list.changeOne(
-        item.id,
-        (now) =>
-          isOnItsWay(now) && {
-            ...verdict,
-            state: verdict.failure ? 'failed' : 'queued',
-          },
-      );
+      await this.list.changeOne(item.id, (now) => ({
+        ...(isOnItsWay(now) && {
+          ...verdict,
+          state: verdict.failure ? 'failed' : 'queued',
+        }),
+        cutAt: Date.now(),
+        tried: now.tried && !isRefusal(verdict.failure),
+      }));
       return restMs;
     }
   }
@@ -78,7 +78,12 @@ export class Sender {
     // New settings have it prepared again first.
     if (item?.id !== id) return;
     this.progress.setState(0, true);
-    await this.list.changeOne(id, () => ({ state: 'uploading', tried: true }));
+    await this.list.changeOne(id, () => ({
+      state: 'uploading',
+      tried: true,
+      cutAt: Date.now(),
+      absent: false,
+    }));
     const photo = await uploadPhoto(eventId, sha256!, {
       file: item.prepared!.file,
       signal,

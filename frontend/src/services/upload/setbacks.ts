@@ -17,6 +17,10 @@ interface Verdict {
 const backoff = (setbacks: number) =>
   Math.min(BACKOFF.firstMs * 2 ** (setbacks - 1), BACKOFF.longestMs);
 
+/** After any other failure, the photo may have been stored all the same. */
+export const isRefusal = (failure?: UploadFailure): boolean =>
+  Boolean(failure) && failure !== 'internal' && failure !== 'unavailable';
+
 /** Decides what a failed call means for a photo. */
 export class Setbacks {
   private drops = 0;

@@ -1,11 +1,26 @@
-import { accountStorage, onAccountWipe } from '../account-storage';
+import {
+  accountStorage,
+  onAccountErase,
+  onAccountWipe,
+} from '../account-storage';
 import { emptyShelf } from './device/shelf-place';
+import { eraseQueue, peekQueue } from './item-records';
+import { photosLeftIn } from './upload-item';
 
-// The only upload code that a browser loads at start-up.
+// What the rest of the app needs of the queue. A browser loads no other upload code at start-up.
 
 const WORK_KEY = 'uploads-waiting';
 
 onAccountWipe(emptyShelf);
+onAccountErase(eraseQueue);
+
+export async function countUnsentPhotos(userId: string): Promise<number> {
+  const { items, intakes } = await peekQueue(userId);
+  return (
+    items.filter((item) => !item.unwanted).length +
+    photosLeftIn(intakes.filter((intake) => !intake.cut))
+  );
+}
 
 export const hasStoredWork = async (userId: string): Promise<boolean> =>
   (await accountStorage(userId).getItem(WORK_KEY)) !== null;

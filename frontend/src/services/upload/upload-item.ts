@@ -48,10 +48,33 @@ export interface UploadItem {
   putBack?: boolean;
   /** A transfer was begun, so the photo may be online though no reply came. */
   tried?: boolean;
+  /** When that transfer was last known to be under way. */
+  cutAt?: number;
+  /** The API has said since that it lacks the photo. */
+  absent?: boolean;
+  /** Removed while it may have arrived: it stays listed until that is known. */
+  unwanted?: boolean;
   serverErrors?: number;
   failure?: UploadFailure;
   photo?: PhotoLinks;
 }
+
+/** One pick, while its photos are being brought in. */
+export interface Intake {
+  id: string;
+  eventId: string;
+  /** Photos still to bring in. Unknown until the picker answers. */
+  left?: number;
+  /** The id that the next of them takes. */
+  nextId: string;
+  /** Set once Send is pressed: the rest are then queued as they come. */
+  edits?: Switches;
+  /** The app or the session ended first, so those left must be picked again. */
+  cut?: boolean;
+}
+
+export const photosLeftIn = (intakes: Intake[]): number =>
+  intakes.reduce((count, { left = 0 }) => count + left, 0);
 
 /** What decides how photos are prepared. */
 export interface Choices {
@@ -68,6 +91,10 @@ export const isWaiting = ({ state }: UploadItem) =>
   state === 'picked' || state === 'queued';
 export const isOnItsWay = ({ state }: UploadItem) =>
   state === 'queued' || state === 'uploading';
+
+/** It is not being sent, yet it may be online. */
+export const isInDoubt = ({ state, tried }: UploadItem) =>
+  Boolean(tried) && (state === 'picked' || state === 'failed');
 
 export const switchesOf = (item: UploadItem, { switches }: Choices): Switches =>
   item.edits ?? switches[item.eventId] ?? ALL_OFF;
@@ -97,7 +124,7 @@ export const isReady = (item: UploadItem, choices: Choices): boolean =>
   item.prepared?.recipe === recipeOf(item, choices);
 
 export const isSendable = (item: UploadItem, choices: Choices): boolean =>
-  item.state === 'picked' && !isSetAside(item, choices);
+  item.state === 'picked' && !item.unwanted && !isSetAside(item, choices);
 
 /** Back among the previews, where the switches apply to it again. */
 export const TAKEN_BACK = {

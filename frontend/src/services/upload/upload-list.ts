@@ -3,21 +3,37 @@ import { createStore, type StoreApi } from 'zustand';
 import { say } from '../../i18n/say';
 import { showToast } from '../../stores/toast.store';
 import { createTurns } from '../../utils/in-turn';
+import { newId } from '../../utils/new-id';
 import { accountStorage } from '../account-storage';
-import { readItems, storeChange } from './item-records';
+import { applyChange, type Change } from './apply-change';
+import {
+  readQueue,
+  removeIntake,
+  storeChange,
+  storeIntake,
+} from './item-records';
 import { markStoredWork } from './stored-queue';
-import { type Choices, isOnItsWay, type UploadItem } from './upload-item';
+import {
+  type Choices,
+  type Intake,
+  isInDoubt,
+  isOnItsWay,
+  type UploadItem,
+} from './upload-item';
 
 const CHOICES_KEY = 'upload-choices.v1';
 
 export interface UploadState extends Choices {
   items: UploadItem[];
+  intakes: Intake[];
 }
 
-/** What to change in an item: `null` removes it, and nothing leaves it as it is. */
-type Change = (
-  item: UploadItem,
-) => Partial<UploadItem> | null | undefined | false;
+const warnNotStored = () => showToast(say('upload.notStored'));
+
+/** Whether the next start has something to send, to find out or to tell. */
+const hasWork = ({ items, intakes }: UploadState) =>
+  items.some((item) => isOnItsWay(item) || isInDoubt(item)) ||
+  intakes.some((intake) => !intake.cut);
 
 /** One account's photos, in memory and on the shelf. */
 export class UploadList {
@@ -38,9 +54,9 @@ export class UploadList {
       settings: DEFAULT_UPLOAD_SETTINGS,
       switches: {},
       ...JSON.parse(choices ?? '{}'),
-      items: await readItems(userId),
+      ...(await readQueue(userId)),
     });
-    await list.save([]);
+    await list.save({}, async () => undefined);
     return list;
   }
 
@@ -48,33 +64,68 @@ export class UploadList {
     return this.store.getState();
   }
 
-  /** Shown only once it is stored. */
-  add(fields: Pick<UploadItem, 'id' | 'eventId' | 'name'>): Promise<void> {
+  intake(id: string): Intake {
+    return this.state.intakes.find((intake) => intake.id === id)!;
+  }
+
+  /** The intake's next photo, whose original is on the shelf. Shown only once it is stored. */
+  add(intakeId: string, name: string): Promise<void> {
+    const intakeNow = () => this.intake(intakeId);
+    const itemOf = ({ nextId: id, eventId, edits }: Intake): UploadItem => ({
+      id,
+      eventId,
+      name,
+      position: (this.state.items.at(-1)?.position ?? 0) + 1,
+      state: edits ? 'queued' : 'picked',
+      edits,
+    });
     return this.inTurn(async () => {
-      const position = (this.state.items.at(-1)?.position ?? 0) + 1;
-      const item: UploadItem = { ...fields, position, state: 'picked' };
-      await storeChange(this.userId, undefined, item);
-      this.store.setState({ items: [...this.state.items, item] });
+      let item: UploadItem;
+      // Send or Stop may be pressed during the write.
+      do
+        await storeChange(this.userId, undefined, (item = itemOf(intakeNow())));
+      while (item.edits !== intakeNow().edits);
+      const intake = {
+        ...intakeNow(),
+        left: intakeNow().left! - 1,
+        nextId: newId(),
+      };
+      this.store.setState(({ items, intakes }) => ({
+        items: [...items, item],
+        intakes: intakes.map((each) => (each.id === intakeId ? intake : each)),
+      }));
+      await storeIntake(this.userId, intake).catch(warnNotStored);
+    });
+  }
+
+  beginIntake(intake: Intake): Promise<void> {
+    return this.save({ intakes: [...this.state.intakes, intake] }, () =>
+      storeIntake(this.userId, intake),
+    );
+  }
+
+  changeIntakes(change: Change<Intake>): Promise<void> {
+    const [intakes, changes] = applyChange(this.state.intakes, change);
+    return this.save({ intakes }, async () => {
+      for (const [before] of changes) {
+        // As it is by now: a photo may have been added since.
+        const now = this.state.intakes.find(({ id }) => id === before.id);
+        await (now ? storeIntake(this.userId, now) : removeIntake(before));
+      }
     });
   }
 
   /** Shows at once, and resolves when it is stored. */
-  change(change: Change): Promise<void> {
-    const changes: [UploadItem, UploadItem?][] = [];
-    const items = this.state.items.flatMap((item) => {
-      const fields = change(item);
-      if (!fields && fields !== null) return item;
-      const after = fields ? { ...item, ...fields } : undefined;
-      changes.push([item, after]);
-      return after ?? [];
-    });
+  change(change: Change<UploadItem>): Promise<void> {
+    const [items, changes] = applyChange(this.state.items, change);
     if (!changes.length) return Promise.resolve();
-    const saved = this.save(changes, items);
-    this.store.setState({ items });
-    return saved;
+    return this.save({ items }, async () => {
+      for (const [before, after] of changes)
+        await storeChange(this.userId, before, after);
+    });
   }
 
-  changeOne(id: string, change: Change): Promise<void> {
+  changeOne(id: string, change: Change<UploadItem>): Promise<void> {
     return this.change((item) => item.id === id && change(item));
   }
 
@@ -95,26 +146,27 @@ export class UploadList {
   }
 
   private save(
-    changes: [UploadItem, UploadItem?][],
-    items = this.state.items,
+    changed: Partial<UploadState>,
+    storeRecords: () => Promise<void>,
   ): Promise<void> {
-    const waiting = items.some(isOnItsWay);
+    const waiting = hasWork({ ...this.state, ...changed });
     const mark = async () => {
       if (waiting !== this.markedAsWork)
         await markStoredWork(this.userId, waiting);
       this.markedAsWork = waiting;
     };
     // The mark goes on first and off last, so that no kill hides work from the next start.
-    return this.write(async () => {
+    const saved = this.write(async () => {
       if (waiting) await mark();
-      for (const [before, after] of changes)
-        await storeChange(this.userId, before, after);
+      await storeRecords();
       await mark();
     });
+    this.store.setState(changed);
+    return saved;
   }
 
   /** On a full disk the queue goes on from memory: sending is what frees the space. */
   private write(work: () => Promise<void>): Promise<void> {
-    return this.inTurn(work).catch(() => showToast(say('upload.notStored')));
+    return this.inTurn(work).catch(warnNotStored);
   }
 }

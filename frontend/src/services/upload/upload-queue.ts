@@ -1,30 +1,31 @@
-import { say } from '../../i18n/say';
 import { useConnection } from '../../stores/connection.store';
-import { showToast } from '../../stores/toast.store';
-import { createTurns } from '../../utils/in-turn';
-import { newId } from '../../utils/new-id';
+import { ArrivalCheck } from './arrival-check';
+import { Intakes } from './intakes';
 import type { PickedPhoto } from './device/device.types';
-import { shelf } from './device/shelf';
 import { Lane } from './lane';
 import { Preparer } from './preparer';
 import { Sender } from './sender';
 import {
   ALL_OFF,
+  isFinished,
   isOnItsWay,
   isSendable,
-  originalOf,
   type Switches,
-  switchesOf,
   TAKEN_BACK,
+  type UploadItem,
 } from './upload-item';
 import type { UploadList } from './upload-list';
 import { fetchUploadSettings } from './upload-service';
 
+/** A photo that may have arrived must not vanish as if it had not. */
+const removal = (item: UploadItem) =>
+  item.tried && !isFinished(item) ? { ...TAKEN_BACK, unwanted: true } : null;
+
 /** What the user can do to their uploads. One photo is prepared while another is sent. */
 export class UploadQueue {
   readonly sender: Sender;
+  readonly intakes: Intakes;
   private readonly life = new AbortController();
-  private readonly addInTurn = createTurns();
   private readonly lanes: Lane[];
   private readonly unsubscribes: (() => void)[];
   private settingsAreFresh = false;
@@ -37,9 +38,12 @@ export class UploadQueue {
       this.settingsAreFresh = true;
     };
     this.sender = new Sender(list, refreshSettings);
-    this.lanes = [new Preparer(list, refreshSettings, signal), this.sender].map(
-      (worker) => new Lane(() => worker.next(), signal),
-    );
+    this.intakes = new Intakes(list, signal);
+    this.lanes = [
+      new Preparer(list, refreshSettings, signal),
+      this.sender,
+      new ArrivalCheck(list, signal),
+    ].map((worker) => new Lane(() => worker.next(), signal));
     const wake = () => this.lanes.forEach((lane) => lane.wake());
     this.unsubscribes = [
       list.store.subscribe(wake),
@@ -57,28 +61,17 @@ export class UploadQueue {
     this.unsubscribes.forEach((unsubscribe) => unsubscribe());
     await Promise.all([
       ...this.lanes.map((lane) => lane.drained()),
-      this.addInTurn(async () => undefined),
+      this.intakes.drained(),
     ]);
     await this.list.settled();
   }
 
-  add(eventId: string, photos: PickedPhoto[]): Promise<void> {
+  add(
+    eventId: string,
+    photos: PickedPhoto[] | Promise<PickedPhoto[]>,
+  ): Promise<void> {
     this.settingsAreFresh = false;
-    return this.addInTurn(async () => {
-      let lost = 0;
-      for (const { name, keepAs } of photos) {
-        if (this.life.signal.aborted) return;
-        const id = newId();
-        try {
-          await keepAs(originalOf({ id }));
-          await this.list.add({ id, eventId, name });
-        } catch {
-          lost++;
-          await shelf.remove(originalOf({ id })).catch(() => undefined);
-        }
-      }
-      if (lost) showToast(say('upload.notAdded', { count: lost }));
-    });
+    return this.intakes.take(eventId, photos);
   }
 
   /** Photos already on their way keep the switches that they were sent with. */
@@ -103,24 +96,33 @@ export class UploadQueue {
     await this.act(stored);
   }
 
-  send(eventId: string): Promise<void> {
+  /** Also sends the picked photos that are still being brought in. A second call changes nothing. */
+  async send(eventId: string): Promise<void> {
     const { state } = this.list;
-    return this.act(
-      this.list.change(
-        (item) =>
-          item.eventId === eventId &&
-          isSendable(item, state) && {
-            state: 'queued',
-            edits: switchesOf(item, state),
-          },
-      ),
+    const edits = state.switches[eventId] ?? ALL_OFF;
+    await this.act(
+      Promise.all([
+        this.list.changeIntakes(
+          (intake) => intake.eventId === eventId && !intake.edits && { edits },
+        ),
+        this.list.change(
+          (item) =>
+            item.eventId === eventId &&
+            isSendable(item, state) && { state: 'queued', edits },
+        ),
+      ]),
     );
   }
 
-  stopSending(eventId: string): Promise<void> {
-    return this.list.change(
-      (item) => item.eventId === eventId && isOnItsWay(item) && TAKEN_BACK,
-    );
+  async stopSending(eventId: string): Promise<void> {
+    await Promise.all([
+      this.list.changeIntakes(
+        (intake) => intake.eventId === eventId && { edits: undefined },
+      ),
+      this.list.change(
+        (item) => item.eventId === eventId && isOnItsWay(item) && TAKEN_BACK,
+      ),
+    ]);
   }
 
   retry(ids: string[]): Promise<void> {
@@ -144,13 +146,13 @@ export class UploadQueue {
   }
 
   remove(id: string): Promise<void> {
-    return this.list.changeOne(id, () => null);
+    return this.list.changeOne(id, removal);
   }
 
   /** Leaves the photos that are on their way. */
   clear(eventId: string): Promise<void> {
     return this.list.change(
-      (item) => item.eventId === eventId && !isOnItsWay(item) && null,
+      (item) => item.eventId === eventId && !isOnItsWay(item) && removal(item),
     );
   }
 
