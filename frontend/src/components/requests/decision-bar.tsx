@@ -35,7 +35,7 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
           mode="outlined"
           icon="close"
           textColor={colors.error}
-          style={styles.button}
+          style={styles.reject}
           loading={sending === 'rejected'}
           disabled={waiting}
           accessibilityLabel={t('requests.reject')}
@@ -46,7 +46,7 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
         <PillButton
           mode="contained"
           icon="check"
-          style={styles.button}
+          style={styles.approve}
           loading={sending === 'approved'}
           disabled={waiting || !request.approvable}
           accessibilityLabel={approve}
@@ -66,6 +66,8 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
+  // Reject keeps its width, so it cannot spread under a thumb when Approve's words change.
+  reject: { minWidth: '35%' },
+  approve: { flexGrow: 1 },
   effect: { textAlign: 'center' },
 });
