@@ -94,12 +94,7 @@ test('an open team order shows each share less its part of a refund', async ({
   const sheet = page.getByRole('dialog');
   const openOrderAs = async (userId) => {
     await openSignedIn(page, api, userId);
-    await openTab(page, 'Sales');
-    await page
-      .getByTestId('money-row')
-      .filter({ visible: true })
-      .last()
-      .click();
+    await page.getByTestId('money-row').filter({ hasText: 'Pack' }).click();
   };
 
   await openOrderAs(lea);
