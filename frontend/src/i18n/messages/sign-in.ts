@@ -18,7 +18,10 @@ export const signIn = defineMessages(
     accountHint: 'Use the same account as on the website.',
     demo: 'Try the demo',
     demoHint: 'A sample race day, live. No account needed.',
-    waitSeconds: 'Too many tries. Try again in %{count} seconds.',
+    waitSeconds: {
+      one: 'Too many tries. Try again in %{count} second.',
+      other: 'Too many tries. Try again in %{count} seconds.',
+    },
     waitMinutes: {
       one: 'Too many tries. Try again in a minute.',
       other: 'Too many tries. Try again in %{count} minutes.',
@@ -29,8 +32,8 @@ export const signIn = defineMessages(
     notRemembered:
       "This device couldn't save your session. You'll have to sign in next time.",
     unsent: {
-      photos: { one: '1 photo', other: '%{count} photos' },
-      edits: { one: '1 plan edit', other: '%{count} plan edits' },
+      photos: { one: '%{count} photo', other: '%{count} photos' },
+      edits: { one: '%{count} plan edit', other: '%{count} plan edits' },
       and: ' and ',
       title: 'Erase unsent work?',
       message:
@@ -59,7 +62,10 @@ export const signIn = defineMessages(
     accountHint: 'Utilisez le même compte que sur le site.',
     demo: 'Essayer la démo',
     demoHint: 'Un jour de course en direct, sans compte.',
-    waitSeconds: 'Trop de tentatives. Réessayez dans %{count} secondes.',
+    waitSeconds: {
+      one: 'Trop de tentatives. Réessayez dans %{count} seconde.',
+      other: 'Trop de tentatives. Réessayez dans %{count} secondes.',
+    },
     waitMinutes: {
       one: 'Trop de tentatives. Réessayez dans une minute.',
       other: 'Trop de tentatives. Réessayez dans %{count} minutes.',
@@ -70,9 +76,9 @@ export const signIn = defineMessages(
     notRemembered:
       'Cet appareil n’a pas pu enregistrer votre session. Il faudra vous reconnecter.',
     unsent: {
-      photos: { one: '1 photo', other: '%{count} photos' },
+      photos: { one: '%{count} photo', other: '%{count} photos' },
       edits: {
-        one: '1 modification du plan',
+        one: '%{count} modification du plan',
         other: '%{count} modifications du plan',
       },
       and: ' et ',

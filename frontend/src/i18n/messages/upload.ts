@@ -10,13 +10,13 @@ export const upload = defineMessages(
     notPicked: "The photos couldn't be picked. Try again.",
     pickedTwice: '%{name} is already in the list.',
     notAdded: {
-      one: "1 photo couldn't be added. Free some space and pick it again.",
+      one: "%{count} photo couldn't be added. Free some space and pick it again.",
       other:
         "%{count} photos couldn't be added. Free some space and pick them again.",
     },
     cut: {
       photos: {
-        one: "1 picked photo wasn't added.",
+        one: "%{count} picked photo wasn't added.",
         other: "%{count} picked photos weren't added.",
       },
       uncounted: 'Your last pick was interrupted.',
@@ -75,11 +75,11 @@ export const upload = defineMessages(
     putBack: 'Put back',
     clear: 'Clear list',
     clearTitle: {
-      one: 'Remove 1 unsent photo?',
+      one: 'Remove %{count} unsent photo?',
       other: 'Remove %{count} unsent photos?',
     },
     clearHint: 'The originals stay in your library.',
-    send: { one: 'Send 1 photo', other: 'Send %{count} photos' },
+    send: { one: 'Send %{count} photo', other: 'Send %{count} photos' },
     sending: 'Sending…',
     stop: 'Stop',
     stopSending: 'Stop sending',
@@ -105,13 +105,13 @@ export const upload = defineMessages(
     notPicked: 'Impossible de choisir les photos. Réessayez.',
     pickedTwice: '%{name} est déjà dans la liste.',
     notAdded: {
-      one: '1 photo n’a pas pu être ajoutée. Libérez de l’espace et recommencez.',
+      one: '%{count} photo n’a pas pu être ajoutée. Libérez de l’espace et recommencez.',
       other:
         '%{count} photos n’ont pas pu être ajoutées. Libérez de l’espace et recommencez.',
     },
     cut: {
       photos: {
-        one: '1 photo choisie n’a pas été ajoutée.',
+        one: '%{count} photo choisie n’a pas été ajoutée.',
         other: '%{count} photos choisies n’ont pas été ajoutées.',
       },
       uncounted: 'Votre dernière sélection a été interrompue.',
@@ -172,11 +172,11 @@ export const upload = defineMessages(
     putBack: 'Remettre',
     clear: 'Vider la liste',
     clearTitle: {
-      one: 'Retirer 1 photo non envoyée\u00a0?',
+      one: 'Retirer %{count} photo non envoyée\u00a0?',
       other: 'Retirer %{count} photos non envoyées\u00a0?',
     },
     clearHint: 'Les originaux restent dans votre photothèque.',
-    send: { one: 'Envoyer 1 photo', other: 'Envoyer %{count} photos' },
+    send: { one: 'Envoyer %{count} photo', other: 'Envoyer %{count} photos' },
     sending: 'Envoi en cours…',
     stop: 'Arrêter',
     stopSending: 'Arrêter l’envoi',
