@@ -38,6 +38,10 @@ test.each([
     'No.,Name,Assigned Bib,Email\n1,Léa,412,lea@example.com\n2,Zoé,1208,',
   ],
   [
+    'one heading for the bib and its chip',
+    '#,Bib/Chip,Email\n1,412,lea@example.com\n2,1208,',
+  ],
+  [
     'answers that read as a heading',
     'Order ID,Email,Bib,Captain,Vegetarian\n9001,lea@example.com,412,No,No\n9002,,1208,Yes,No',
   ],
@@ -264,6 +268,12 @@ test.each([
     'bib,email 1,email 2\n412,a@example.com,b@example.com',
     '"email 1" (column 2) and "email 2" (column 3) fit',
   ],
+  [
+    'No.,Plaque\n1,412\n2,87\n4,90',
+    '"No." (column 1) and "Plaque" (column 2) fit',
+  ],
+  ['Bib,Age\n7,34\n\nAGE,BIB\n51,8', 'Line 4 starts another table'],
+  ['Bib,Age\n7,34\n\nAge,Bib No.\n51,8', 'Line 4 starts another table'],
   ['No.,Name,Bib\n9001,Léa,\n9004,Zoé,', 'No row has a usable bib in "Bib"'],
   ['bib;email\n1.000;', /ambiguous.*line 2/],
   ['name,bib\nAna,6\n"Léa,7\nZoé,8', 'Line 3 opens a quote'],

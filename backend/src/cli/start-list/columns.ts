@@ -75,9 +75,9 @@ function best(candidates: Candidate[], option: string): Candidate | undefined {
 const bibsOf = ({ cells }: Column) =>
   cells.flatMap((cell) => readBib(cell)?.bib ?? []);
 
-/** 1, 2, 3 and so on: sorted another way since, or starting again at each category. */
+/** 1, 2, 3 and so on: sorted or thinned out since, or starting again at each category. */
 const countsRows = (bibs: number[]) =>
-  bibs.every((bib) => bib <= bibs.length) ||
+  bibs.every((bib) => bib <= bibs.length * 1.5) ||
   bibs.every((bib, row) => bib <= 1 || bib === bibs[row - 1]! + 1);
 
 const couldBeBibs = ({ heading, cells }: Column) =>

@@ -13,12 +13,14 @@ const WITHOUT_DECIMALS = /^\d{1,3}([.,](?!000)\d{3})?$/;
 
 /** Under another header the columns have moved, and any number could pass for a bib. */
 function requireOneTable({ rows }: Table, { heading, at }: Column): void {
-  if (bibHeadingFit(heading) < FIT.likely) return;
+  const fit = bibHeadingFit(heading);
+  if (fit < FIT.likely) return;
+  const headsBibs = (cell = '') => bibHeadingFit(cell) >= fit;
   const other = rows.find(
     ({ cells }) =>
-      cells[at] !== heading &&
-      cells.includes(heading) &&
-      !readBib(cells[at] ?? ''),
+      !readBib(cells[at] ?? '') &&
+      !headsBibs(cells[at]) &&
+      cells.some((cell) => cell === heading || (cells[at] && headsBibs(cell))),
   );
   if (other)
     throw new OperatorError(

@@ -33,6 +33,9 @@ export function bibHeadingFit(heading: string): number {
   if (SURE_BIB.test(letters(heading))) return FIT.sure;
   if (LIKELY_BIB.test(letters(heading))) return FIT.likely;
   if (VAGUE_BIB.test(letters(heading))) return FIT.vague;
+  // "Bib/Chip" is one number that serves as both.
+  if (heading.split('/').some((part) => SURE_BIB.test(letters(part))))
+    return FIT.mentioned;
   const text = words(heading);
   return /\b(bib|dossard)s?\d*\b/.test(text) && !NOT_THE_BIB.test(text)
     ? FIT.mentioned
