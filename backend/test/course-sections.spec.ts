@@ -226,3 +226,37 @@ test('a name that several sections share chooses them all', () =>
     road(0, 9, 21),
     ['Long'],
   ));
+
+test.each([
+  ['10 km', road(0, 10), '5K', road(10, 15)],
+  ['Marathon', road(0, 42.2), 'Kids', road(42.3, 43)],
+  ['Parking', road(-2, 0), 'Semi-marathon', road(0, 21.1)],
+  ['Trail 12,5 km', road(0, 13), 'Navette', [at(13), at(6, 3), at(0)]],
+  ['10 miles', road(0, 16.1), 'Walk', road(16.1, 20)],
+])(
+  '"%s" and its neighbour are not joined, as one is the whole race that it names',
+  (name, points, nextName, next) =>
+    expect(
+      readGpx(gpx(track(name, points), track(nextName, next))),
+    ).rejects.toThrow('separate courses'),
+);
+
+test.each([
+  ['Trail 20 km north', 'Trail 20 km south'],
+  ['Stage 1 (10 km)', 'Stage 2 (10 km)'],
+  ['Annecy - Talloires 10 km', 'Talloires - Doussard 10 km'],
+  ['0-10 km', '10-20 km'],
+])('"%s" and "%s" are sections', (first, second) =>
+  expectCourse(
+    gpx(track(first, road(0, 10)), track(second, road(10, 20))),
+    road(0, 10, 20),
+  ),
+);
+
+test.each([
+  ['before', [road(500), road(0, 5)]],
+  ['within', [road(0, 2), road(500), road(2, 5)]],
+  ['after', [road(0, 5), road(500)]],
+])('a lone point from far away, %s the course, is left out', async (_, parts) =>
+  expect(lengthOf(await readGpx(asSegments(...parts)))).toBeCloseTo(5, 2),
+);

@@ -1,4 +1,8 @@
-import type { LatLng } from '@event-photo-sales/contract';
+import {
+  kmBetween,
+  type LatLng,
+  measureLine,
+} from '@event-photo-sales/contract';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../common/api-error';
 import { chainInOrder } from './chain-by-ends';
@@ -10,10 +14,11 @@ import {
 import { otherFormatFault } from './other-format';
 import { type GpxLine, type GpxSegment, parseGpx } from './parse-gpx';
 import { MAX_COURSE_POINTS } from './points';
-import { pointsAlong, type Section, toSection } from './section';
+import { pointsAlong, type Section, sum, toSection } from './section';
 
 const MOST_LISTED = 30;
 const LONGEST_NAME = 200;
+const NEAREST_STRAY_KM = 2;
 
 interface Track extends Section {
   isRoute: boolean;
@@ -22,6 +27,20 @@ interface Track extends Section {
 }
 
 const invalid = (message: string) => new ApiError('invalid', message);
+
+/** A receiver may log where it last was: a lone point, further off than the track is long. */
+function withoutStrays(segments: GpxSegment[]): GpxSegment[] {
+  const lines = segments.filter(({ points }) => points.length > 1);
+  if (!lines.length || lines.length === segments.length) return segments;
+  const km = sum(lines.map(({ points }) => measureLine(points).kms.at(-1)!));
+  const ends = [lines[0]!.points[0]!, lines.at(-1)!.points.at(-1)!];
+  const reach = Math.max(km, NEAREST_STRAY_KM);
+  return segments.filter(
+    ({ points }) =>
+      points.length > 1 ||
+      ends.some((end) => kmBetween(end, points[0]!) <= reach),
+  );
+}
 
 /** A lone point has no direction, so it stays with its neighbour. */
 function withoutLonePoints(segments: GpxSegment[]): GpxSegment[] {
@@ -37,7 +56,7 @@ function withoutLonePoints(segments: GpxSegment[]): GpxSegment[] {
 }
 
 function tracksOf({ name, segments }: GpxLine, isRoute: boolean): Track[] {
-  const sections = withoutLonePoints(segments).map(
+  const sections = withoutLonePoints(withoutStrays(segments)).map(
     ({ points, firstTime = '', lastTime = '' }) =>
       toSection(name, points, [Date.parse(firstTime), Date.parse(lastTime)]),
   );

@@ -8,6 +8,13 @@ const SAME_ROAD_KM = 0.04;
 const SHORTEST_LOOP_KM = 0.3;
 const LAP_SPREAD = 1.05;
 const NAMES_A_RACE = /\d\s*(km?|mi|miles?)\b|marathon|\bsemi\b|\bhalf\b/i;
+const NAMES_A_PART =
+  /(stage|[ée]tape|day|jour|section|part|leg)\W*\d|\d-\d|\s(-|–|to|à)\s\D|[>→]/i;
+const STATED_DISTANCE = /(\d+(?:[.,]\d+)?)\s*(?:km?|(mi|miles?))\b/i;
+const KM_PER_MILE = 1.609;
+const MARATHON_KM = 42.195;
+/** A race's name rounds its length. */
+const NAME_TOLERANCE = 0.1;
 
 /** Short sections must be closer, or neighbours would count as one place. */
 const meet = (one: LatLng, other: LatLng, km: number) =>
@@ -58,8 +65,25 @@ function isFork([first, second, third]: Link[]): boolean {
   );
 }
 
+/** NaN where the name states no distance. */
+function statedKm(name: string): number {
+  const [, figure, miles] = STATED_DISTANCE.exec(name) ?? [];
+  if (figure)
+    return Number(figure.replace(',', '.')) * (miles ? KM_PER_MILE : 1);
+  if (/\bsemi\b|half.?marathon/i.test(name)) return MARATHON_KM / 2;
+  return /marathon/i.test(name) ? MARATHON_KM : NaN;
+}
+
+/** As long as the race that it names, so a track that touches it is another race, or the way there. */
+const isWholeRace = ({ section: { name, km } }: Link) =>
+  !NAMES_A_PART.test(name) &&
+  Math.abs(km / statedKm(name) - 1) <= NAME_TOLERANCE;
+
 export const areSeparateTracks = (chain: Link[]): boolean =>
-  isFork(chain) || endsEarly(chain) || hasRivals(chain);
+  chain.some(isWholeRace) ||
+  isFork(chain) ||
+  endsEarly(chain) ||
+  hasRivals(chain);
 
 /** A track claims to be one course, so its segments may be laps, and may repeat a road. */
 export function areSeparateSegments(
