@@ -300,3 +300,11 @@ test('an option that names no column is refused', () => {
     '--email-column: no "Contact" is among "Bib", "Email"',
   );
 });
+
+test('a row that lacks a cell is left out, unless the cell is its last', () => {
+  const { runners, warnings } = readList(
+    'name,club,bib,age,email\nLéa,AC,412,34,lea@example.com\nAna,87,45,ana@example.com\nZoé,AC,1208,51',
+  );
+  expect(runners).toEqual(RUNNERS);
+  expect(warnings[0]).toMatch(/^1 row has a cell missing.*line 3/);
+});

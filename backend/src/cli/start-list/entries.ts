@@ -1,7 +1,7 @@
 import { OperatorError } from '../../common/operator-error';
-import { quoted, readBib, type WrittenBib } from './cells';
+import { quoted, readBib, readEmails, type WrittenBib } from './cells';
 import type { Column } from './columns';
-import { bibHeadingFit, FIT } from './headings';
+import { bibHeadingFit, emailHeadingFit, FIT } from './headings';
 import type { Remarks } from './remarks';
 import { type Row, widthOf } from './rows';
 import type { Table } from './table';
@@ -40,6 +40,24 @@ function slipTest({ header, rows }: Table, { at }: Column) {
   };
 }
 
+/** Finds a row that lacks a cell, where an age could pass for the bib: its email comes too early. */
+function pullTest({ header, rows }: Table, { at }: Column) {
+  const width = header.cells.length;
+  const full = rows.filter(({ cells }) => cells.length >= width);
+  const withoutEmails = header.cells.map(
+    (heading, place) =>
+      emailHeadingFit(heading) === FIT.vague &&
+      !full.some(({ cells }) => cells[place]!.includes('@')),
+  );
+  return (cells: string[]) =>
+    at > 0 &&
+    full.length > 0 &&
+    cells.length < width &&
+    cells.some(
+      (cell, place) => withoutEmails[place] && readEmails(cell).emails.length,
+    );
+}
+
 /** Finds "10K" or "U15" alone on its line, which heads a section where runners have names. */
 function subtitleTest({ rows }: Table) {
   const named = rows.filter(
@@ -58,12 +76,14 @@ function readEntries(table: Table, column: Column, remarks: Remarks): Entry[] {
   // Timing tools write 0 for everyone whose bib is not given out yet.
   const zeroIsBlank = column.cells.filter((cell) => cell === '0').length > 1;
   const hasSlipped = slipTest(table, column);
+  const isPulled = pullTest(table, column);
   const isSubtitle = subtitleTest(table);
   return table.rows.flatMap((row) => {
     const { line, cells } = row;
     const cell = cells[column.at] ?? '';
     const written = readBib(cell);
     if (hasSlipped(cells)) remarks.add('slipped', line);
+    else if (isPulled(cells)) remarks.add('pulled', line);
     else if (!cell || (zeroIsBlank && cell === '0')) remarks.add('noBib', line);
     else if (!written || isSubtitle(row, written))
       remarks.add('notANumber', line, quoted(cell));

@@ -4,6 +4,7 @@ const KINDS = {
   ambiguous: 'an ambiguous bib, to be saved without a separator',
   taken: "a bib whose number is another runner's",
   slipped: 'more cells than the heading, as when a comma lacks its quotes',
+  pulled: 'a cell missing, which moves the others left',
   badEmail: 'something that is not an email address',
   shortened: 'a bib with a letter or a relay leg',
 };
