@@ -232,3 +232,29 @@ test('choosing the visibility already shown does not undo a teammate’s change'
   await page.getByRole('radio', { checked: false }).last().click();
   await expect.poll(() => writes.length).toBe(1);
 });
+
+test.describe('in French on a narrow phone', () => {
+  test.use({ locale: 'fr-FR', viewport: { width: 360, height: 740 } });
+
+  test('Reject never takes Approve’s place when an order changes its words', async ({
+    page,
+    api,
+  }) => {
+    const { userId, eventId, photoId } = await api.race();
+    await api.website.request(eventId, photoId, { kind: 'add_to_pack' });
+    await openSignedIn(page, api, userId);
+    await openTab(page, 'Demandes');
+    await button(page, 'Dossard 412 ·').click();
+    const aimedAt = await restingBox(button(page, 'Accepter sans vendre'));
+    const cutOff = await page
+      .getByText('Accepter sans vendre')
+      .evaluate((label) => label.scrollWidth > label.clientWidth);
+    expect(cutOff).toBe(false);
+
+    const bought = await api.website.photo(eventId, userId);
+    await api.website.order(eventId, [bought], { type: 'pack', bib: 412 });
+    await expect(page.getByText('Accepter sans vendre')).toBeHidden();
+    const reject = await restingBox(button(page, 'Refuser'));
+    expect(reject.x + reject.width).toBeLessThan(aimedAt.x);
+  });
+});

@@ -1,6 +1,7 @@
 import type { RunnerRequest } from '@event-photo-sales/contract';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDecision } from '../../hooks/request-queries';
+import { useLargeText } from '../../hooks/use-large-text';
 import { useT } from '../../i18n/locale';
 import { useConnection } from '../../stores/connection.store';
 import { space, useColors } from '../../styles/theme';
@@ -8,6 +9,9 @@ import { effectOf } from '../../utils/request-words';
 import { PillButton } from '../common/pill-button';
 import { QuietText } from '../common/quiet-text';
 import { DecisionStatus } from './decision-status';
+
+/** The narrowest window that holds both buttons' longest words on one line, at the usual text size. */
+const ROW_WIDTH = 320;
 
 interface DecisionBarProps {
   request: RunnerRequest;
@@ -20,17 +24,18 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
   const colors = useColors();
   const online = useConnection((connection) => connection.online);
   const { sending, decide } = useDecision(request, onHandled);
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = useLargeText() || width < ROW_WIDTH * fontScale;
   const { state, bib } = request;
   if (state !== 'pending')
     return <DecisionStatus request={request} state={state} />;
   const effect = effectOf(request);
-  const approve = t(
-    effect === 'unpaid' ? 'requests.approveUnpaid' : 'requests.approve',
-  );
+  const unpaid = effect === 'unpaid';
+  const approve = t(unpaid ? 'requests.approveUnpaid' : 'requests.approve');
   const waiting = !online || !!sending;
   return (
     <>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !stacked && styles.row]}>
         <PillButton
           mode="outlined"
           icon="close"
@@ -45,8 +50,9 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
         </PillButton>
         <PillButton
           mode="contained"
-          icon="check"
-          style={styles.approve}
+          icon={unpaid ? undefined : 'check'}
+          compact={unpaid}
+          style={!stacked && styles.approve}
           loading={sending === 'approved'}
           disabled={waiting || !request.approvable}
           accessibilityLabel={approve}
@@ -65,9 +71,10 @@ export function DecisionBar({ request, onHandled }: DecisionBarProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  // Reject keeps its width, so it cannot spread under a thumb when Approve's words change.
+  buttons: { gap: space.sm },
+  // No wrapping, and Reject keeps its width: it must not come under a thumb when Approve's words change.
+  row: { flexDirection: 'row' },
   reject: { minWidth: '35%' },
-  approve: { flexGrow: 1 },
+  approve: { flex: 1 },
   effect: { textAlign: 'center' },
 });
