@@ -74,6 +74,10 @@ test.each([
     'Name,Bib,Email\nLéa,412,lea@example.com\nZoé,1208,\nTotal runners,2,',
   ],
   [
+    'a count of the runners',
+    'Dossard,Nom,Email\n412,Léa,lea@example.com\n1208,Zoé,\n2,inscrits',
+  ],
+  [
     'commas in the headings of a file with semicolons',
     'Nom, prénom, club, ville;Dossard;Email\nLéa;412;lea@example.com\nZoé;1208;',
   ],

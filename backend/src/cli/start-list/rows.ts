@@ -12,12 +12,13 @@ export const widthOf = ({ cells }: Row): number => cells.filter(Boolean).length;
 
 const LINE_END = /\r\n|\n|\r/;
 const TOTAL =
-  /^(grand|sub|sous)?totals?(ge?ne?ral)?(des)?(runners|participants|entrants|entries|coureurs|inscrits|bibs|dossards)?\d*$/;
+  /^\d*((grand|sub|sous)?totals?(ge?ne?ral)?(des)?)?(runners|participants|entrants|entries|coureurs|inscrits|bibs|dossards)?\d*$/;
+const COUNTED = /total|runners|participants|entrants|coureurs|inscrits/i;
 
-/** An empty row, or a spreadsheet's sums: no words but "Total". */
+/** An empty row, or a spreadsheet's sums: no words but "Total" or "runners". */
 const isFiller = (cells: string[]) =>
   !cells.some(Boolean) ||
-  (cells.some((cell) => /total/i.test(cell)) &&
+  (cells.some((cell) => COUNTED.test(cell)) &&
     TOTAL.test(letters(cells.join(' '))));
 
 /** The rows that hold something. `unclosed` is the line of a quote that swallows the rest. */
