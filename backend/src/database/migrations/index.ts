@@ -12,6 +12,8 @@ import runnerEmails from './011-runner-emails';
 import photoBibs from './012-photo-bibs';
 import buyers from './013-buyers';
 import requestDeciders from './014-request-deciders';
+import installation from './015-installation';
+import imageKeys from './016-image-keys';
 
 /** Run in order, once each. A released one is never edited: add another. */
 export const migrations = [
@@ -29,4 +31,6 @@ export const migrations = [
   { name: '012-photo-bibs', sql: photoBibs },
   { name: '013-buyers', sql: buyers },
   { name: '014-request-deciders', sql: requestDeciders },
+  { name: '015-installation', sql: installation },
+  { name: '016-image-keys', sql: imageKeys },
 ];
