@@ -84,7 +84,7 @@ export const signIn = defineMessages(
       and: ' et ',
       title: 'Effacer le travail non envoyé\u00a0?',
       message:
-        'Un autre compte a du travail non envoyé sur cet appareil\u00a0: %{work}. Vous connecter l’efface. Pour l’envoyer, connectez-vous d’abord avec ce compte.',
+        'Un autre compte a du travail non envoyé sur cet appareil\u00a0: %{work}. Il sera effacé si vous vous connectez. Pour l’envoyer, connectez-vous d’abord avec ce compte.',
       erase: 'Effacer et se connecter',
     },
     crash: {
