@@ -93,6 +93,8 @@ export class PhotoIntakeService {
         const twin = await findTwin();
         if (twin) return twin;
         const stored = await this.insert(photo, file);
+        // The same id came in meanwhile, under another event's lock.
+        if (!stored) return (await findTwin())!;
         await this.vision.photoStored(photo.id);
         this.live.changed('photo', photo.eventId, photo.id);
         // From here a failure may still have committed, so the file stays.
@@ -107,15 +109,15 @@ export class PhotoIntakeService {
   private async insert(
     { id, eventId, photographerId, sha256, number, bibs }: NewPhoto,
     { fileKey, width, height }: StoredFile,
-  ): Promise<Photo> {
+  ): Promise<Photo | undefined> {
     const [stored] = await this.reader.read(prepared`
       insert into photos as p
         (id, event_id, photographer_id, sha256, file_key, width, height, status, created_at, number)
       values (${id}, ${eventId}, ${photographerId}, ${sha256}, ${fileKey}, ${width}, ${height},
         ${bibs ? 'online' : 'processing'}, ${new Date(this.clock.now())},
         coalesce(${number}, (select number + 1 from photos where event_id = ${eventId} order by photos.number desc limit 1), 1))
-      returning ${PHOTO_COLUMNS}`);
-    if (!bibs?.length) return stored!;
+      on conflict (id) do nothing returning ${PHOTO_COLUMNS}`);
+    if (!stored || !bibs?.length) return stored;
     await this.tags.record(
       bibs.map((bib) => ({
         photoId: id,
