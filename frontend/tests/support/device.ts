@@ -9,5 +9,10 @@ export const device = {
   language: 'en',
   timeZone: 'Europe/Paris',
   keychain: new Map(),
-  apiUrl: 'http://127.0.0.1:0',
+  get apiUrl() {
+    return process.env.EXPO_PUBLIC_API_URL;
+  },
+  set apiUrl(address) {
+    process.env.EXPO_PUBLIC_API_URL = address;
+  },
 };

@@ -12,6 +12,7 @@ setUpTests();
 jest.setTimeout(300_000);
 configure({ asyncUtilTimeout: 90_000 });
 axios.defaults.adapter = 'http';
+device.apiUrl = 'http://127.0.0.1:0';
 
 // Jest's phone claims version 1000, which sends the navigator to the deprecated InteractionManager.
 const [major, minor] = require('react-native/package.json')
@@ -89,9 +90,6 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
-jest.mock('../../src/services/api-address', () => ({
-  apiUrl: (path = '') => require('./device').device.apiUrl + path,
-}));
 
 beforeEach(async () => {
   // At noon the day has a morning, and does not turn mid-test.
