@@ -17,6 +17,9 @@ const REASONS = {
       'Show your position to your team on the race map, while you share it.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Keep sharing your position with your team while the phone is locked, until you stop or the race ends.',
+    // The App Store demands it, because expo-location links Core Motion.
+    NSMotionUsageDescription:
+      'The component that shares your position with your team can read motion data. This app never asks it to.',
   },
   fr: {
     NSPhotoLibraryUsageDescription:
@@ -27,6 +30,8 @@ const REASONS = {
       'Montrez votre position à votre équipe sur la carte de la course, tant que vous la partagez.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Continuez à partager votre position avec votre équipe, téléphone verrouillé, jusqu’à ce que vous arrêtiez ou que la course se termine.',
+    NSMotionUsageDescription:
+      'Le composant qui partage votre position avec votre équipe peut lire les données de mouvement. Cette app ne le lui demande jamais.',
   },
 };
 
@@ -73,7 +78,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-vector-icons/material-design-icons',
+    './plugins/without-icloud-backup',
     'expo-background-task',
+    // Built for iOS 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
       { cameraPermission: false, microphonePermission: false },
@@ -83,7 +91,6 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

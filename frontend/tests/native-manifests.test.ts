@@ -17,7 +17,7 @@ const matches = (text, pattern) =>
   [...text.matchAll(pattern)].map(([, found]) => found).sort();
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'assets'])
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
     cpSync(join(app, name), join(copy, name), { recursive: true });
   symlinkSync(
     join(app, '../node_modules'),
@@ -100,12 +100,14 @@ test('iOS asks for what the app uses and nothing else, in both languages', () =>
   expect(matches(info, reasons)).toEqual([
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(info).not.toContain('Allow $(PRODUCT_NAME)');
   expect(matches(french, reasons)).toEqual(matches(info, reasons));
   expect(french).toContain('téléphone verrouillé');
+  expect(french).toMatch(/NSMotionUsageDescription"? = ".*mouvement/);
   expect(matches(modes, /<string>(\w+)/g)).toEqual(['location', 'processing']);
   expect(info).toContain('BGTaskSchedulerPermittedIdentifiers');
   expect(
@@ -113,5 +115,54 @@ test('iOS asks for what the app uses and nothing else, in both languages', () =>
   ).not.toContain('<key>');
   expect(read('ios/EventPhotoSales/AppDelegate.swift')).toContain(
     'provideAPIKey("ios-key")',
+  );
+});
+
+test('iOS starts React Native from a scene, as iOS 27 demands', () => {
+  const [sceneClass] = matches(
+    read('ios/EventPhotoSales/Info.plist'),
+    /UISceneDelegateClassName<\/key>\s*<string>(\w+)/g,
+  );
+  expect(
+    read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+  ).toContain(`@objc(${sceneClass})`);
+  const delegate = read('ios/EventPhotoSales/AppDelegate.swift');
+  expect(delegate).toMatch(
+    /class AppDelegate: .*ExpoReactNativeFactoryProvider/,
+  );
+  expect(delegate).not.toMatch(/UIWindow\(frame|startReactNative/);
+});
+
+test('what the app stores stays out of cloud backups', () => {
+  const [launch] = matches(
+    read('ios/EventPhotoSales/AppDelegate.swift'),
+    /didFinishLaunchingWithOptions launchOptions(.*?)return super/gs,
+  );
+  expect(launch).toMatch(
+    /\.documentDirectory.*isExcludedFromBackup = true.*setResourceValues/s,
+  );
+  // AsyncStorage has a folder of its own, which it excludes unless this key says otherwise.
+  const key = 'RCTAsyncStorageExcludeFromBackup';
+  expect(
+    read(
+      'node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm',
+    ),
+  ).toMatch(new RegExp(`${key}.*?== nil\\) \\{[^}]*= @YES`, 's'));
+  expect(read('ios/EventPhotoSales/Info.plist')).not.toContain(key);
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
+    'android:allowBackup="false"',
+  );
+});
+
+test('plain HTTP reaches a development machine, and not the internet from a release', () => {
+  const info = read('ios/EventPhotoSales/Info.plist');
+  expect(info).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true/);
+  expect(info).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
+  const cleartext = 'usesCleartextTraffic="true"';
+  expect(read('android/app/src/debug/AndroidManifest.xml')).toContain(
+    cleartext,
+  );
+  expect(read('android/app/src/main/AndroidManifest.xml')).not.toContain(
+    cleartext,
   );
 });
