@@ -9,6 +9,7 @@ import { Platform, Share } from 'react-native';
 import { ok } from '../../backend/test/support/clients';
 import { shareAsImage } from '../src/services/image-sharing';
 import { useAppState } from './support/app-state';
+import './support/narrow-window';
 import { openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
 import { press, pressLabel, shown } from './support/screen';
@@ -17,8 +18,6 @@ jest.mock('react-native-view-shot', () => ({
   captureRef: async () => '/tmp/season.png',
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-// Jest's own window is wide enough for two panes.
-jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi();
 const moveApp = useAppState();

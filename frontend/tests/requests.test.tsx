@@ -4,12 +4,10 @@ import { ok } from '../../backend/test/support/clients';
 import { navigationRef } from '../src/navigation/routes';
 import { http } from '../src/services/http';
 import { device } from './support/device';
+import './support/narrow-window';
 import { openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
 import { press, pressLabel, shown } from './support/screen';
-
-// Jest's own window is wide enough for two panes.
-jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi();
 

@@ -4,7 +4,6 @@ import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { DeviceEventEmitter } from 'react-native';
 import { clientFor, PASSWORD } from '../../backend/test/support/clients';
-import * as todayScreen from '../src/screens/today-screen';
 import { accountStorage } from '../src/services/account-storage';
 import {
   renewSessionIfDue,
@@ -29,16 +28,6 @@ jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: jest.fn(),
   hide: jest.fn(),
 }));
-// A screen that a test can make crash.
-jest.mock('../src/screens/today-screen', () => {
-  const real = jest.requireActual('../src/screens/today-screen');
-  const fault = { on: false };
-  function TodayScreen(props) {
-    if (fault.on) throw new Error('A render fault');
-    return <real.TodayScreen {...props} />;
-  }
-  return { fault, TodayScreen };
-});
 
 const api = useRealApi();
 const spies = [];
@@ -152,13 +141,16 @@ describe('a start', () => {
   });
 
   test('that crashes while drawing offers a retry', async () => {
-    const { fault } = todayScreen as unknown as { fault: { on: boolean } };
     spyOn(console, 'error').mockImplementation(() => {});
-    fault.on = true;
+    const fault = jest
+      .spyOn(Intl.NumberFormat.prototype, 'format', 'get')
+      .mockImplementation(() => {
+        throw new Error('An engine fault');
+      });
     await openAppAs(await api.website.user());
     await screen
       .findByText('Something went wrong')
-      .finally(() => (fault.on = false));
+      .finally(() => fault.mockRestore());
     fireEvent.press(screen.getByText('Try again'));
     await tabsShown();
   });

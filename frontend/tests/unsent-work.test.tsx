@@ -15,13 +15,12 @@ import {
 import { pendingEdits, usePendingEdits } from '../src/stores/scouting.store';
 import { endSession, useSession } from '../src/stores/session.store';
 import { device } from './support/device';
+import './support/narrow-window';
 import { openApp } from './support/open-app';
 import { useRealApi } from './support/real-api';
 import { goToUpload, press, pressLabel, shown } from './support/screen';
 import { storedRace, USER_ID } from './support/stored-phone';
 import { phone } from './support/upload-phone';
-
-jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi({ DEMO: 'true', RUN_JOBS: 'false' });
 let race, hashes;

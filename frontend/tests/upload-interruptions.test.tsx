@@ -5,12 +5,11 @@ import { closeUploads } from '../src/services/upload/running-queue';
 import { BACKOFF } from '../src/services/upload/setbacks';
 import { setOnline } from '../src/stores/connection.store';
 import { device } from './support/device';
+import './support/narrow-window';
 import { openApp, openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
 import { goToUpload, press, shown } from './support/screen';
 import { hang, phone, refusal } from './support/upload-phone';
-
-jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi({ RUN_JOBS: 'false' });
 let race;

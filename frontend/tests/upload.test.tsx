@@ -9,12 +9,11 @@ import { closeUploads } from '../src/services/upload/running-queue';
 import { setOnline } from '../src/stores/connection.store';
 import { useToast } from '../src/stores/toast.store';
 import { device } from './support/device';
+import './support/narrow-window';
 import { openApp, openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
 import { flip, goToUpload, press, shown } from './support/screen';
 import { phone, refusal } from './support/upload-phone';
-
-jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi({ DEMO: 'true', RUN_JOBS: 'false' });
 

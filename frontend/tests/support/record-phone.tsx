@@ -13,15 +13,12 @@ import { queueEdit } from '../../src/services/scouting/edit-queue';
 import { closeUploads } from '../../src/services/upload/running-queue';
 import { usePreferences } from '../../src/stores/preferences.store';
 import { device } from './device';
+import './narrow-window';
 import { openAppAs } from './open-app';
 import { useRealApi } from './real-api';
 import { flip, press, pressLabel, shown } from './screen';
 import { RELEASES, storedRace, USER_ID } from './stored-phone';
 import { phone } from './upload-phone';
-
-jest.mock('../../src/hooks/use-two-panes', () => ({
-  useTwoPanes: () => false,
-}));
 
 const api = useRealApi({ RUN_JOBS: 'false' });
 
