@@ -1,106 +1,98 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
-import sql from 'sql-template-tag';
-import { create } from 'tar';
+import { mkdir, rename, stat } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
 import { OperatorError } from '../common/operator-error';
-import { syncToDisk } from '../common/write-durably';
-import type { Database } from '../database/database';
-import { appliedMigrations } from '../database/migrate';
-import { createBoss } from '../jobs/jobs';
+import { unlessMissing } from '../common/unless-missing';
+import { syncFolder } from '../common/write-durably';
+import { PHOTOS_FOLDER } from '../photos/photo-places';
 import type { Settings } from '../settings/settings';
 import {
-  BACKUP_FORMAT,
   KEPT_FOLDERS,
-  type Manifest,
   type Progress,
   TABLES_FOLDER,
   type Totals,
 } from './archive';
-import { listTables, saveTable } from './tables';
-import { withDatabase } from './with-database';
+import { saveDatabase } from './save-database';
+import { listFileKeys, photoEntries } from './saved-photos';
+import { withSnapshot } from './with-snapshot';
+import { inWorkFolder } from './work-folder';
+import { entriesAt, writeTar } from './write-tar';
 
-async function saveDatabase(
-  db: Database,
-  folder: string,
-  onRows: (count: number) => void,
-): Promise<void> {
-  const migrations = await appliedMigrations(db);
-  if (!migrations.length)
-    throw new OperatorError(
-      "The database is empty. Use the API's own DATA_DIR and DATABASE_URL.",
-    );
-  const tables = [];
-  for (const name of await listTables(db))
-    tables.push({
-      name,
-      rows: await saveTable(db, name, join(folder, `${name}.jsonl.gz`), onRows),
-    });
-  const queues = (await createBoss(db).getQueues()).filter(
-    (queue) => !queue.name.startsWith('__'),
-  );
-  const jobs = await db.rows<Manifest['jobs'][number]>(sql`
-    select name, data, priority, singleton_key as "singletonKey" from pgboss.job
-    where state < 'completed' and name = any(${queues.map((queue) => queue.name)}) order by created_on`);
-  const manifest: Manifest = {
-    format: BACKUP_FORMAT,
-    migrations,
-    tables,
-    queues,
-    jobs,
-  };
-  await writeFile(join(folder, 'manifest.json'), JSON.stringify(manifest));
+const DISK_FULL = /^(ENOSPC|EDQUOT)$/;
+
+interface Saved extends Totals {
+  /** Files that a row names, and that were lost before the backup. */
+  missing: string[];
 }
 
+function requireNew(file: string): void {
+  if (existsSync(file))
+    throw new OperatorError(`${file} exists already. Choose another name.`);
+}
+
+async function writeBackup(
+  settings: Settings,
+  work: string,
+  draft: string,
+  progress: Progress,
+): Promise<Saved> {
+  const { DATA_DIR } = settings;
+  const saved: Saved = { rows: 0, files: 0, missing: [] };
+  const tables = join(work, TABLES_FOLDER);
+  await mkdir(tables);
+  // Rows first: a photo's file is on disk before its row, so every saved row finds its file.
+  const fileKeys = await withSnapshot(settings, work, async (db) => {
+    await saveDatabase(db, tables, (count) =>
+      progress('Rows', (saved.rows += count)),
+    );
+    return listFileKeys(db);
+  });
+  async function* kept() {
+    for (const name of KEPT_FOLDERS)
+      yield* name === PHOTOS_FOLDER
+        ? photoEntries(DATA_DIR, fileKeys, (path) => saved.missing.push(path))
+        : entriesAt(DATA_DIR, name);
+  }
+  async function* entries() {
+    yield* entriesAt(work, TABLES_FOLDER);
+    for await (const entry of kept()) {
+      if (entry.stats.isFile()) progress('Files', ++saved.files);
+      yield entry;
+    }
+  }
+  await writeTar(draft, entries());
+  return saved;
+}
+
+/** Only reads DATA_DIR, and asks nothing of the API, which may be running, paused or stopped. */
 export async function createBackup(
   settings: Settings,
   file: string,
   progress: Progress,
-): Promise<Totals> {
+): Promise<Saved> {
   const { DATA_DIR } = settings;
-  if (!existsSync(join(DATA_DIR, 'secrets')))
+  if (!(await unlessMissing(stat(join(DATA_DIR, 'secrets')))))
     throw new OperatorError(
       `${resolve(DATA_DIR)} holds no data. Use the API's own DATA_DIR.`,
     );
-  if (existsSync(file))
-    throw new OperatorError(`${file} exists already. Choose another name.`);
-  const folder = join(DATA_DIR, TABLES_FOLDER);
-  const draft = `${file}.partial`;
-  const totals = { rows: 0, files: 0 };
+  requireNew(file);
+  const parent = dirname(resolve(file));
+  if (!existsSync(parent))
+    throw new OperatorError(`There is no folder ${parent}. Make it first.`);
   try {
-    await writeFile(draft, '', { mode: 0o600 });
-    await mkdir(folder, { recursive: true });
-    // Rows first: a photo's file is on disk before its row, so every saved row finds its file.
-    await withDatabase(settings, (db) =>
-      db.snapshot(() =>
-        saveDatabase(db, folder, (count) =>
-          progress('Rows', (totals.rows += count)),
-        ),
-      ),
-    );
-    await create(
-      {
-        file: draft,
-        cwd: DATA_DIR,
-        portable: true,
-        follow: true,
-        filter: (path) => !path.endsWith('.tmp'),
-        onWriteEntry: ({ type, path }) =>
-          type === 'File' &&
-          !path.startsWith(TABLES_FOLDER) &&
-          progress('Files', ++totals.files),
-      },
-      [
-        TABLES_FOLDER,
-        ...KEPT_FOLDERS.filter((name) => existsSync(join(DATA_DIR, name))),
-      ],
-    );
-    await syncToDisk(draft);
-    await rename(draft, file);
-    return totals;
-  } finally {
-    await Promise.all(
-      [folder, draft].map((path) => rm(path, { recursive: true, force: true })),
+    return await inWorkFolder(parent, async (work) => {
+      const draft = join(work, 'draft.tar');
+      const saved = await writeBackup(settings, work, draft, progress);
+      requireNew(file);
+      await rename(draft, file);
+      await syncFolder(parent);
+      return saved;
+    });
+  } catch (error) {
+    if (!DISK_FULL.test((error as NodeJS.ErrnoException).code ?? ''))
+      throw error;
+    throw new OperatorError(
+      `The disk of ${parent} is full, so nothing was saved. Make room, or choose another folder.`,
     );
   }
 }

@@ -15,11 +15,15 @@ function showProgress() {
 }
 
 export async function backup(file: string): Promise<void> {
-  const { rows, files } = await createBackup(
+  const { rows, files, missing } = await createBackup(
     readSettings(Settings, process.env),
     file,
     showProgress(),
   );
+  if (missing.length)
+    console.error(
+      `warning: DATA_DIR lacks ${countOf(missing.length, 'photo file')} that the database names, such as ${missing[0]}. The backup holds the rest.`,
+    );
   console.log(
     `Saved ${countOf(rows, 'row')} and ${countOf(files, 'file')} to ${file}. It holds secrets: keep it private.`,
   );

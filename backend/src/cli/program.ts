@@ -82,9 +82,7 @@ declareCourseImport(
 
 program
   .command('backup <file.tar>')
-  .description(
-    'save the database, photos and secrets; with the embedded database, stop the API first',
-  )
+  .description('save the database, photos and secrets; the API may be running')
   .action(async (file) => (await import('./backup-commands')).backup(file));
 
 program

@@ -30,7 +30,7 @@ export class PhotoPurgeService {
           limit ${BATCH} for no key update skip locked))
         returning id, file_key as "fileKey"`);
       if (!photos.length) return;
-      for (const { fileKey } of photos) await this.files.remove(fileKey);
+      for (const { fileKey } of photos) await this.files.retire(fileKey);
       await this.db.run(
         sql`update photos set file_key = '' where id = any(${photos.map((photo) => photo.id)})`,
       );

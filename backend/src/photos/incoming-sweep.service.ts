@@ -9,7 +9,7 @@ import { Settings } from '../settings/settings';
 import { draftsFolder } from './photo-files';
 import { incomingFolder } from './receive-body';
 
-/** Deletes the half-received bodies and half-written photos that a killed process left. */
+/** Deletes the half-received bodies and half-written photos that a killed process left, and retired photos. */
 @Injectable()
 export class IncomingSweepService implements OnApplicationBootstrap {
   constructor(

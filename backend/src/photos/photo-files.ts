@@ -1,20 +1,30 @@
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { rename, rm, utimes } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { resolve } from 'node:path';
 import pLimit from 'p-limit';
+import { Clock } from '../common/clock';
 import { isDemoId } from '../common/demo-ids';
 import { DECODERS } from '../common/thread-pool';
-import { writeAllDurably, writeDurably } from '../common/write-durably';
+import { unlessMissing } from '../common/unless-missing';
+import {
+  makeFolder,
+  writeAllDurably,
+  writeDurably,
+} from '../common/write-durably';
 import { Settings } from '../settings/settings';
 import { holdBody } from './hold-body';
+import {
+  DRAFTS_FOLDER,
+  PHOTO_SIZES,
+  photoPath,
+  type PhotoSize,
+  retiredPath,
+} from './photo-places';
 import { PhotoSettings } from './photo-settings';
 import { prepareJpeg } from './prepare-jpeg';
-
-export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 export interface StoredFile {
   fileKey: string;
@@ -24,9 +34,8 @@ export interface StoredFile {
 
 type Painter = (fileKey: string, size: PhotoSize) => Promise<Buffer>;
 
-/** On the photos' own disk, under a name that backups pass over. */
 export const draftsFolder = (dataDir: string): string =>
-  resolve(dataDir, 'photos/drafts.tmp');
+  resolve(dataDir, DRAFTS_FOLDER);
 
 /** The JPEGs under DATA_DIR, by a key of our own making. */
 @Injectable()
@@ -38,6 +47,7 @@ export class PhotoFiles {
   constructor(
     private readonly settings: Settings,
     private readonly photoSettings: PhotoSettings,
+    private readonly clock: Clock,
   ) {}
 
   /** Resolves once both sizes are safely on disk. */
@@ -61,6 +71,21 @@ export class PhotoFiles {
     return path;
   }
 
+  /** For files that a row has named. A backup under way may hold that row, so they last another hour. */
+  async retire(fileKey: string): Promise<void> {
+    const { DATA_DIR } = this.settings;
+    const now = new Date(this.clock.now());
+    await makeFolder(draftsFolder(DATA_DIR));
+    for (const size of PHOTO_SIZES) {
+      const path = this.place(fileKey, size);
+      await unlessMissing(utimes(path, now, now));
+      await unlessMissing(
+        rename(path, resolve(DATA_DIR, retiredPath(fileKey, size))),
+      );
+    }
+  }
+
+  /** For files that no row ever named. */
   async remove(fileKey: string): Promise<void> {
     await Promise.all(
       PHOTO_SIZES.map((size) => rm(this.place(fileKey, size), { force: true })),
@@ -91,9 +116,6 @@ export class PhotoFiles {
   }
 
   private place(fileKey: string, size: PhotoSize): string {
-    const folder = isDemoId(fileKey)
-      ? 'cache/demo'
-      : `photos/${fileKey.slice(0, 2)}`;
-    return resolve(this.settings.DATA_DIR, folder, `${fileKey}.${size}.jpg`);
+    return resolve(this.settings.DATA_DIR, photoPath(fileKey, size));
   }
 }

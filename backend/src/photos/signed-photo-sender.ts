@@ -4,7 +4,8 @@ import { open } from 'node:fs/promises';
 import { LinkSigner } from '../access/link-signer';
 import { notFound } from '../common/api-error';
 import type { SignedLinkQuery } from './dto/photo-queries.dto';
-import { PhotoFiles, type PhotoSize } from './photo-files';
+import { PhotoFiles } from './photo-files';
+import type { PhotoSize } from './photo-places';
 
 interface SignedLink extends SignedLinkQuery {
   /** As it was signed, without the size. */

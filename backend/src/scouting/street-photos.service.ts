@@ -87,6 +87,6 @@ export class StreetPhotosService {
         delete from street_photos where event_id = ${eventId} and id = ${id} returning file_key as "fileKey"`);
       return (await insert?.()) ?? old;
     });
-    if (old) await this.files.remove(old.fileKey);
+    if (old) await this.files.retire(old.fileKey);
   }
 }

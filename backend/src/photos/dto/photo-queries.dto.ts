@@ -11,7 +11,7 @@ import {
   TextField,
   WebsiteIdField,
 } from '../../common/fields';
-import { PHOTO_SIZES, type PhotoSize } from '../photo-files';
+import { PHOTO_SIZES, type PhotoSize } from '../photo-places';
 
 const BibListField = patternField(
   'up to 200 bib numbers, separated by commas',
