@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { hermes } from './eslint.hermes.mjs';
 
 export default tseslint.config(
   {
@@ -34,6 +35,11 @@ export default tseslint.config(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['frontend/index.ts', 'frontend/src/**', 'contract/src/**'],
+    ignores: ['**/*.web.*', '**/*.spec.*'],
+    ...hermes,
   },
   {
     // Metro's assets, Jest's mock factories and tool configs need require().
