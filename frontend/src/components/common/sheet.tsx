@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSureOpening } from '../../hooks/use-sure-opening';
 import { useT } from '../../i18n/locale';
 import {
   HEADING_MAX_SCALE,
@@ -34,6 +35,7 @@ interface SheetProps {
 function Backdrop(props: BottomSheetBackdropProps) {
   const t = useT();
   const { close } = useBottomSheet();
+  useSureOpening();
   return (
     <BottomSheetBackdrop
       {...props}
