@@ -81,3 +81,14 @@ test('old zone names are zones, and other text is not', () => {
   );
   expect(['Paris', '', '+02:00'].map(isTimeZone)).not.toContain(true);
 });
+
+test('a zone that the device lacks reads as the device’s own clock', () => {
+  const offset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+  offset.mockReturnValue(-330);
+  expect(wallClock(Date.parse('2026-06-13T19:00Z'), 'Asia/Atlantis')).toEqual({
+    day: '2026-06-14',
+    time: '00:30',
+  });
+  offset.mockRestore();
+  expect(isTimeZone('Asia/Atlantis')).toBe(false);
+});

@@ -39,11 +39,29 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-/** What a clock in that zone shows: `{ day: '2026-06-14', time: '00:30' }`. */
+// Asked once each: a refusal is slow. Only a phone meets any, since the API checks every zone.
+const lacking = new Set<string>();
+
+function isLacking(timeZone: string): boolean {
+  if (formats.has(timeZone.toLowerCase())) return false;
+  if (!lacking.has(timeZone) && !isTimeZone(timeZone)) lacking.add(timeZone);
+  return lacking.has(timeZone);
+}
+
+function ownClock(at: number): { day: Day; time: string } {
+  const shown = toInstant(at - new Date(at).getTimezoneOffset() * MINUTE_MS);
+  return { day: shown.slice(0, 10), time: shown.slice(11, 16) };
+}
+
+/**
+ * What a clock in that zone shows: `{ day: '2026-06-14', time: '00:30' }`.
+ * For a zone that this device lacks, its own clock: at the race, the two agree.
+ */
 export function wallClock(
   at: number,
   timeZone: string,
 ): { day: Day; time: string } {
+  if (isLacking(timeZone)) return ownClock(at);
   const [month, day, year, hour, minute] = formatIn(timeZone)
     .format(at)
     .match(/\d+/g)!;

@@ -1,7 +1,7 @@
 import { type Day, dayOf } from '@event-photo-sales/contract';
-import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { phoneZone } from '../utils/phone-zone';
 
 interface LocalDay {
   timeZone: string;
@@ -9,7 +9,7 @@ interface LocalDay {
 }
 
 export function readLocalDay(): LocalDay {
-  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+  const timeZone = phoneZone();
   return { timeZone, today: dayOf(Date.now(), timeZone) };
 }
 

@@ -1,9 +1,9 @@
-import type { Plan } from '@event-photo-sales/contract';
-import { getCalendars } from 'expo-localization';
+import { isTimeZone, type Plan } from '@event-photo-sales/contract';
 import type { ReactNode } from 'react';
 import { useEvent } from '../../hooks/event-queries';
 import { usePlan } from '../../hooks/scouting-queries';
 import { useT } from '../../i18n/locale';
+import { useLocalDay } from '../../stores/local-day.store';
 import { QueryState } from '../common/query-state';
 import { Screen } from '../common/screen';
 
@@ -25,10 +25,16 @@ export function PlanScreen({
   const query = usePlan(eventId);
   const event = useEvent(eventId).data;
   const zone = query.data?.timeZone;
-  const abroad = zone && zone !== getCalendars()[0]?.timeZone;
+  const { timeZone: ownZone } = useLocalDay();
+  const otherClock =
+    zone &&
+    zone !== ownZone &&
+    (isTimeZone(zone)
+      ? t('scouting.timesIn', { zone: zone.replaceAll('_', ' ') })
+      : t('scouting.timesOnPhone'));
   const subtitle = query.unsent
     ? t('scouting.edits.unsent', { count: query.unsent })
-    : abroad && t('scouting.timesIn', { zone: zone.replaceAll('_', ' ') });
+    : otherClock;
   return (
     <Screen
       stacked

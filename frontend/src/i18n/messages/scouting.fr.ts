@@ -6,6 +6,7 @@ export const scoutingInFrench = {
   you: 'Vous',
   nobody: 'Non attribué',
   timesIn: 'Heure locale (%{zone})',
+  timesOnPhone: 'À l’heure de ce téléphone',
   kmMark: 'km %{km}',
   kmLong: '%{km} km',
   noCourse: 'Pas encore de parcours',

@@ -10,6 +10,7 @@ export const scouting = defineMessages(
     you: 'You',
     nobody: 'Unassigned',
     timesIn: 'Times in %{zone}',
+    timesOnPhone: 'Times on this phone’s clock',
     kmMark: 'km %{km}',
     kmLong: '%{km} km',
     noCourse: 'No course yet',
