@@ -26,10 +26,14 @@ export interface Photo extends PhotoLinks {
 
 export interface HashCheck {
   hashes: string[];
+  /** See `imageKeyBytes`. */
+  imageKeys?: string[];
 }
 
 export interface HashCheckReply {
   online: string[];
+  /** Given when `imageKeys` is. */
+  onlineImageKeys?: string[];
 }
 
 export const MAX_BIB = 999_999_999;

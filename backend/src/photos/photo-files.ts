@@ -30,6 +30,7 @@ export interface StoredFile {
   fileKey: string;
   width: number;
   height: number;
+  imageKey?: string;
 }
 
 type Painter = (fileKey: string, size: PhotoSize) => Promise<Buffer>;
@@ -111,8 +112,8 @@ export class PhotoFiles {
       await this.remove(fileKey);
       throw error;
     }
-    const { width, height } = await preparing;
-    return { fileKey, width, height };
+    const { width, height, imageKey } = await preparing;
+    return { fileKey, width, height, imageKey };
   }
 
   private place(fileKey: string, size: PhotoSize): string {

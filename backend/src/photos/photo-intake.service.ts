@@ -2,7 +2,7 @@ import type { Photo } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
@@ -18,6 +18,8 @@ interface Upload {
   eventId: string;
   photographerId: string;
   sha256: string;
+  /** The original's, where the body is not the original. */
+  imageKey?: string;
 }
 
 interface NewPhoto extends Upload {
@@ -39,27 +41,31 @@ export class PhotoIntakeService {
     private readonly clock: Clock,
   ) {}
 
-  async knownHashes(eventId: string, hashes: string[]): Promise<string[]> {
-    const rows = await this.db.rows<{ sha256: string }>(sql`
-      select distinct sha256 from photos
-      where event_id = ${eventId} and sha256 = any(${hashes}) and status <> 'deleted'`);
-    return rows.map((row) => row.sha256);
+  fromApp(upload: Upload, body: IncomingMessage): Promise<Photo> {
+    const find = (key: Sql) =>
+      this.reader.find(
+        sql`p.event_id = ${upload.eventId} and ${key} and p.status <> 'deleted'`,
+      );
+    return this.store(
+      { ...upload, id: randomUUID() },
+      body,
+      async () =>
+        (await find(sql`p.sha256 = ${upload.sha256}`)) ??
+        (upload.imageKey
+          ? find(sql`p.image_key = ${upload.imageKey}`)
+          : undefined),
+    );
   }
 
-  fromApp(upload: Upload, body: IncomingMessage): Promise<Photo> {
-    return this.store({ ...upload, id: randomUUID() }, body, () =>
-      this.reader.find(sql`
-        p.event_id = ${upload.eventId} and p.sha256 = ${upload.sha256} and p.status <> 'deleted'`),
-    );
+  async requireEvent(id: string): Promise<void> {
+    if (!(await this.db.row(prepared`select from events where id = ${id}`)))
+      throw unknownReference('eventId', id);
   }
 
   /** Kept under the website's id even when its hash is known, since orders will name that id. */
   async fromWebsite(photo: NewPhoto, body: IncomingMessage): Promise<Photo> {
-    const { id, eventId, photographerId, sha256 } = photo;
-    if (
-      !(await this.db.row(prepared`select from events where id = ${eventId}`))
-    )
-      throw unknownReference('eventId', eventId);
+    const { id, eventId, photographerId, sha256, imageKey } = photo;
+    await this.requireEvent(eventId);
     if (
       !(await this.db.row(
         prepared`select from users where id = ${photographerId}`,
@@ -69,8 +75,13 @@ export class PhotoIntakeService {
     }
     return this.store(photo, body, async () => {
       const stored = await this.reader.find(sql`p.id = ${id}`);
-      if (stored)
-        requireSame('Photo', stored, { id, eventId, photographerId, sha256 });
+      if (!stored) return undefined;
+      requireSame('Photo', stored, { id, eventId, photographerId, sha256 });
+      // How a photo stored without a key gets one.
+      if (imageKey)
+        await this.db.run(
+          sql`update photos set image_key = ${imageKey} where id = ${id} and image_key is null`,
+        );
       return stored;
     });
   }
@@ -107,13 +118,13 @@ export class PhotoIntakeService {
   }
 
   private async insert(
-    { id, eventId, photographerId, sha256, number, bibs }: NewPhoto,
-    { fileKey, width, height }: StoredFile,
+    { id, eventId, photographerId, sha256, imageKey, number, bibs }: NewPhoto,
+    { fileKey, width, height, imageKey: keyOfBody }: StoredFile,
   ): Promise<Photo | undefined> {
     const [stored] = await this.reader.read(prepared`
       insert into photos as p
-        (id, event_id, photographer_id, sha256, file_key, width, height, status, created_at, number)
-      values (${id}, ${eventId}, ${photographerId}, ${sha256}, ${fileKey}, ${width}, ${height},
+        (id, event_id, photographer_id, sha256, image_key, file_key, width, height, status, created_at, number)
+      values (${id}, ${eventId}, ${photographerId}, ${sha256}, ${imageKey ?? keyOfBody}, ${fileKey}, ${width}, ${height},
         ${bibs ? 'online' : 'processing'}, ${new Date(this.clock.now())},
         coalesce(${number}, (select number + 1 from photos where event_id = ${eventId} order by photos.number desc limit 1), 1))
       on conflict (id) do nothing returning ${PHOTO_COLUMNS}`);

@@ -26,6 +26,7 @@ import {
   WebsitePhotoQuery,
 } from './dto/photo-queries.dto';
 import { JpegBody } from './jpeg-body.decorator';
+import { OnlinePhotosService } from './online-photos.service';
 import { PhotoIntakeService } from './photo-intake.service';
 import { PhotoReader } from './photo-reader';
 import { PhotoSettings } from './photo-settings';
@@ -34,6 +35,7 @@ import { PhotoSettings } from './photo-settings';
 export class PhotosController {
   constructor(
     private readonly intake: PhotoIntakeService,
+    private readonly online: OnlinePhotosService,
     private readonly reader: PhotoReader,
     private readonly settings: PhotoSettings,
   ) {}
@@ -48,23 +50,34 @@ export class PhotosController {
   @Post('events/:id/photos/check')
   @HttpCode(200)
   @Access('event', { openToDemo: true })
-  async check(
+  check(
     @Param() { id }: IdParams,
-    @Body() { hashes }: HashCheckDto,
+    @Body() keys: HashCheckDto,
   ): Promise<HashCheckReply> {
-    return { online: await this.intake.knownHashes(id, hashes) };
+    return this.online.check(id, keys);
+  }
+
+  @Post('website/events/:id/photos/check')
+  @HttpCode(200)
+  @Access('website')
+  async checkForWebsite(
+    @Param() { id }: WebsiteIdParams,
+    @Body() keys: HashCheckDto,
+  ): Promise<HashCheckReply> {
+    await this.intake.requireEvent(id);
+    return this.online.check(id, keys);
   }
 
   @Put('events/:id/photos')
   @Access('event')
   upload(
     @Param() { id }: IdParams,
-    @Query() { sha256 }: UploadQuery,
+    @Query() { sha256, imageKey }: UploadQuery,
     @CurrentMembership() { userId }: Membership,
     @JpegBody() body: IncomingMessage,
   ): Promise<Photo> {
     return this.intake.fromApp(
-      { eventId: id, photographerId: userId, sha256 },
+      { eventId: id, photographerId: userId, sha256, imageKey },
       body,
     );
   }

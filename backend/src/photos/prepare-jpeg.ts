@@ -1,7 +1,9 @@
 import {
+  imageKeyBytes,
   lacksCameraProfile,
   withCameraProfile,
 } from '@event-photo-sales/contract/camera';
+import { subtle } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
@@ -27,6 +29,8 @@ export interface PreparedJpeg {
   thumbnail: Buffer;
   width: number;
   height: number;
+  /** Of the file as it came. */
+  imageKey?: string;
 }
 
 export async function inspect(source: string | Buffer): Promise<Metadata> {
@@ -48,25 +52,28 @@ export async function inspect(source: string | Buffer): Promise<Metadata> {
   return metadata;
 }
 
-const bytesOf = async (source: string | Buffer) =>
-  typeof source === 'string' ? readFile(source) : source;
+async function imageKeyOf(file: Buffer): Promise<string | undefined> {
+  const bytes = imageKeyBytes(file);
+  return (
+    bytes && Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex')
+  );
+}
 
-/** Asks the EXIF block first, so that other large files are not read into memory. */
-async function profiledCopy(
-  source: string | Buffer,
+function profiledCopy(
+  file: Buffer,
   { exif, icc, space }: Metadata,
-): Promise<Uint8Array | undefined> {
+): Uint8Array | undefined {
   return exif &&
     !icc &&
     space === 'srgb' &&
     lacksCameraProfile(exif.subarray(EXIF_HEADER.length))
-    ? withCameraProfile(await bytesOf(source))
+    ? withCameraProfile(file)
     : undefined;
 }
 
 /** What the app has prepared is spared a second compression. */
 async function asItIs(
-  source: string | Buffer,
+  file: Buffer,
   metadata: Metadata,
   settings: PhotoSettings,
 ): Promise<Buffer | undefined> {
@@ -77,7 +84,7 @@ async function asItIs(
     !(await isSrgb(metadata))
   )
     return undefined;
-  return bareJpeg(await bytesOf(source), settings.PHOTO_QUALITY);
+  return bareJpeg(file, settings.PHOTO_QUALITY);
 }
 
 /** Upright, in sRGB, within the platform's size and quality, and without metadata. */
@@ -87,8 +94,9 @@ export async function prepareJpeg(
 ): Promise<PreparedJpeg> {
   const metadata = await inspect(source);
   const edge = settings.PHOTO_LONG_EDGE;
-  const profiled = await profiledCopy(source, metadata);
-  const fit = profiled ? undefined : await asItIs(source, metadata, settings);
+  const file = typeof source === 'string' ? await readFile(source) : source;
+  const profiled = profiledCopy(file, metadata);
+  const fit = profiled ? undefined : await asItIs(file, metadata, settings);
   const open = () =>
     sharp(profiled ?? source, { autoOrient: true, failOn: 'truncated' });
   const render = (image: Sharp, quality: number) => {
@@ -98,7 +106,7 @@ export async function prepareJpeg(
       );
     return metadata.isProgressive ? progressiveDecoding(run) : run();
   };
-  const [thumbnail, full] = await Promise.all([
+  const [thumbnail, full, imageKey] = await Promise.all([
     render(
       open().resize(THUMBNAIL_SHORT_EDGE, THUMBNAIL_SHORT_EDGE, {
         fit: 'outside',
@@ -115,6 +123,7 @@ export async function prepareJpeg(
           }),
           settings.PHOTO_QUALITY,
         ),
+    imageKeyOf(file),
   ]).catch(() => {
     throw new ApiError('unreadable_image', 'The JPEG is cut off or damaged');
   });
@@ -123,5 +132,6 @@ export async function prepareJpeg(
     full: fit ?? full!.data,
     width: full?.info.width ?? metadata.width,
     height: full?.info.height ?? metadata.height,
+    imageKey,
   };
 }

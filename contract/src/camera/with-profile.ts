@@ -1,3 +1,5 @@
+import { joinBytes } from './join-bytes';
+
 const APP0 = 0xe0;
 const APP1 = 0xe1;
 const APP2 = 0xe2;
@@ -18,11 +20,5 @@ export function withProfile(
   while (jpeg[at] === 0xff && [APP0, APP1].includes(jpeg[at + 1]!))
     at += 2 + ((jpeg[at + 2]! << 8) | jpeg[at + 3]!);
   const head = [0xff, APP2, length >> 8, length & 0xff, ...PROFILE_HEADER];
-  const parts = [jpeg.subarray(0, at), head, icc, jpeg.subarray(at)];
-  const whole = new Uint8Array(jpeg.length + 2 + length);
-  parts.reduce((offset, part) => {
-    whole.set(part, offset);
-    return offset + part.length;
-  }, 0);
-  return whole;
+  return joinBytes([jpeg.subarray(0, at), head, icc, jpeg.subarray(at)]);
 }

@@ -20,10 +20,13 @@ const BibListField = patternField(
 
 export class HashCheckDto implements HashCheck {
   @HashField({ list: MAX_HASHES_PER_CHECK }) hashes!: string[];
+  @HashField({ list: MAX_HASHES_PER_CHECK, optional: true })
+  imageKeys?: string[];
 }
 
 export class UploadQuery {
   @HashField() sha256!: string;
+  @HashField({ optional: true }) imageKey?: string;
 }
 
 export class WebsitePhotoQuery extends UploadQuery {
