@@ -49,7 +49,7 @@ beforeEach(async () => {
   device.apiUrl = 'http://127.0.0.1:0';
   hashes = await fillLibrary(2);
   const queue = await openUploads(USER_ID);
-  await queue.add(race.eventId, await pickPhotos());
+  await queue.add(race.eventId, pickPhotos);
   await queue.send(race.eventId);
   await queueEdit(USER_ID, race.eventId, {
     moves: [

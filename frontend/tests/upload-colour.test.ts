@@ -27,7 +27,7 @@ test.each([
     const queue = await openUploads(race.userId);
     const original = await cameraJpeg(1200, 800, tags);
     phone.library = { 'camera.jpg': original };
-    await queue.add(race.eventId, await pickPhotos());
+    await queue.add(race.eventId, pickPhotos);
     await queue.send(race.eventId);
     await eventually(async () =>
       expect(await uploadedTo(race)).toHaveLength(1),

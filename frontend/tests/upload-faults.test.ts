@@ -88,7 +88,7 @@ test('through drops, lost replies, server errors and kills, each photo arrives o
         return next === 'none' ? reply : refusal(503, 'unavailable');
       };
       let queue = await openUploads(race.userId);
-      await queue.add(race.eventId, await pickPhotos());
+      await queue.add(race.eventId, pickPhotos);
       await queue.send(race.eventId);
 
       let atKill;
@@ -161,7 +161,7 @@ test('wherever Send and Stop fall, the list tells the truth and each photo arriv
         return hang();
       };
       sendBefore(sendAt % count, queue);
-      await queue.add(race.eventId, pickPhotos());
+      await queue.add(race.eventId, pickPhotos);
 
       for (let sends = 0; ; sends++) {
         await eventually(() => {
@@ -205,7 +205,7 @@ test('wherever a kill falls in a pick, each photo is kept or counted, and pickin
           moments.push({ atKill: snapshot(), brought: recorded.size });
       };
       sendBefore(sendAt, queue);
-      await queue.add(race.eventId, pickPhotos());
+      await queue.add(race.eventId, pickPhotos);
       await closeUploads();
       resetPhone();
       const { atKill, brought } = moments[killIndex % moments.length];
@@ -230,7 +230,7 @@ test('wherever a kill falls in a pick, each photo is kept or counted, and pickin
 
       await fillLibrary(count);
       await Promise.all([
-        queue.add(race.eventId, pickPhotos()),
+        queue.add(race.eventId, pickPhotos),
         queue.send(race.eventId),
       ]);
       await eventually(async () =>

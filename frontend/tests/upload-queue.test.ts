@@ -42,7 +42,7 @@ const allReady = () =>
   eventually(() =>
     expect(items().every((item) => isReady(item, queue.list.state))).toBe(true),
   );
-const pick = async () => queue.add(race.eventId, await pickPhotos());
+const pick = async () => queue.add(race.eventId, pickPhotos);
 
 beforeEach(async () => {
   race = await api.race();

@@ -1,17 +1,17 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-const AWAKE_TAG = 'upload';
+let locks = 0;
 
 /** A locked phone suspends the app, and the queue with it. A browser may refuse. */
 export function useAwakeWhile(busy: boolean): void {
   useEffect(() => {
     if (!busy) return;
-    const lock = activateKeepAwakeAsync(AWAKE_TAG);
+    // A tag of its own: the release below may come after the next lock is taken.
+    const tag = `upload-${++locks}`;
+    const lock = activateKeepAwakeAsync(tag);
     lock.catch(() => undefined);
     return () =>
-      void lock
-        .then(() => deactivateKeepAwake(AWAKE_TAG))
-        .catch(() => undefined);
+      void lock.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
   }, [busy]);
 }

@@ -1,13 +1,19 @@
+import { join } from 'node:path';
 import { ok, plainJpeg, sha256 } from '../../../backend/test/support/clients';
 import { phone, resetPhone } from './upload-phone';
 
-jest.mock('expo-file-system', () => require('./upload-phone').fileSystem);
-jest.mock('expo-crypto', () => require('./upload-phone').crypto);
-jest.mock('expo-image-picker', () => require('./upload-phone').picker);
-jest.mock(
-  'expo-image-manipulator',
-  () => require('./upload-phone').manipulator,
-);
+// Each library's own JavaScript runs. Only the file that loads its native module is replaced.
+for (const [library, file, fake] of [
+  ['expo-file-system', 'ExpoFileSystem', './native-files'],
+  ['expo-crypto', 'ExpoCrypto', './native-crypto'],
+  ['expo-image-picker', 'ExponentImagePicker', './native-picker'],
+  [
+    'expo-image-manipulator',
+    'NativeImageManipulatorModule',
+    './native-manipulator',
+  ],
+])
+  jest.doMock(join(require.resolve(library), '..', file), () => require(fake));
 
 // Import this file before any of the app's.
 const { closeUploads } = require('../../src/services/upload/running-queue');

@@ -17,10 +17,10 @@ import { space } from '../../styles/theme';
 import { Notice } from '../common/notice';
 import { Loading } from '../common/query-state';
 import { ToastRoom } from '../common/toast-room';
-import { CutNotice } from './cut-notice';
 import { statusOf } from './describe-item';
 import { EditSwitches } from './edit-switches';
 import { ListActions } from './list-actions';
+import { PickNotices } from './pick-notices';
 import { PreviewSheet } from './preview-sheet';
 import { SendBar } from './send-bar';
 import { UploadRow } from './upload-row';
@@ -44,14 +44,13 @@ export function UploadPanel({ queue, eventId, onSeePhotos }: UploadPanelProps) {
   );
 
   const intakes = state.intakes.filter((intake) => intake.eventId === eventId);
-  const cut = intakes.filter((intake) => intake.cut);
   const coming = intakes.filter((intake) => !intake.cut);
   const picking = coming.length > 0;
 
   // Called straight from the tap, or a browser would refuse to open its picker.
   function pick() {
     // What is drawn lags the list, so a second tap can come before the button is disabled.
-    if (!queue.intakes.isBusy(eventId)) void queue.add(eventId, pickPhotos());
+    if (!queue.intakes.isBusy(eventId)) void queue.add(eventId, pickPhotos);
   }
   const open = useCallback(
     ({ id, photo }: UploadItem) =>
@@ -89,12 +88,12 @@ export function UploadPanel({ queue, eventId, onSeePhotos }: UploadPanelProps) {
             ListEmptyComponent={empty}
             ListHeaderComponent={
               <>
-                {cut.length > 0 && (
-                  <CutNotice
-                    intakes={cut}
-                    onDismiss={() => queue.intakes.dismissCut(eventId)}
-                  />
-                )}
+                <PickNotices
+                  queue={queue}
+                  eventId={eventId}
+                  intakes={intakes}
+                  onPick={pick}
+                />
                 {!twoPanes && switches}
                 {items.length > 0 && (
                   <ListActions

@@ -24,6 +24,24 @@ export const upload = defineMessages(
       elsewhere: 'Open Upload in the race to pick again.',
       dismiss: 'Dismiss this message',
     },
+    recovered: {
+      one: '%{count} picked photo was kept. Open Upload in the race to send it.',
+      other:
+        '%{count} picked photos were kept. Open Upload in the race to send them.',
+    },
+    shortfall: {
+      limit: 'Android lets you pick %{count} photos at a time.',
+      more: 'Pick more',
+      stuck:
+        "Android can't open its picker again. Close the app and reopen it: your list is kept.",
+      cloud: {
+        one: "%{count} photo couldn't be downloaded from iCloud: %{names}. Check the connection, then pick it again.",
+        other:
+          "%{count} photos couldn't be downloaded from iCloud: %{names}. Check the connection, then pick them again.",
+      },
+      stopped:
+        "A photo couldn't be downloaded from iCloud, so that photo and those after it weren't added. Check the connection, then pick again: none is sent twice.",
+    },
     notStored:
       "The list couldn't be saved. Keep the app open, and free some space.",
     switch: {
@@ -118,6 +136,24 @@ export const upload = defineMessages(
       here: 'Choisissez à nouveau les mêmes photos\u00a0: aucune ne part deux fois.',
       elsewhere: 'Ouvrez l’envoi de la course pour recommencer.',
       dismiss: 'Fermer ce message',
+    },
+    recovered: {
+      one: '%{count} photo choisie a été gardée. Ouvrez l’envoi de la course pour l’envoyer.',
+      other:
+        '%{count} photos choisies ont été gardées. Ouvrez l’envoi de la course pour les envoyer.',
+    },
+    shortfall: {
+      limit: 'Android permet de choisir %{count} photos à la fois.',
+      more: 'En choisir d’autres',
+      stuck:
+        'Android ne peut pas rouvrir son sélecteur. Fermez l’app et rouvrez-la\u00a0: votre liste est gardée.',
+      cloud: {
+        one: '%{count} photo n’a pas pu être téléchargée depuis iCloud\u00a0: %{names}. Vérifiez la connexion, puis choisissez-la à nouveau.',
+        other:
+          '%{count} photos n’ont pas pu être téléchargées depuis iCloud\u00a0: %{names}. Vérifiez la connexion, puis choisissez-les à nouveau.',
+      },
+      stopped:
+        'Une photo n’a pas pu être téléchargée depuis iCloud. Elle et les suivantes n’ont pas été ajoutées. Vérifiez la connexion, puis recommencez\u00a0: aucune ne part deux fois.',
     },
     notStored:
       'La liste n’a pas pu être enregistrée. Gardez l’app ouverte et libérez de l’espace.',

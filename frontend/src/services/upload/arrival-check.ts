@@ -25,9 +25,10 @@ export class ArrivalCheck {
     };
   }
 
-  private async ask({ id, eventId, sha256, cutAt }: UploadItem): Promise<void> {
+  private async ask(item: UploadItem): Promise<void> {
+    const { id, eventId, cutAt } = item;
     const waitedMs = Math.abs(Date.now() - (cutAt ?? 0));
-    const online = await findOnline(eventId, [sha256!], this.stopped).catch(
+    const online = await findOnline(eventId, [item], this.stopped).catch(
       (error) => (toFailure(error).code === 'not_found' ? [] : undefined),
     );
     if (!online) return;

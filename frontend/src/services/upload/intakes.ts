@@ -1,49 +1,49 @@
+import { createStore } from 'zustand';
 import { say } from '../../i18n/say';
 import { showToast } from '../../stores/toast.store';
 import { createTurns } from '../../utils/in-turn';
 import { newId } from '../../utils/new-id';
 import { describeCut } from './describe-cut';
-import type { PickedPhoto } from './device/device.types';
+import type {
+  PhotoPick,
+  PickedPhoto,
+  Picker,
+  Shortfall,
+} from './device/device.types';
+import { takePendingPick } from './device/pick-photos';
 import { shelf } from './device/shelf';
-import { originalOf } from './upload-item';
+import { type Intake, originalOf } from './upload-item';
 import type { UploadList } from './upload-list';
 
 /** Brings picked photos onto the shelf, one at a time, and keeps count of those still to come. */
 export class Intakes {
+  /** By event, what its last pick left out. */
+  readonly shortfalls = createStore<Record<string, Shortfall | undefined>>(
+    () => ({}),
+  );
   private readonly inTurn = createTurns();
 
   constructor(
     private readonly list: UploadList,
     private readonly stopped: AbortSignal,
   ) {
-    // The picker's files do not outlast the run that picked them.
-    const cut = list.state.intakes.filter(
-      ({ cut, left }) => !cut && left !== 0,
-    );
-    if (cut.length)
-      showToast(`${describeCut(cut, say)} ${say('upload.cut.elsewhere')}`);
-    void list.changeIntakes(({ cut, left }) =>
-      left === 0 ? null : !cut && { cut: true },
-    );
+    const unfinished = list.state.intakes.filter(({ cut }) => !cut);
+    if (unfinished.length) void this.inTurn(() => this.resume(unfinished));
   }
 
   /** Begins before the picker answers: a phone's takes long to hand many photos over. */
-  async take(
-    eventId: string,
-    picking: PickedPhoto[] | Promise<PickedPhoto[]>,
-  ): Promise<void> {
-    const id = newId();
-    void this.list.beginIntake({ id, eventId, nextId: newId() });
-    const photos = await Promise.resolve(picking).catch(() => {
+  async take(eventId: string, picker: Picker): Promise<void> {
+    const intake = { id: newId(), eventId, nextId: newId() };
+    void this.list.beginIntake(intake);
+    const pick = await picker(this.stopped).catch(() => {
       showToast(say('upload.notPicked'));
-      return [];
+      return { photos: [] };
     });
     if (this.stopped.aborted) return;
-    const counted = this.list.changeIntakes(
-      (intake) => intake.id === id && { left: photos.length },
+    const counted = this.count(intake, pick);
+    await this.inTurn(() =>
+      counted.then(() => this.bringIn(intake.id, pick.photos)),
     );
-    if (photos.length) void this.dismissCut(eventId);
-    await this.inTurn(() => counted.then(() => this.bringIn(id, photos)));
   }
 
   isBusy(eventId: string): boolean {
@@ -58,9 +58,50 @@ export class Intakes {
     );
   }
 
+  dismissShortfall(eventId: string): void {
+    this.shortfalls.setState({ [eventId]: undefined });
+  }
+
   /** Once stopped: resolves when the last copy is over. */
   drained(): Promise<void> {
     return this.inTurn(async () => undefined);
+  }
+
+  /** The picker's files do not outlast the run that picked them, unless it was killed with the picker open. */
+  private async resume(unfinished: Intake[]): Promise<void> {
+    const [open, ...others] = unfinished.filter(
+      ({ left }) => left === undefined,
+    );
+    // With two, nothing tells which race the photos were for.
+    const pick =
+      open && !others.length && (await takePendingPick().catch(() => null));
+    const ended = unfinished.filter((intake) => !pick || intake !== open);
+    const cut = ended.filter(({ left }) => left !== 0);
+    if (cut.length)
+      showToast(`${describeCut(cut, say)} ${say('upload.cut.elsewhere')}`);
+    await this.list.changeIntakes(
+      ({ id, left }) =>
+        ended.some((intake) => intake.id === id) &&
+        (left === 0 ? null : { cut: true }),
+    );
+    if (!pick) return;
+    await this.count(open, pick);
+    if (this.stopped.aborted) return;
+    showToast(say('upload.recovered', { count: pick.photos.length }));
+    await this.bringIn(open.id, pick.photos);
+  }
+
+  private count(
+    { id, eventId }: Intake,
+    { photos, shortfall }: PhotoPick,
+  ): Promise<void> {
+    const counted = this.list.changeIntakes(
+      (intake) => intake.id === id && { left: photos.length },
+    );
+    if (photos.length) void this.dismissCut(eventId);
+    if (photos.length || shortfall)
+      this.shortfalls.setState({ [eventId]: shortfall });
+    return counted;
   }
 
   private async bringIn(id: string, photos: PickedPhoto[]): Promise<void> {

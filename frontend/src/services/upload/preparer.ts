@@ -2,6 +2,7 @@ import { say } from '../../i18n/say';
 import { useConnection } from '../../stores/connection.store';
 import { showToast } from '../../stores/toast.store';
 import { shelf } from './device/shelf';
+import { keysOf } from './keys-of';
 import type { Task } from './lane';
 import {
   renderAnalysisCopy,
@@ -11,6 +12,7 @@ import {
 import { Setbacks } from './setbacks';
 import {
   isFinished,
+  isHashed,
   isReady,
   isSetAside,
   isWaiting,
@@ -43,9 +45,9 @@ export class Preparer {
     const { state } = this.list;
     const { online } = useConnection.getState();
     const waiting = state.items.filter(isWaiting);
-    const unhashed = waiting.find((item) => !item.sha256);
+    const unhashed = waiting.find((item) => !isHashed(item));
     const unchecked = waiting.filter(
-      (item) => online && item.sha256 && !item.checked,
+      (item) => online && isHashed(item) && !item.checked,
     );
     if (unchecked.length >= (unhashed ? HASHES_PER_CHECK : 1))
       return () => this.check(unchecked);
@@ -54,7 +56,7 @@ export class Preparer {
       unhashed ? waiting.slice(0, FIRST_PREVIEWS) : waiting
     ).filter(
       (item) =>
-        item.sha256 &&
+        isHashed(item) &&
         (item.checked || !online) &&
         (needsAnalysis(item, state) ? online : !isReady(item, state)),
     );
@@ -85,16 +87,20 @@ export class Preparer {
   }
 
   private async hash(item: UploadItem): Promise<void> {
-    const sha256 = await shelf.sha256(originalOf(item));
+    const keys = await keysOf(item);
     const twin = this.list.state.items.find(
-      (other) => other.eventId === item.eventId && other.sha256 === sha256,
+      (other) =>
+        other.id !== item.id &&
+        other.eventId === item.eventId &&
+        (other.sha256 === keys.sha256 ||
+          (keys.imageKey && other.imageKey === keys.imageKey)),
     );
     // An old outcome gives way: the photo may have been deleted from the gallery since.
     const repeat =
       twin && !isFinished(twin) && twin.state !== 'failed' && !twin.unwanted;
     if (repeat) showToast(say('upload.pickedTwice', { name: item.name }));
     await this.list.change(({ id }) =>
-      id === (repeat ? item : twin)?.id ? null : id === item.id && { sha256 },
+      id === (repeat ? item : twin)?.id ? null : id === item.id && keys,
     );
   }
 
@@ -106,11 +112,7 @@ export class Preparer {
     let online: string[] = [];
     try {
       await this.refreshSettings();
-      online = await findOnline(
-        eventId,
-        batch.map((item) => item.sha256!),
-        this.stopped,
-      );
+      online = await findOnline(eventId, batch, this.stopped);
     } catch {
       // Offline, previews go on and the check waits. After a refusal, the one before each transfer has the last word.
       if (!useConnection.getState().online || this.stopped.aborted) return;
@@ -120,7 +122,7 @@ export class Preparer {
       (item) =>
         ids.has(item.id) &&
         isWaiting(item) &&
-        (online.includes(item.sha256!)
+        (online.includes(item.id)
           ? { state: item.tried ? 'done' : 'duplicate' }
           : { checked: true }),
     );

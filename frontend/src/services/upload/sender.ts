@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import { useConnection } from '../../stores/connection.store';
 import type { Task } from './lane';
 import { isRefusal, Setbacks } from './setbacks';
-import { isOnItsWay, isReady, type UploadItem } from './upload-item';
+import { isHashed, isOnItsWay, isReady, type UploadItem } from './upload-item';
 import type { UploadList } from './upload-list';
 import { findOnline, uploadPhoto } from './upload-service';
 
@@ -36,7 +36,8 @@ export class Sender {
   private firstReady(): UploadItem | undefined {
     const { state } = this.list;
     return state.items.find(
-      (item) => item.state === 'queued' && isReady(item, state),
+      (item) =>
+        item.state === 'queued' && isHashed(item) && isReady(item, state),
     );
   }
 
@@ -63,13 +64,11 @@ export class Sender {
     }
   }
 
-  private async send(
-    { id, eventId, sha256, tried }: UploadItem,
-    signal: AbortSignal,
-  ): Promise<void> {
+  private async send(queued: UploadItem, signal: AbortSignal): Promise<void> {
+    const { id, eventId, tried } = queued;
     await this.refreshSettings();
     // A few bytes can spare megabytes: the last reply was lost, or a teammate was first.
-    if ((await findOnline(eventId, [sha256!], signal)).length)
+    if ((await findOnline(eventId, [queued], signal)).length)
       return this.list.changeOne(id, () => ({
         state: tried ? 'done' : 'duplicate',
       }));
@@ -84,7 +83,7 @@ export class Sender {
       cutAt: Date.now(),
       absent: false,
     }));
-    const photo = await uploadPhoto(eventId, sha256!, {
+    const photo = await uploadPhoto(item, {
       file: item.prepared!.file,
       signal,
       onProgress: (share) => this.progress.setState(share, true),

@@ -38,7 +38,9 @@ export interface UploadItem {
   state: 'picked' | 'queued' | 'uploading' | 'done' | 'duplicate' | 'failed';
   /** Of the picked original, whatever is done to it afterwards. */
   sha256?: string;
-  /** The API was asked whether it has this hash. */
+  /** The same whatever the original's metadata. Null where it is no JPEG, and unset until it is hashed. */
+  imageKey?: string | null;
+  /** The API was asked whether it has these keys. */
   checked?: boolean;
   analysis?: PhotoAnalysis;
   prepared?: Prepared;
@@ -84,6 +86,9 @@ export interface Choices {
 }
 
 export const originalOf = ({ id }: Pick<UploadItem, 'id'>) => `${id}.original`;
+
+/** Photos queued by 0.1.0 have a hash and no image key, and are hashed again. */
+export const isHashed = ({ imageKey }: UploadItem) => imageKey !== undefined;
 
 export const isFinished = ({ state }: UploadItem) =>
   state === 'done' || state === 'duplicate';

@@ -1,7 +1,7 @@
 import { useConnection } from '../../stores/connection.store';
 import { ArrivalCheck } from './arrival-check';
 import { Intakes } from './intakes';
-import type { PickedPhoto } from './device/device.types';
+import type { Picker } from './device/device.types';
 import { Lane } from './lane';
 import { Preparer } from './preparer';
 import { Sender } from './sender';
@@ -66,12 +66,9 @@ export class UploadQueue {
     await this.list.settled();
   }
 
-  add(
-    eventId: string,
-    photos: PickedPhoto[] | Promise<PickedPhoto[]>,
-  ): Promise<void> {
+  add(eventId: string, picker: Picker): Promise<void> {
     this.settingsAreFresh = false;
-    return this.intakes.take(eventId, photos);
+    return this.intakes.take(eventId, picker);
   }
 
   /** Photos already on their way keep the switches that they were sent with. */

@@ -8,6 +8,7 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import { http } from '../http';
 import { fileBody } from './device/file-body';
+import type { UploadItem } from './upload-item';
 
 /** A slow transfer may take as long as it needs. One that stands still this long has dropped. */
 const STALL_MS = MINUTE_MS;
@@ -15,18 +16,28 @@ const STALL_MS = MINUTE_MS;
 export const fetchUploadSettings = async (signal: AbortSignal) =>
   (await http.get<UploadSettings>('/upload-settings', { signal })).data;
 
-export const findOnline = async (
+/** The ids of those photos that the race has, by either key. */
+export async function findOnline(
   eventId: string,
-  hashes: string[],
+  items: UploadItem[],
   signal: AbortSignal,
-) =>
-  (
-    await http.post<HashCheckReply>(
-      `/events/${eventId}/photos/check`,
-      { hashes },
-      { signal },
+): Promise<string[]> {
+  const { data } = await http.post<HashCheckReply>(
+    `/events/${eventId}/photos/check`,
+    {
+      hashes: items.map(({ sha256 }) => sha256),
+      imageKeys: items.flatMap(({ imageKey }) => imageKey ?? []),
+    },
+    { signal },
+  );
+  return items
+    .filter(
+      ({ sha256, imageKey }) =>
+        data.online.includes(sha256!) ||
+        data.onlineImageKeys?.includes(imageKey!),
     )
-  ).data.online;
+    .map(({ id }) => id);
+}
 
 interface Transfer {
   file: string;
@@ -70,11 +81,14 @@ export const analysePhoto = (eventId: string, transfer: Transfer) =>
   );
 
 export const uploadPhoto = (
-  eventId: string,
-  sha256: string,
+  { eventId, sha256, imageKey }: UploadItem,
   transfer: Transfer,
 ) =>
   sendJpeg<Photo>(
-    { method: 'put', url: `/events/${eventId}/photos`, params: { sha256 } },
+    {
+      method: 'put',
+      url: `/events/${eventId}/photos`,
+      params: { sha256, imageKey },
+    },
     transfer,
   );

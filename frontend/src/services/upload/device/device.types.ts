@@ -6,13 +6,27 @@ export interface PickedPhoto {
   keepAs(file: string): Promise<void>;
 }
 
+/** Why a pick may hold fewer photos than the user wanted. */
+export type Shortfall =
+  | { cause: 'limit'; count: number }
+  | { cause: 'cloud'; names: string[] }
+  | { cause: 'stopped' | 'stuck' };
+
+export interface PhotoPick {
+  photos: PickedPhoto[];
+  shortfall?: Shortfall;
+}
+
+/** Opens the picker. The signal says that its answer is no longer awaited. */
+export type Picker = (unwanted: AbortSignal) => Promise<PhotoPick>;
+
 /** The queue's files, by name: the folder's own path changes when iOS updates the app. */
 export interface Shelf {
   names(): Promise<string[]>;
   readText(name: string): Promise<string>;
   /** Whole or not at all. */
   writeText(name: string, text: string): Promise<void>;
-  sha256(name: string): Promise<string>;
+  readBytes(name: string): Promise<Uint8Array<ArrayBuffer>>;
   /** An address for an image view, good until it is released. */
   link(name: string): Promise<{ uri: string; release(): void }>;
   remove(name: string): Promise<void>;

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-manipulator';
 import { newId } from '../../../utils/new-id';
 import type { OpenImage } from './device.types';
+import { editSteps } from './edit-steps';
 import { moveToShelf, shelved } from './shelf';
 
 // The garbage collector does not see native pixels, so each image is released by hand.
@@ -33,18 +34,17 @@ export async function openImage(source: string): Promise<OpenImage> {
     width: image.width,
     height: image.height,
     close: () => image.release(),
-    async saveJpeg(name, { rotate, crop, size, quality }) {
+    async saveJpeg(name, order) {
       const context = ImageManipulator.manipulate(image);
-      if (rotate) context.rotate(rotate);
-      if (crop) context.crop(crop);
-      if (
-        size.width !== (crop ?? image).width ||
-        size.height !== (crop ?? image).height
-      )
-        context.resize(size);
+      for (const step of editSteps(image, order))
+        if ('crop' in step) context.crop(step.crop);
+        else if ('resize' in step) context.resize(step.resize);
+        else context.rotate(step.rotate);
+      // Android truncates, and 0.57 × 100 is just under 57.
+      const compress = Math.min(1, order.quality / 100 + 1e-6);
       const result = await render(context);
       const { uri } = await result
-        .saveAsync({ format: SaveFormat.JPEG, compress: quality / 100 })
+        .saveAsync({ format: SaveFormat.JPEG, compress })
         .finally(() => result.release());
       await moveToShelf(uri, name);
     },

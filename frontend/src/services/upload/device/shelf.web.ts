@@ -1,10 +1,6 @@
-import { sha256 } from '@noble/hashes/sha2';
 import { del, get, keys, set } from 'idb-keyval';
-import { bytesToHex } from '@noble/hashes/utils';
 import type { Shelf } from './device.types';
 import { shelfStore } from './shelf-place.web';
-
-const HASH_CHUNK = 2 ** 20;
 
 export async function shelved<Content = Blob>(name: string): Promise<Content> {
   const content = await get<Content>(name, shelfStore);
@@ -20,17 +16,8 @@ export const shelf: Shelf = {
   readText: shelved<string>,
   writeText: shelve,
   remove: (name) => del(name, shelfStore),
-
-  // Not `crypto.subtle`, which a page served over plain HTTP lacks.
-  async sha256(name) {
-    const blob = await shelved(name);
-    const hash = sha256.create();
-    for (let at = 0; at < blob.size; at += HASH_CHUNK)
-      hash.update(
-        new Uint8Array(await blob.slice(at, at + HASH_CHUNK).arrayBuffer()),
-      );
-    return bytesToHex(hash.digest());
-  },
+  readBytes: async (name) =>
+    new Uint8Array(await (await shelved(name)).arrayBuffer()),
 
   async link(name) {
     const uri = URL.createObjectURL(await shelved(name));
