@@ -78,6 +78,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-vector-icons/material-design-icons',
+    './plugins/with-patched-picker',
     './plugins/without-icloud-backup',
     'expo-background-task',
     // Built for iOS 27, an app without scenes stops at launch.

@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import {
   cpSync,
+  existsSync,
   mkdtempSync,
   readFileSync,
   rmSync,
@@ -165,4 +166,28 @@ test('plain HTTP reaches a development machine, and not the internet from a rele
   expect(read('android/app/src/main/AndroidManifest.xml')).not.toContain(
     cleartext,
   );
+});
+
+test("pod install has iOS's picker go on past a photo that iCloud cannot give", () => {
+  const [, script, handler] =
+    /^system\('node', '(.+?)', '(.+?)', chdir: __dir__/m.exec(
+      read('ios/Podfile'),
+    );
+  const source = join(copy, 'ios', handler);
+  // A precompiled picker would ignore its source.
+  expect(existsSync(join(source, '../../prebuilds'))).toBe(false);
+
+  // On a copy, so that the installed package stays as it is.
+  cpSync(source, join(copy, 'Handler.swift'));
+  const patch = () =>
+    execFileSync(process.execPath, [script, '../Handler.swift'], {
+      cwd: join(copy, 'ios'),
+    });
+  patch();
+  patch();
+  const patched = read('Handler.swift');
+  expect(patched).not.toContain('try await itemProvider.loadImageData');
+  expect(matches(patched, /else \{\s+return AssetInfo\((uri: "")/g)).toEqual([
+    'uri: ""',
+  ]);
 });

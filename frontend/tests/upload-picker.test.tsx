@@ -10,12 +10,11 @@ import {
   openUploads,
 } from '../src/services/upload/running-queue';
 import { hasStoredWork } from '../src/services/upload/stored-queue';
+import './support/narrow-window';
 import { openApp, openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
 import { goToUpload, press, shown } from './support/screen';
 import { hang, phone } from './support/upload-phone';
-
-jest.mock('../src/hooks/use-two-panes', () => ({ useTwoPanes: () => false }));
 
 const api = useRealApi({ RUN_JOBS: 'false' });
 let race;
