@@ -9,6 +9,7 @@ import {
   sha256,
 } from '../backend/test/support/clients';
 import { inspectScene, LEVEL } from '../backend/test/support/level-scene';
+import { locatedJpeg } from '../backend/test/support/located-jpeg';
 import {
   expect,
   openSignedIn,
@@ -94,6 +95,17 @@ test('picked files are sent, and one is then found by its bib', async ({
   await page.getByRole('searchbox').fill('7093');
   await expect(button(page, 'Photo 3, bib 7093')).toBeVisible();
   await expect(button(page, /^Photo \d/)).toHaveCount(1);
+});
+
+test("the website's photo is already online, although its position was blanked", async ({
+  page,
+  api,
+}) => {
+  const race = await openUpload(page, api);
+  const { original, blanked } = await locatedJpeg();
+  await api.website.photo(race.eventId, race.userId, { jpeg: original });
+  await pick(page, { 'a.jpg': blanked });
+  await expect(status(page, 'Already online')).toHaveCount(1);
 });
 
 test('the gallery gets the very pixels of the edited preview', async ({

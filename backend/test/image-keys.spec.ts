@@ -1,8 +1,10 @@
 import { imageKeyBytes } from '@event-photo-sales/contract/camera';
 import fc from 'fast-check';
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import sql from 'sql-template-tag';
 import { ok, plainJpeg, sha256 } from './support/clients';
 import { locatedJpeg } from './support/located-jpeg';
 import { useApi } from './support/test-api';
@@ -39,9 +41,7 @@ const fromApp = async (query) =>
 test('no metadata or trailer changes the key, by our rule or by the one in the docs', async () => {
   const docs = readFileSync(join(__dirname, '../../docs/website.md'), 'utf8');
   const [code] = /function imageKey[^]*?\n}/.exec(docs);
-  const documented = new Function('createHash', `return ${code}`)(
-    require('node:crypto').createHash,
-  );
+  const documented = new Function('createHash', `return ${code}`)(createHash);
   const noise = { type: 'gaussian', mean: 128, sigma: 60 };
   const image = sharp({
     create: { width: 64, height: 64, channels: 3, noise },
@@ -99,9 +99,7 @@ test("a website that sends a resized copy states its original's key", async () =
 
 test('a photo stored without a key gets one when the website repeats it', async () => {
   const id = await fromWebsite({});
-  await api.db.run(
-    require('sql-template-tag').default`update photos set image_key = null`,
-  );
+  await api.db.run(sql`update photos set image_key = null`);
   await fromWebsite({ id, imageKey });
   expect(await onlineKeys()).toEqual([imageKey]);
 });

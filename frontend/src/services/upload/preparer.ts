@@ -17,7 +17,6 @@ import {
   isSetAside,
   isWaiting,
   needsAnalysis,
-  originalOf,
   recipeOf,
   TAKEN_BACK,
   type UploadFailure,
