@@ -8,6 +8,8 @@ import { OperatorError } from '../common/operator-error';
 import type { Database } from '../database/database';
 import { appliedMigrations, migrate, requireKnown } from '../database/migrate';
 import { migrations } from '../database/migrations';
+import { MARK_FILE } from '../installation/data-folder';
+import { pairAnew } from '../installation/pairing';
 import { createBoss } from '../jobs/jobs';
 import type { Settings } from '../settings/settings';
 import {
@@ -97,7 +99,11 @@ export async function restoreBackup(
   progress: Progress,
 ): Promise<Totals> {
   const { DATA_DIR } = settings;
-  if (KEPT_FOLDERS.some((name) => existsSync(join(DATA_DIR, name)))) {
+  if (
+    [MARK_FILE, ...KEPT_FOLDERS].some((name) =>
+      existsSync(join(DATA_DIR, name)),
+    )
+  ) {
     throw new OperatorError(
       `${resolve(DATA_DIR)} holds data already. Restore into a new DATA_DIR.`,
     );
@@ -137,6 +143,7 @@ export async function restoreBackup(
         for (const name of KEPT_FOLDERS)
           if (existsSync(join(staging, name)))
             await rename(join(staging, name), join(DATA_DIR, name));
+        await pairAnew(db, settings);
       });
       await boss.stop({ graceful: false });
       await db.execute('analyze');

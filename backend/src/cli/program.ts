@@ -89,3 +89,10 @@ program
   .command('restore <file.tar>')
   .description('fill a new DATA_DIR and database from a backup')
   .action(async (file) => (await import('./backup-commands')).restore(file));
+
+program
+  .command('pair')
+  .description(
+    'make DATA_DIR and the database belong together, after one of them was replaced',
+  )
+  .action(async () => (await import('./pair')).pair());

@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { log, logFailure } from '../common/log';
 import { BACKEND_DIR, WEB_BUILD_DIR } from '../paths';
-import { startServer } from '../server';
+import { type Server, startServer } from '../server';
 import { DEFAULT_PORT, secretPath, WEBSITE_KEY_FILE } from '../settings/places';
 import { Settings } from '../settings/settings';
 
-function directions(port: number, { WEBSITE_KEY, DATA_DIR }: Settings): string {
+function directions({ app, port, isNew }: Server): string {
+  const { WEBSITE_KEY, DATA_DIR } = app.get(Settings);
   const address = `http://localhost:${port}`;
   const inCheckout = existsSync(join(BACKEND_DIR, 'src'));
   const portSetting =
@@ -17,6 +18,7 @@ function directions(port: number, { WEBSITE_KEY, DATA_DIR }: Settings): string {
     inCheckout &&
       `  On a phone     run \`${portSetting}npm run phone\` and scan its code, on the same Wi-Fi`,
     `  API reference  ${address}/api`,
+    `  Data           in ${resolve(DATA_DIR)}${isNew ? ' (a new installation)' : ''}`,
     !WEBSITE_KEY &&
       `  Website key    in ${secretPath(DATA_DIR, WEBSITE_KEY_FILE)}`,
   ];
@@ -38,6 +40,6 @@ export async function serve(): Promise<void> {
     process.on(signal, () => (stopping ??= stop()));
   log.info({ port: server.port }, 'Ready');
   // Standard output holds the JSON log alone.
-  console.error(directions(server.port, server.app.get(Settings)));
+  console.error(directions(server));
   process.send?.({ port: server.port });
 }

@@ -24,9 +24,18 @@ export function requireKnown(names: string[]): void {
 }
 
 /** One transaction under a lock: processes may start together, or be killed halfway. */
-export function migrate(db: Database, wanted = migrations): Promise<void> {
+export function whileMigrating<T>(
+  db: Database,
+  work: () => Promise<T>,
+): Promise<T> {
   return db.transaction(async () => {
     await db.run(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
+    return work();
+  });
+}
+
+export function migrate(db: Database, wanted = migrations): Promise<void> {
+  return whileMigrating(db, async () => {
     await db.run(
       sql`create table if not exists migrations (name text primary key, executed_at timestamptz not null default now())`,
     );

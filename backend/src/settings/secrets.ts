@@ -14,7 +14,9 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { dirname } from 'node:path';
+import { OperatorError } from '../common/operator-error';
 import { secretPath, WEBSITE_KEY_FILE } from './places';
+import type { SecretName } from './secret-kinds';
 import { Settings } from './settings';
 
 /** Random values made on first use and kept in DATA_DIR/secrets. */
@@ -22,7 +24,7 @@ import { Settings } from './settings';
 export class Secrets {
   constructor(private readonly settings: Settings) {}
 
-  text(name: string): string {
+  text(name: SecretName): string {
     const path = secretPath(this.settings.DATA_DIR, name);
     if (!existsSync(path)) {
       const draft = `${path}.${randomUUID()}`;
@@ -40,10 +42,14 @@ export class Secrets {
         rmSync(draft);
       }
     }
-    return readFileSync(path, 'utf8').trim();
+    const text = readFileSync(path, 'utf8').trim();
+    if (text) return text;
+    throw new OperatorError(
+      `${path} is empty. Copy it from a backup, or delete it to have a new one made.`,
+    );
   }
 
-  key(name: string): KeyObject {
+  key(name: SecretName): KeyObject {
     return createSecretKey(this.text(name), 'utf8');
   }
 

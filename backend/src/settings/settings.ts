@@ -40,3 +40,6 @@ export class Settings {
   @ChoiceField(['silent', 'error', 'warn', 'info', 'debug']) LOG_LEVEL: string =
     'info';
 }
+
+/** Where an installation's data is. */
+export type Storage = Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>;
