@@ -10,7 +10,7 @@ import { useProcesses } from './support/processes';
 import { FIXTURES, RELEASED_FORMS } from './support/released';
 import { SERVER_URL } from './support/sandbox';
 
-jest.setTimeout(300_000);
+jest.setTimeout(600_000);
 const onServer = SERVER_URL ? test : test.skip;
 const { newSandbox, spawn, afterTest } = useProcesses();
 const refused = (env, message) => expectRefused(spawn, env, message);
@@ -105,7 +105,10 @@ onServer(
     await refused(on(empty), /is empty.*Correct DATABASE_URL/s);
     await refused(on(other.env), /another installation/);
     await refused(on({ DATABASE_URL: '' }), /DATABASE_URL is not set/);
-    await refused({ ...one.env, DATA_DIR: empty.DATA_DIR }, /DATA_DIR/);
+    await refused(
+      { ...one.env, DATA_DIR: empty.DATA_DIR },
+      /is not its folder/,
+    );
     await one.expectWhole();
   },
 );

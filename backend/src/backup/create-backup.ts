@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename, stat } from 'node:fs/promises';
+import { mkdir, rename } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { OperatorError } from '../common/operator-error';
-import { unlessMissing } from '../common/unless-missing';
 import { syncFolder } from '../common/write-durably';
 import { PHOTOS_FOLDER } from '../photos/photo-places';
 import type { Settings } from '../settings/settings';
@@ -70,11 +69,6 @@ export async function createBackup(
   file: string,
   progress: Progress,
 ): Promise<Saved> {
-  const { DATA_DIR } = settings;
-  if (!(await unlessMissing(stat(join(DATA_DIR, 'secrets')))))
-    throw new OperatorError(
-      `${resolve(DATA_DIR)} holds no data. Use the API's own DATA_DIR.`,
-    );
   requireNew(file);
   const parent = dirname(resolve(file));
   if (!existsSync(parent))

@@ -1,8 +1,12 @@
-import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { OperatorError } from '../common/operator-error';
 import type { Database } from '../database/database';
+import { hasEmbeddedDatabase } from '../installation/data-folder';
+import {
+  requireEmbeddedAllowed,
+  requirePair,
+} from '../installation/require-pair';
 import type { Settings } from '../settings/settings';
 import { copyCluster } from './copy-cluster';
 import { withDatabase } from './with-database';
@@ -13,15 +17,19 @@ export async function withSnapshot<T>(
   workFolder: string,
   read: (db: Database) => Promise<T>,
 ): Promise<T> {
-  const inSnapshot = (db: Database) => db.snapshot(() => read(db));
+  const inSnapshot = (db: Database) =>
+    db.snapshot(async () => {
+      await requirePair(db, settings);
+      return read(db);
+    });
   if (settings.DATABASE_URL) return withDatabase(settings, inSnapshot);
-  const cluster = resolve(settings.DATA_DIR, 'database');
-  if (!existsSync(cluster))
+  await requireEmbeddedAllowed(settings);
+  if (!hasEmbeddedDatabase(settings.DATA_DIR))
     throw new OperatorError(
-      `${resolve(settings.DATA_DIR)} holds no embedded database. Set the API's own DATABASE_URL.`,
+      `${resolve(settings.DATA_DIR)} holds no data. Use the API's own DATA_DIR and DATABASE_URL.`,
     );
   const copy = join(workFolder, 'database');
-  await copyCluster(cluster, copy);
+  await copyCluster(resolve(settings.DATA_DIR, 'database'), copy);
   const result = await withDatabase(
     { ...settings, DATA_DIR: workFolder },
     inSnapshot,

@@ -5,7 +5,7 @@ import { OperatorError } from '../common/operator-error';
 
 const FORMER_LOCK_LIFE_MS = 8_000;
 
-export class DatabaseHeldError extends OperatorError {
+class DatabaseHeldError extends OperatorError {
   constructor(dataDir: string) {
     super(
       `Another process is using the embedded database in ${resolve(dataDir)}. Stop it, choose another DATA_DIR, or set DATABASE_URL to run several.`,

@@ -3,7 +3,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { OperatorError } from '../common/operator-error';
+import { unlessMissing } from '../common/unless-missing';
 import { writeDurably } from '../common/write-durably';
+import { PHOTOS_FOLDER } from '../photos/photo-places';
 import { secretPath } from '../settings/places';
 
 export const MARK_FILE = 'installation.json';
@@ -16,8 +18,8 @@ export interface Mark {
 
 export async function readMark(dataDir: string): Promise<Mark | undefined> {
   const path = resolve(dataDir, MARK_FILE);
-  if (!existsSync(path)) return undefined;
-  const text = await readFile(path, 'utf8');
+  const text = await unlessMissing(readFile(path, 'utf8'));
+  if (text === undefined) return undefined;
   try {
     return JSON.parse(text);
   } catch {
@@ -37,7 +39,7 @@ export const hasEmbeddedDatabase = (dataDir: string): boolean =>
   existsSync(resolve(dataDir, 'database/PG_VERSION'));
 
 export async function photoKeysIn(dataDir: string): Promise<string[]> {
-  const photos = resolve(dataDir, 'photos');
+  const photos = resolve(dataDir, PHOTOS_FOLDER);
   if (!existsSync(photos)) return [];
   return (await readdir(photos, { recursive: true }))
     .filter((path) => path.endsWith('.full.jpg'))
