@@ -81,6 +81,7 @@ export const patternField = (
     read,
   );
 
+const YEARS = 'in the years 1971 to 2999';
 const isRealDate = (text: string) =>
   text >= '1971' && text < '3000' && isISO8601(text, { strict: true });
 const INSTANT =
@@ -92,23 +93,26 @@ export const WebsiteIdField = patternField(
   /^[\w-]{1,64}$/,
 );
 /** Any id that the app may see. */
-export const IdField = patternField('an id', /^[\w.-]{1,100}$/);
+export const IdField = patternField(
+  'an id of 1 to 100 letters, digits, _, . and -',
+  /^[\w.-]{1,100}$/,
+);
 export const HashField = patternField(
   'a sha256 in 64 hex digits',
   /^[0-9a-fA-F]{64}$/,
   (text) => text.toLowerCase(),
 );
 export const MoneyField = patternField(
-  'a decimal string of zero or more, such as "20.62"',
+  'a decimal string such as "20.62", with 0 to 999999999 whole units and at most 9 decimals',
   /^\d{1,9}(\.\d{1,9})?$/,
 );
 export const DayField = stringField(
-  'a day, YYYY-MM-DD',
+  `a day, YYYY-MM-DD, ${YEARS}`,
   (text) => /^\d{4}-\d\d-\d\d$/.test(text) && isRealDate(text),
   { format: 'date' },
 );
 export const InstantField = stringField(
-  'an ISO 8601 instant with an offset',
+  `an ISO 8601 instant with an offset, ${YEARS}`,
   (text) =>
     INSTANT.test(text) && isRealDate(text) && !Number.isNaN(Date.parse(text)),
   { format: 'date-time' },
@@ -121,13 +125,13 @@ export const TimeZoneField = stringField(
 export const isEmailAddress = (text: string): boolean =>
   isEmail(text, { require_tld: false });
 export const EmailField = stringField(
-  'an email address',
+  'an email address of at most 254 characters, 64 before the @',
   isEmailAddress,
   { format: 'email' },
   normalizeEmail,
 );
 export const UrlField = stringField(
-  'an http or https address',
+  'an http or https address of at most 2084 characters',
   (text) =>
     isURL(text, {
       protocols: ['http', 'https'],

@@ -23,7 +23,10 @@ export class LiveController {
     @Headers() { 'last-event-id': lastId }: Record<string, string | undefined>,
   ): Promise<void> {
     if (lastId && !/^\d{1,15}$/.test(lastId))
-      throw new ApiError('invalid', 'Last-Event-ID must be an event id');
+      throw new ApiError(
+        'invalid',
+        'Last-Event-ID must be an event id, of at most 15 digits',
+      );
     return this.hub.open(viewer, reply, lastId ? Number(lastId) : undefined);
   }
 }

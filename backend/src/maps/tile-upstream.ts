@@ -46,7 +46,7 @@ export class TileUpstream {
     if (this.waiting >= MAX_WAITING)
       throw new ApiError(
         'too_many_requests',
-        'Too many tiles are on their way',
+        `${MAX_WAITING} tiles are already on their way`,
         2,
       );
     const layer = source[tile.layer]!;

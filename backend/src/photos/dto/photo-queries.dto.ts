@@ -1,5 +1,6 @@
 import {
   type HashCheck,
+  MAX_BIB,
   MAX_HASHES_PER_CHECK,
 } from '@event-photo-sales/contract';
 import {
@@ -14,7 +15,7 @@ import {
 import { PHOTO_SIZES, type PhotoSize } from '../photo-places';
 
 const BibListField = patternField(
-  'up to 200 bib numbers, separated by commas',
+  `up to 200 bib numbers from 0 to ${MAX_BIB}, separated by commas`,
   /^( *\d{1,9} *(, *\d{1,9} *){0,199})?$/,
 );
 

@@ -22,7 +22,7 @@ const GpxField = () =>
 const TrackField = () =>
   Field(
     {
-      expected: `a track's name or number, or a list of at most ${MAX_CHOSEN_TRACKS}`,
+      expected: `a track's name or number of at most 1000 characters, or a list of at most ${MAX_CHOSEN_TRACKS}`,
       read: (value) => (typeof value === 'number' ? String(value) : value),
       accepts(value) {
         const choices = [value].flat();
