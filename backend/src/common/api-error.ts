@@ -12,6 +12,9 @@ export class ApiError extends Error {
 export const notFound = (what: string): ApiError =>
   new ApiError('not_found', `No such ${what}`);
 
+export const unavailable = (message: string): ApiError =>
+  new ApiError('unavailable', message, 5);
+
 export const unknownReference = (field: string, id: string): ApiError =>
   new ApiError('unknown_reference', `${field}: "${id}" is unknown`);
 

@@ -10,7 +10,8 @@ import {
   HttpException,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { ApiError } from './api-error';
+import { isOutage } from '../database/outage';
+import { ApiError, unavailable } from './api-error';
 import { logFailure } from './log';
 
 const CODE_OF_STATUS: Record<number, ErrorCode> = {
@@ -19,8 +20,8 @@ const CODE_OF_STATUS: Record<number, ErrorCode> = {
   415: 'unsupported_format',
 };
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
-// Lost connections, and PostgreSQL's shutdown and rollback classes.
-const WORTH_A_RETRY = /^(ECONNREFUSED|ECONNRESET|EPIPE|08...|40...|57...)$/;
+// A transaction that PostgreSQL rolled back or cancelled, such as in a deadlock.
+const WORTH_A_RETRY = /^(40|57)...$/;
 
 function toReply(error: unknown): ErrorReply {
   if (error instanceof ApiError) return error.reply;
@@ -36,11 +37,8 @@ function toReply(error: unknown): ErrorReply {
   logFailure('A request failed', error);
   if (DISK_FULL.test(code))
     return { code: 'storage_full', message: "The server's disk is full" };
-  if (WORTH_A_RETRY.test(code))
-    return {
-      code: 'unavailable',
-      message: 'The database is unavailable. Try again',
-    };
+  if (isOutage(error) || WORTH_A_RETRY.test(code))
+    return unavailable('The database is unavailable. Try again').reply;
   return { code: 'internal', message: 'Something went wrong on the server' };
 }
 

@@ -1,9 +1,15 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import PgBoss from 'pg-boss';
+import { exhaustMap, type Subscription, timer } from 'rxjs';
 import sql from 'sql-template-tag';
 import { logFailure } from '../common/log';
 import { Database } from '../database/database';
 import { Settings } from '../settings/settings';
+import { JobClaims, SWEEP_MS } from './job-claims';
+import { type Handler, JobWorker } from './job-worker';
+
+/** pg-boss's own queue, through which each scheduled job passes. */
+const SCHEDULER_QUEUE = '__pgboss__send-it';
 
 export type QueueOptions = Omit<PgBoss.Queue, 'name'> & {
   /** Jobs that one process runs at once. */
@@ -11,11 +17,6 @@ export type QueueOptions = Omit<PgBoss.Queue, 'name'> & {
   /** Also runs on this schedule, in UTC, on one process. */
   cron?: string;
 };
-
-type Handler<Data> = (
-  data: Data,
-  job: PgBoss.JobWithMetadata<Data>,
-) => Promise<unknown>;
 
 export interface Queue<Data> {
   /** Stored with the open transaction, which it needs. */
@@ -39,26 +40,27 @@ export class Jobs implements OnModuleDestroy {
   private readonly boss: PgBoss;
   private readonly queries = new Set<Promise<unknown>>();
   private readonly creations: (() => Promise<void>)[] = [];
-  private readonly starts: (() => Promise<void>)[] = [];
+  private readonly claims: JobClaims;
+  private readonly workers: Pick<JobWorker<never>, 'start' | 'stop'>[] = [];
+  private sweeping?: Subscription;
 
   constructor(
     private readonly db: Database,
     private readonly settings: Settings,
   ) {
-    const execute: Database['execute'] = (text, values) => {
-      const query = db.execute(text, values);
-      this.queries.add(query);
-      return query.finally(() => this.queries.delete(query));
-    };
+    const execute: Database['execute'] = (text, values) =>
+      this.track(db.execute(text, values));
     this.boss = createBoss({ execute }, { maintenanceIntervalSeconds: 15 });
     this.boss.on('error', (error) =>
       logFailure('The job queue failed', error.message),
     );
+    this.claims = new JobClaims(db);
+    this.addWorker<PgBoss.JobInsert>(SCHEDULER_QUEUE, (job) =>
+      this.boss.insert([job]),
+    );
     // pg-boss backs off for up to a day, long after whatever failed is well again.
     this.define('shorten-backoff', { cron: '*/5 * * * *' }, () =>
-      db.run(
-        sql`update pgboss.job set start_after = now() where state = 'retry' and start_after > now() + interval '5 minutes'`,
-      ),
+      this.endWaitsOver('5 minutes'),
     );
   }
 
@@ -67,34 +69,14 @@ export class Jobs implements OnModuleDestroy {
     { concurrency = 1, cron, ...options }: QueueOptions,
     handle: Handler<Data>,
   ): Queue<Data> {
-    const workers: string[] = [];
-    const wake = () => workers.forEach((id) => this.boss.notifyWorker(id));
-    const work = async (batch: PgBoss.JobWithMetadata<Data>[]) => {
-      try {
-        for (const job of batch) await handle(job.data, job);
-      } catch (error) {
-        logFailure(`The ${name} job failed`, error);
-        throw error;
-      } finally {
-        // Otherwise a worker rests for a polling interval after each job.
-        wake();
-      }
-    };
+    const workers = Array.from({ length: concurrency }, () =>
+      this.addWorker(name, handle),
+    );
+    const wake = () => workers.forEach((worker) => worker.wake());
     this.creations.push(async () => {
       await this.boss.createQueue(name, { name, ...options });
       await this.boss.updateQueue(name, { name, ...options });
       if (cron) await this.boss.schedule(name, cron);
-    });
-    this.starts.push(async () => {
-      while (workers.length < concurrency) {
-        workers.push(
-          await this.boss.work<Data>(
-            name,
-            { includeMetadata: true, pollingIntervalSeconds: 2 },
-            work,
-          ),
-        );
-      }
     });
     const preparing: PgBoss.Db = {
       executeSql: (text, values) =>
@@ -126,6 +108,8 @@ export class Jobs implements OnModuleDestroy {
         await this.db.execute(PgBoss.getConstructionPlans('pgboss'));
     });
     await this.boss.start();
+    // A JobWorker takes its place.
+    await this.boss.offWork(SCHEDULER_QUEUE);
     await this.inTurn(async () => {
       for (const create of this.creations) await create();
     });
@@ -140,12 +124,40 @@ export class Jobs implements OnModuleDestroy {
   }
 
   async startWorking(): Promise<void> {
-    if (this.settings.RUN_JOBS) for (const start of this.starts) await start();
+    if (!this.settings.RUN_JOBS) return;
+    // A start often follows the mending of whatever made them fail.
+    await this.endWaitsOver('0');
+    const sweep = () =>
+      this.claims
+        .sweep()
+        .catch((error) => logFailure('Looking for lost jobs failed', error));
+    this.sweeping = timer(0, SWEEP_MS)
+      .pipe(exhaustMap(() => this.track(sweep())))
+      .subscribe();
+    for (const worker of this.workers) worker.start();
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.boss.stop({ timeout: 5_000 });
-    // pg-boss waits neither for a poll nor for a job to be marked done, and the pool closes next.
+    await Promise.all(this.workers.map((worker) => worker.stop()));
+    this.sweeping?.unsubscribe();
+    await this.boss.stop({ graceful: false });
+    // pg-boss does not wait for its upkeep, and the pool closes next.
     while (this.queries.size) await Promise.allSettled(this.queries);
+  }
+
+  private addWorker<Data>(name: string, handle: Handler<Data>) {
+    const worker = new JobWorker(this.boss, this.claims, name, handle);
+    this.workers.push(worker);
+    return worker;
+  }
+
+  private endWaitsOver(wait: string): Promise<number> {
+    return this.db.run(sql`
+      update pgboss.job set start_after = now() where state = 'retry' and start_after > now() + ${wait}::interval`);
+  }
+
+  private track<T>(query: Promise<T>): Promise<T> {
+    this.queries.add(query);
+    return query.finally(() => this.queries.delete(query));
   }
 }

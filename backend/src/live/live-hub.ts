@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import pLimit from 'p-limit';
 import type { Viewer } from '../access/access.decorator';
-import { ApiError } from '../common/api-error';
+import { ApiError, unavailable } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { countOf } from '../common/count-of';
 import { Database } from '../database/database';
@@ -80,8 +80,7 @@ export class LiveHub {
   }
 
   private requireRoom(userId: string): void {
-    if (this.stopped)
-      throw new ApiError('unavailable', 'The server is stopping');
+    if (this.stopped) throw unavailable('The server is stopping');
     const limit = this.settings.LIVE_STREAMS_PER_USER;
     if (this.presence.countOf(userId) >= limit)
       throw new ApiError(

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
-import { ApiError } from '../common/api-error';
+import { unavailable } from '../common/api-error';
 import { Database } from '../database/database';
 import { hashPassword, isArgon2, verifyPassword } from './passwords';
 
@@ -23,11 +23,7 @@ export class PasswordCheck {
 
   requireRoom(): void {
     if (this.limit.pendingCount >= MAX_WAITING)
-      throw new ApiError(
-        'unavailable',
-        'Too many sign-ins at once. Try again',
-        5,
-      );
+      throw unavailable(`${MAX_WAITING} sign-ins already wait. Try again`);
   }
 
   /**

@@ -1,7 +1,7 @@
 import type { PhotoAnalysis } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import type { IncomingMessage } from 'node:http';
-import { ApiError } from '../common/api-error';
+import { ApiError, unavailable } from '../common/api-error';
 import { logFailure } from '../common/log';
 import { inspect } from '../photos/prepare-jpeg';
 import { receiveBody } from '../photos/receive-body';
@@ -38,7 +38,7 @@ export class AnalysisService {
             'The JPEG is cut off or damaged',
           );
         logFailure('An analysis failed', error);
-        throw new ApiError('unavailable', 'The photo cannot be analysed now');
+        throw unavailable('The photo cannot be analysed now');
       } finally {
         this.waiting--;
       }

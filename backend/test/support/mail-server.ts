@@ -16,6 +16,8 @@ export async function startMailServer() {
       | 'no such user'
       | 'refusing the login',
     taken: [],
+    /** How many it has read and left unanswered. */
+    stalled: 0,
   };
   let server;
   const listen = async (port) => {
@@ -37,7 +39,7 @@ export async function startMailServer() {
         const recipients = envelope.rcptTo.map(({ address }) => address);
         const stalling = state.mode === 'stalling';
         const mail = await simpleParser(stream);
-        if (stalling) return;
+        if (stalling) return void state.stalled++;
         state.taken.push({ ...mail, recipients });
         done();
       },

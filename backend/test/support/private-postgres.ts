@@ -34,12 +34,18 @@ export async function startPrivatePostgres() {
     });
   const port = await freePort();
   await control('init', '-o', '-U postgres -A trust -E UTF8 --no-sync');
-  await control('start', '-o', `-h 127.0.0.1 -p ${port} -k ${folder}`);
+  const start = () =>
+    control('start', '-o', `-h 127.0.0.1 -p ${port} -k ${folder}`);
+  const stop = (mode: 'fast' | 'immediate') => control('stop', '-m', mode);
+  await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    stop,
     crashAndRestart: () => control('restart', '-m', 'immediate'),
     async remove() {
-      await control('stop', '-m', 'immediate');
+      // A test that failed may have left it stopped.
+      await stop('immediate').catch(() => undefined);
       rmSync(folder, { recursive: true, force: true });
     },
   };
