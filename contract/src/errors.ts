@@ -30,6 +30,6 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export interface ErrorReply {
   code: ErrorCode;
   message: string;
-  /** On a 429, and on a 503 from the API's own parts: how long to wait. */
+  /** On a 429 or a 503: how long to wait. */
   retryAfterSeconds?: number;
 }

@@ -1,9 +1,11 @@
 import { randomInt } from 'node:crypto';
+import { exhaustMap, type Subscription, timer } from 'rxjs';
 import sql, { type Sql } from 'sql-template-tag';
+import { logFailure } from '../common/log';
 import type { Database } from '../database/database';
 import { prepared } from '../database/prepared';
 
-export const SWEEP_MS = 5_000;
+const SWEEP_MS = 5_000;
 /** After the database's own restart, a live process needs a sweep to show itself again. */
 const SWEEPS_UNHELD = 3;
 /** "jobs" in ASCII, to keep these advisory locks apart from any other. */
@@ -12,7 +14,7 @@ const LOCK_SPACE = 0x6a6f6273;
 /** A job's present run. */
 const RUN = sql`(id || started_on::text)`;
 
-export interface JobId {
+interface JobId {
   name: string;
   id: string;
 }
@@ -27,8 +29,23 @@ export class JobClaims {
   private readonly lock = sql`pg_advisory_lock_shared(${LOCK_SPACE}, ${this.key})`;
   /** For how many sweeps in a row each run has had no holder. */
   private unheld = new Map<string, number>();
+  private sweeps?: Subscription;
+  private lastSweep?: Promise<void>;
 
   constructor(private readonly db: Database) {}
+
+  start(): void {
+    const sweep = () =>
+      (this.lastSweep = this.sweep().catch((error) =>
+        logFailure('Looking for lost jobs failed', error),
+      ));
+    this.sweeps = timer(0, SWEEP_MS).pipe(exhaustMap(sweep)).subscribe();
+  }
+
+  async stop(): Promise<void> {
+    this.sweeps?.unsubscribe();
+    await this.lastSweep;
+  }
 
   hold({ name, id }: JobId): Promise<number> {
     return this.db.run(prepared`
@@ -43,7 +60,7 @@ export class JobClaims {
   }
 
   /** Shows that this process lives, and requeues the jobs of those that do not. */
-  async sweep(): Promise<void> {
+  private async sweep(): Promise<void> {
     const earlier = this.unheld;
     // The count starts again if the database does not answer.
     this.unheld = new Map();

@@ -1,11 +1,10 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import PgBoss from 'pg-boss';
-import { exhaustMap, type Subscription, timer } from 'rxjs';
 import sql from 'sql-template-tag';
 import { logFailure } from '../common/log';
 import { Database } from '../database/database';
 import { Settings } from '../settings/settings';
-import { JobClaims, SWEEP_MS } from './job-claims';
+import { JobClaims } from './job-claims';
 import { type Handler, JobWorker } from './job-worker';
 
 /** pg-boss's own queue, through which each scheduled job passes. */
@@ -42,14 +41,16 @@ export class Jobs implements OnModuleDestroy {
   private readonly creations: (() => Promise<void>)[] = [];
   private readonly claims: JobClaims;
   private readonly workers: Pick<JobWorker<never>, 'start' | 'stop'>[] = [];
-  private sweeping?: Subscription;
 
   constructor(
     private readonly db: Database,
     private readonly settings: Settings,
   ) {
-    const execute: Database['execute'] = (text, values) =>
-      this.track(db.execute(text, values));
+    const execute: Database['execute'] = (text, values) => {
+      const query = db.execute(text, values);
+      this.queries.add(query);
+      return query.finally(() => this.queries.delete(query));
+    };
     this.boss = createBoss({ execute }, { maintenanceIntervalSeconds: 15 });
     this.boss.on('error', (error) =>
       logFailure('The job queue failed', error.message),
@@ -127,19 +128,13 @@ export class Jobs implements OnModuleDestroy {
     if (!this.settings.RUN_JOBS) return;
     // A start often follows the mending of whatever made them fail.
     await this.endWaitsOver('0');
-    const sweep = () =>
-      this.claims
-        .sweep()
-        .catch((error) => logFailure('Looking for lost jobs failed', error));
-    this.sweeping = timer(0, SWEEP_MS)
-      .pipe(exhaustMap(() => this.track(sweep())))
-      .subscribe();
+    this.claims.start();
     for (const worker of this.workers) worker.start();
   }
 
   async onModuleDestroy(): Promise<void> {
     await Promise.all(this.workers.map((worker) => worker.stop()));
-    this.sweeping?.unsubscribe();
+    await this.claims.stop();
     await this.boss.stop({ graceful: false });
     // pg-boss does not wait for its upkeep, and the pool closes next.
     while (this.queries.size) await Promise.allSettled(this.queries);
@@ -154,10 +149,5 @@ export class Jobs implements OnModuleDestroy {
   private endWaitsOver(wait: string): Promise<number> {
     return this.db.run(sql`
       update pgboss.job set start_after = now() where state = 'retry' and start_after > now() + ${wait}::interval`);
-  }
-
-  private track<T>(query: Promise<T>): Promise<T> {
-    this.queries.add(query);
-    return query.finally(() => this.queries.delete(query));
   }
 }

@@ -5,7 +5,7 @@ import type { ReadableStream } from 'node:stream/web';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import readBody from 'raw-body';
-import { ApiError } from '../common/api-error';
+import { ApiError, unavailable } from '../common/api-error';
 import { log } from '../common/log';
 import { MapSettings } from './map-settings';
 import { toTerrarium } from './terrarium';
@@ -67,10 +67,7 @@ export class TileUpstream {
       // The address may hold an operator's key, so it stays out of the log.
       const reason = (error as Error).message.replace(url, 'its address');
       log.warn({ source: source.id, ...tile, reason }, 'A tile server failed');
-      throw new ApiError(
-        'unavailable',
-        'The tile server did not send this tile',
-      );
+      throw unavailable('The tile server did not send this tile');
     } finally {
       this.waiting--;
     }
