@@ -22,7 +22,7 @@ test("a camera's photos keep their true colours when the browser prepares them",
     { name: 'small.jpg', buffer: await cameraJpeg(600, 400), colour: TRUE_RED },
     {
       name: 'srgb.jpg',
-      buffer: await cameraJpeg(600, 400, { colourSpace: 1, index: 'R98' }),
+      buffer: await cameraJpeg(640, 400, { colourSpace: 1, index: 'R98' }),
       colour: STORED_RED,
     },
   ];
