@@ -36,7 +36,7 @@ export function PickNotice({ words, more, onDismiss }: PickNoticeProps) {
         />
       </View>
       {more && (
-        <PillButton mode="contained-tonal" {...more}>
+        <PillButton mode="outlined" {...more}>
           {t('upload.shortfall.more')}
         </PillButton>
       )}
