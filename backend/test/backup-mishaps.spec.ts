@@ -1,6 +1,14 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  statfsSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SAVED, startBackup, useInstallations } from './support/backups';
 import { clientFor, ok } from './support/clients';
@@ -79,13 +87,26 @@ test('a file that was lost before is named, and the rest is saved', async () => 
 }, 300_000);
 
 // Real disks, which only root on Linux can mount.
-const probe = spawnSync('unshare', ['--mount', 'true']);
-(probe.status === 0 ? describe : describe.skip)('on mounted disks', () => {
+const trial = mkdtempSync(join(tmpdir(), 'disk-'));
+const canMount =
+  spawnSync('mount', ['-t', 'tmpfs', 'tmpfs', trial]).status === 0;
+if (canMount) execFileSync('umount', ['--lazy', trial]);
+rmSync(trial, { recursive: true });
+
+(canMount ? describe : describe.skip)('on mounted disks', () => {
   function mount(...args) {
     const path = folder();
     execFileSync('mount', [...args, path]);
     atEnd(() => execFileSync('umount', ['--lazy', path]));
     return path;
+  }
+
+  async function expectFull(disk, env) {
+    expect(await startBackup(join(disk, 'saved.tar'), env).ended).toEqual({
+      code: 1,
+      stderr: expect.stringContaining(`error: The disk of ${disk} is full`),
+    });
+    expect(readdirSync(disk)).toEqual([]);
   }
 
   test('reading DATA_DIR is enough', async () => {
@@ -100,10 +121,23 @@ const probe = spawnSync('unshare', ['--mount', 'true']);
     const { env } = await running();
     writeFileSync(join(env.DATA_DIR, 'secrets/large'), randomBytes(2 ** 21));
     const disk = mount('-t', 'tmpfs', '-o', 'size=1m', 'tmpfs');
-    expect(await startBackup(join(disk, 'saved.tar'), env).ended).toEqual({
-      code: 1,
-      stderr: expect.stringContaining(`error: The disk of ${disk} is full`),
+    await expectFull(disk, env);
+  }, 300_000);
+
+  test('so is a disk with room to copy the embedded database, but not to open it', async () => {
+    const env = await sandbox({ embedded: true });
+    await (await start(env)).kill();
+    const disk = mount('-t', 'tmpfs', '-o', 'size=200m', 'tmpfs');
+    cpSync(join(env.DATA_DIR, 'database'), join(disk, 'trial'), {
+      recursive: true,
     });
-    expect(readdirSync(disk)).toEqual([]);
+    const { blocks, bfree, bsize } = statfsSync(disk);
+    rmSync(join(disk, 'trial'), { recursive: true });
+    execFileSync('mount', [
+      '-o',
+      `remount,size=${(blocks - bfree) * bsize}`,
+      disk,
+    ]);
+    await expectFull(disk, env);
   }, 300_000);
 });

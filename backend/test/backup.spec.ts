@@ -2,29 +2,13 @@ import { statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import { withDatabase } from '../src/backup/with-database';
-import { spawnApi } from './support/api-process';
+import { useInstallations } from './support/backups';
 import { clientFor, ok, sha256 } from './support/clients';
 import { runCommand } from './support/command-line';
 import { eventually } from './support/eventually';
 import { startReceiver } from './support/receiver';
-import { createSandbox } from './support/sandbox';
 
-const cleanups = [];
-afterAll(async () => {
-  for (const cleanup of cleanups.reverse()) await cleanup();
-});
-
-async function newSandbox(options?) {
-  const { env, remove } = await createSandbox(options);
-  cleanups.push(remove);
-  return env;
-}
-
-async function start(env) {
-  const api = await spawnApi(env);
-  cleanups.push(() => api.kill('SIGKILL'));
-  return api;
-}
+const { sandbox, start, atEnd } = useInstallations();
 
 async function readAll(api, token, eventId) {
   const app = clientFor(api.url, token);
@@ -55,9 +39,9 @@ const indexesAndKeys = (env) =>
 
 test('a backup restores whole: figures, photos, sessions and unsent webhooks', async () => {
   const receiver = await startReceiver();
-  cleanups.push(receiver.stop);
+  atEnd(receiver.stop);
   // The source is always embedded, so the run on a server also tests the move to one.
-  const source = await newSandbox({ embedded: true });
+  const source = await sandbox({ embedded: true });
   const first = await start({ ...source, ...receiver.env, RUN_JOBS: 'false' });
   const { app, eventId, photoId } = await first.race({
     name: 'Crêtes "\\ 山\n\u2028',
@@ -83,7 +67,7 @@ test('a backup restores whole: figures, photos, sessions and unsent webhooks', a
     'holds data already',
   );
 
-  const target = await newSandbox();
+  const target = await sandbox();
   expect(await runCommand(['restore', file], target)).toMatchObject({
     stderr: expect.not.stringMatching(/error/i),
     code: 0,
@@ -108,7 +92,8 @@ test('a backup restores whole: figures, photos, sessions and unsent webhooks', a
   ).toBe('40.62');
 
   truncateSync(file, statSync(file).size - 1024);
-  expect(await runCommand(['restore', file], await newSandbox())).toMatchObject(
-    { code: 1, stderr: expect.stringContaining('cut off') },
-  );
+  expect(await runCommand(['restore', file], await sandbox())).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('cut off'),
+  });
 }, 300_000);

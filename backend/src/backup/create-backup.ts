@@ -17,8 +17,6 @@ import { withSnapshot } from './with-snapshot';
 import { inWorkFolder } from './work-folder';
 import { entriesAt, writeTar } from './write-tar';
 
-const DISK_FULL = /^(ENOSPC|EDQUOT)$/;
-
 interface Saved extends Totals {
   /** Files that a row names, and that were lost before the backup. */
   missing: string[];
@@ -73,20 +71,12 @@ export async function createBackup(
   const parent = dirname(resolve(file));
   if (!existsSync(parent))
     throw new OperatorError(`There is no folder ${parent}. Make it first.`);
-  try {
-    return await inWorkFolder(parent, async (work) => {
-      const draft = join(work, 'draft.tar');
-      const saved = await writeBackup(settings, work, draft, progress);
-      requireNew(file);
-      await rename(draft, file);
-      await syncFolder(parent);
-      return saved;
-    });
-  } catch (error) {
-    if (!DISK_FULL.test((error as NodeJS.ErrnoException).code ?? ''))
-      throw error;
-    throw new OperatorError(
-      `The disk of ${parent} is full, so nothing was saved. Make room, or choose another folder.`,
-    );
-  }
+  return inWorkFolder(parent, async (work) => {
+    const draft = join(work, 'draft.tar');
+    const saved = await writeBackup(settings, work, draft, progress);
+    requireNew(file);
+    await rename(draft, file);
+    await syncFolder(parent);
+    return saved;
+  });
 }
