@@ -49,11 +49,17 @@ test('a kill frees the database at once, even if the model process outlives it',
   await ok((await spawn(env)).nobody.get('/health'));
 });
 
-test("0.1.0's lock is respected while it is renewed, and cleared once it is not", async () => {
+test("0.1.0's lock is respected while it is renewed", async () => {
+  const lock = join(env.DATA_DIR, 'database.lock');
+  mkdirSync(lock);
+  const renewal = setInterval(() => dateFrom(lock, 0), 100);
+  afterTest(() => clearInterval(renewal));
+  await expect(spawn(env)).rejects.toThrow(HELD);
+});
+
+test("a killed 0.1.0's lock is waited out, however fresh it looks", async () => {
   const lock = join(env.DATA_DIR, 'database.lock');
   mkdirSync(lock);
   dateFrom(lock, 3_600_000);
-  await expect(spawn(env)).rejects.toThrow(HELD);
-  dateFrom(lock, -60_000);
   await ok((await spawn(env)).nobody.get('/health'));
 });
