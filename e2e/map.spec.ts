@@ -13,6 +13,7 @@ import {
   expectStored,
   openSignedIn,
   openTab,
+  restingBox,
 } from './support/fixtures';
 
 const test = base.extend<object, { upstream }>({
@@ -77,6 +78,11 @@ const mapOf = (page) => page.getByLabel('Map of the course');
 const spotOf = (page) =>
   page.locator('.maplibregl-marker').getByLabel(/Bridge/);
 const choose = (page, name) => page.getByRole('radio', { name }).click();
+
+async function acceptFlatMap(page) {
+  await expect(page.getByText(/3D map could not be drawn/)).toBeVisible();
+  await page.getByRole('button', { name: 'Show the flat map' }).click();
+}
 
 /** How much of the map's picture is in those colours. */
 const expectShare = (page, colors) =>
@@ -169,6 +175,71 @@ test('where the API has no tiles the map says so, and its spots can be pressed',
   await expectShare(page, COURSE).toBeGreaterThan(0.005);
   await spotOf(page).click();
   await expect(page.getByRole('dialog', { name: /Bridge/ })).toBeVisible();
+});
+
+test('without WebGL, 3D says so, and the flat map has the ground, the course and its spots', async ({
+  page,
+  api,
+}) => {
+  await page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (kind, options) {
+      return /webgl/.test(kind) ? null : getContext.call(this, kind, options);
+    };
+  });
+  await openRaceAt(page, api, ANNECY);
+  await choose(page, '3D');
+  await acceptFlatMap(page);
+  await expect(page.getByText(/Fixed view.*© IGN/)).toBeVisible();
+  await expectShare(page, MAP_GROUND).toBeGreaterThan(0.5);
+  await expectShare(page, COURSE).toBeGreaterThan(0.005);
+
+  const spot = page.getByTestId('still-map').getByLabel(/Bridge/);
+  const { x, y, width, height } = await restingBox(spot);
+  // The spot is on the course, which passes just above it too.
+  await page.mouse.click(x + width / 2, y - 4);
+  await expect(
+    page.getByRole('dialog', { name: 'On the course' }),
+  ).toBeVisible();
+  await page.keyboard.press('Escape');
+  await spot.click({ position: { x: width / 2, y: height - 4 } });
+  await expect(page.getByRole('dialog', { name: /Bridge/ })).toBeVisible();
+});
+
+test('a 3D map that loses its graphics says so, and the flat one draws again', async ({
+  page,
+  api,
+}) => {
+  await openRaceAt(page, api, ANNECY);
+  await expect(spotOf(page)).toBeVisible();
+  await choose(page, '3D');
+  await mapOf(page).evaluate((canvas) =>
+    canvas
+      .getContext('webgl2')
+      .getExtension('WEBGL_lose_context')
+      .loseContext(),
+  );
+  await acceptFlatMap(page);
+  await expect(spotOf(page)).toBeVisible();
+  await expectShare(page, MAP_GROUND).toBeGreaterThan(0.6);
+});
+
+test("a driver that refuses the relief's shaders still has the flat map", async ({
+  page,
+  api,
+}) => {
+  await page.addInitScript(() => {
+    const { shaderSource } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.shaderSource = function (shader, text) {
+      const refused = text.includes('#define TERRAIN3D');
+      shaderSource.call(this, shader, refused ? 'refused' : text);
+    };
+  });
+  await openRaceAt(page, api, ANNECY);
+  await expect(spotOf(page)).toBeVisible();
+  await choose(page, '3D');
+  await acceptFlatMap(page);
+  await expect(spotOf(page)).toBeVisible();
 });
 
 test('the first screen loads no map or upload code', async ({ page, api }) => {

@@ -21,6 +21,7 @@ import {
   startTileServer,
 } from '../../backend/test/support/tile-server';
 import { RaceMap } from '../src/components/map/race-map';
+import { MAP_START_MS } from '../src/hooks/use-map-attempt';
 import { signIn } from '../src/services/auth-service';
 import '../src/services/maps/tile-shelf-wipe';
 import { createQueryClient, storedCacheOf } from '../src/services/query-cache';
@@ -30,7 +31,9 @@ import { endSession } from '../src/stores/session.store';
 import { skyUnder } from '../src/styles/map-colors';
 import { lightTheme } from '../src/styles/theme';
 import { MAX_DOTS } from '../src/utils/visible-dots';
+import { webViews } from './__mocks__/@expo/dom-webview';
 import { camera } from './__mocks__/react-native-maps';
+import { useAppState } from './support/app-state';
 import { device } from './support/device';
 import { disk } from './support/map-disk';
 import { pressLabel } from './support/screen';
@@ -38,6 +41,7 @@ import { pressLabel } from './support/screen';
 jest.mock('expo-file-system', () => require('./support/map-disk'));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 
+const moveApp = useAppState();
 let api, upstream, noNetwork, photo;
 
 /** Any picture for the map, and no heights. */
@@ -108,7 +112,11 @@ async function press(text) {
   const buttons = await screen.findAllByText(text);
   await act(async () => fireEvent.press(buttons.at(-1)));
 }
-const tileMap = async () => (await screen.findByTestId('dom-component')).props;
+const webView = async () => (await screen.findByTestId('web-view')).props;
+async function tileMap() {
+  const { page } = await webView();
+  return { ...page.props, readSaved: (tile) => page.call('readSaved', tile) };
+}
 
 async function startSaving() {
   await screen.findByText(/IGN/);
@@ -185,7 +193,7 @@ test("outside France the map is Google's alone, tilted under that hour's sky, an
   const { open, onPress, onPressMarker } = await raceAt(GENEVA);
   open();
   const map = await screen.findByTestId('google-map');
-  expect(screen.queryByTestId('dom-component')).toBeNull();
+  expect(screen.queryByTestId('web-view')).toBeNull();
   await pressLabel('Bridge');
   expect(onPressMarker).toHaveBeenCalledWith('bridge');
   await map.props.onPress({
@@ -208,7 +216,7 @@ test("a race that is mostly abroad has Google's map with a signal, and the saved
   (await raceAt(OFFENBURG, 0.2)).open();
   await screen.findByText(/Only part of this map/);
   expect(screen.getByTestId('google-map')).toBeTruthy();
-  expect(screen.queryByTestId('dom-component')).toBeNull();
+  expect(screen.queryByTestId('web-view')).toBeNull();
   await pressLabel('Offline map');
   await screen.findByText(/outside this map’s coverage/);
   await press('Save the map');
@@ -258,4 +266,56 @@ test('without a Google key the app says so, and still draws the course and spots
   const { linesJson, markers } = await tileMap();
   expect(JSON.parse(linesJson)[0][0]).toEqual(courses[0].polyline[0]);
   expect(markers).toMatchObject([{ id: 'bridge' }]);
+});
+
+describe('when MapLibre fails', () => {
+  const die = async (event = 'onRenderProcessGone') => {
+    const view = await webView();
+    await act(async () => view[event]({ nativeEvent: { didCrash: true } }));
+  };
+
+  test.each(['onRenderProcessGone', 'onContentProcessDidTerminate'])(
+    'a 3D map whose web view dies (%s) says so, and offers the flat one',
+    async (event) => {
+      (await raceAt(ANNECY)).open();
+      await screen.findByText(/IGN/);
+      await press('3D');
+      await die(event);
+      await screen.findByText(/3D map could not be drawn/);
+      await press('Show the flat map');
+      expect(await tileMap()).toMatchObject({ view: 'standard' });
+      expect(webViews.made).toBe(2);
+    },
+  );
+
+  test('a flat map is made anew once, then is a fixed view, until the app is next opened', async () => {
+    (await raceAt(ANNECY)).open();
+    await screen.findByText(/IGN/);
+    await die();
+    await waitFor(() => expect(webViews.made).toBe(2));
+    await die();
+    await screen.findByText(/Fixed view.*IGN/);
+    await moveApp('active');
+    expect(await tileMap()).toMatchObject({ view: 'standard' });
+  });
+
+  test('a web view that never loads gives way to a fixed view, whose spots can be pressed', async () => {
+    webViews.load = false;
+    const { open, onPressMarker } = await raceAt(ANNECY);
+    const real = setTimeout;
+    globalThis.setTimeout = ((run, ms, ...rest) =>
+      real(run, ms === MAP_START_MS ? 0 : ms, ...rest)) as never;
+    open();
+    await screen.findByText(/Fixed view/);
+    await press('3D');
+    await screen.findByText(/3D map could not be drawn/);
+    globalThis.setTimeout = real;
+    await press('Show the flat map');
+    fireEvent(await screen.findByTestId('still-map'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 400 } },
+    });
+    await pressLabel('Bridge');
+    expect(onPressMarker).toHaveBeenCalledWith('bridge');
+    expect(webViews.made).toBe(2);
+  });
 });

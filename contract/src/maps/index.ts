@@ -1,2 +1,3 @@
 export * from './event-map';
+export * from './flat-view';
 export * from './tile-area';

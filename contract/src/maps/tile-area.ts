@@ -19,7 +19,7 @@ const LAST_SAVED_ZOOM = { standard: 16, aerial: 16, relief: 13 };
 const MAX_SAVED_PER_LAYER = 4000;
 const TYPICAL_BYTES = { standard: 45_000, aerial: 20_000, relief: 70_000 };
 
-const tilePlace = (lat: number, lng: number, z: number) =>
+export const tilePlace = (lat: number, lng: number, z: number) =>
   pointToTileFraction(
     lng,
     Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat)),

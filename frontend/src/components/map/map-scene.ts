@@ -19,7 +19,7 @@ export interface MapMarker {
   accessibilityLabel: string;
 }
 
-/** What either map draws. */
+/** What each map draws. */
 export interface MapScene {
   view: MapViewName;
   lines: LatLng[][];

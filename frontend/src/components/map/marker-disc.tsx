@@ -7,7 +7,7 @@ interface MarkerDiscProps {
   marker: MapMarker;
 }
 
-/** For both maps. It uses no theme hook, since a web view has no provider. */
+/** For every map. It uses no theme hook, since a web view has no provider. */
 export function MarkerDisc({
   marker: { kind, label, color },
 }: MarkerDiscProps) {

@@ -77,6 +77,7 @@ export function RaceMap({ eventId, courses, lightAt, ...drawn }: RaceMapProps) {
           tiles={tiles}
           sun={sun}
           whyBlank={t(whyBlank)}
+          onFlatten={() => setView('standard')}
         />
       )}
       <View style={styles.top}>

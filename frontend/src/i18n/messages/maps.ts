@@ -12,7 +12,9 @@ export const maps = defineMessages(
     tilesFailed: 'The background map could not be loaded.',
     onlineOnly: 'This map needs a signal',
     partlyOffline: 'Only part of this map can be saved for no signal',
-    cannotDraw: 'This device cannot draw the map.',
+    no3d: 'The 3D map could not be drawn on this device.',
+    showFlat: 'Show the flat map',
+    still: 'Fixed view: the zoomable map could not be drawn.',
     offline: {
       title: 'Offline map',
       saved: 'Offline map: saved',
@@ -50,7 +52,9 @@ export const maps = defineMessages(
     tilesFailed: 'Le fond de carte n’a pas pu être chargé.',
     onlineOnly: 'Carte indisponible sans réseau',
     partlyOffline: 'Carte enregistrable en partie seulement',
-    cannotDraw: 'Cet appareil ne peut pas afficher la carte.',
+    no3d: 'La carte 3D n’a pas pu s’afficher sur cet appareil.',
+    showFlat: 'Voir la carte à plat',
+    still: 'Vue fixe\u00a0: la carte zoomable n’a pas pu s’afficher.',
     offline: {
       title: 'Carte hors ligne',
       saved: 'Carte hors ligne\u00a0: enregistrée',

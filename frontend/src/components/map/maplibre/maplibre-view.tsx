@@ -15,6 +15,7 @@ import {
   showRunners,
   showView,
 } from './map-style';
+import { onShaderFailure } from './shader-failure';
 import { openTileProtocol, type TileSupply } from './tile-protocol';
 
 setWorkerUrl(
@@ -39,6 +40,7 @@ interface MapLibreViewProps
   runnersJson: string;
   tiles: EventTiles | null;
   sun: { azimuth: number };
+  onReady: () => void;
   onFailure: () => void;
 }
 
@@ -62,6 +64,11 @@ export default function MapLibreView(props: MapLibreViewProps) {
   useEffect(() => {
     const protocol = openTileProtocol(() => latest());
     let made: Map | undefined;
+    const fail = () => {
+      setMap(undefined);
+      latest().onFailure();
+    };
+    const stopWatching = onShaderFailure(fail);
     try {
       made = new Map({
         container: container.current!,
@@ -72,7 +79,11 @@ export default function MapLibreView(props: MapLibreViewProps) {
         locale: { 'Map.Title': latest().label },
       });
 
-      made.once('style.load', () => setMap(made));
+      made.once('style.load', () => {
+        setMap(made);
+        latest().onReady();
+      });
+      made.on('webglcontextlost', fail);
       made.on('click', ({ lngLat: { lat, lng }, originalEvent, target }) => {
         // MapLibre's world is 512 points wide at zoom 0.
         if (originalEvent.target === target.getCanvas())
@@ -83,9 +94,10 @@ export default function MapLibreView(props: MapLibreViewProps) {
       });
     } catch {
       // No WebGL.
-      latest().onFailure();
+      fail();
     }
     return () => {
+      stopWatching();
       made?.remove();
       protocol.close();
     };
