@@ -43,7 +43,7 @@ test.each([
   [
     9,
     "location sharing stops at the event's end",
-    'frontend/tests/location-sharing.test.ts',
+    'frontend/tests/location-sharing.test.tsx',
   ],
   [
     10,

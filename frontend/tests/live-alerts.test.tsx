@@ -19,10 +19,8 @@ import { openApp } from './support/open-app';
 import { flip, pressLabel } from './support/screen';
 import { liveRow } from './support/simulated-api';
 import { total, useLiveApp } from './support/live-app';
-
-const { system } = require('expo-notifications');
-const { scheduled } = require('expo-background-task');
-const { runTask } = require('expo-task-manager');
+import { system } from './support/native/notifications';
+import { runTask, tasks } from './support/native/tasks';
 
 const { api, liveRace } = useLiveApp();
 
@@ -165,7 +163,7 @@ describe('on the real stream', () => {
       notifications: { ...notifications, request: false },
     }));
 
-    const [task] = scheduled;
+    const [task] = tasks.keys();
     await runTask(task);
     await runTask(task);
     expect(system.shown.slice(1)).toMatchObject([
@@ -190,7 +188,7 @@ describe('on the real stream', () => {
     await sell();
     await act(signOut);
     const [first] = system.shown.splice(0);
-    expect([system.tray.size, scheduled.size]).toEqual([0, 0]);
+    expect([system.tray.size, tasks.size]).toEqual([0, 0]);
 
     await act(() =>
       signIn({ email: `${next.userId}@example.com`, password: PASSWORD }),

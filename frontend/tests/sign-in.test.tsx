@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { DeviceEventEmitter } from 'react-native';
@@ -21,6 +20,7 @@ import {
 
 import { device } from './support/device';
 import { openApp, openAppAs } from './support/open-app';
+import { system } from './support/native/notifications';
 import { useRealApi } from './support/real-api';
 import { flip } from './support/screen';
 
@@ -207,10 +207,7 @@ describe('a session', () => {
 });
 
 test('a notification switch is kept, and says when the system refuses', async () => {
-  spyOn(Notifications, 'getPermissionsAsync').mockResolvedValue({
-    granted: false,
-    canAskAgain: false,
-  });
+  system.permission = 'denied';
   await openAppAs(await api.website.user());
   fireEvent.press(await tabsShown());
   await flip('Bravos', false);

@@ -42,7 +42,7 @@ export function onSessionEnd(listener: () => unknown): () => void {
 }
 
 /** A keychain is shut until the phone's first unlock, so a failed read is tried again. */
-function awaitsRestore(): boolean {
+export function awaitsRestore(): boolean {
   const state = useSession.getState();
   return (
     state.status === 'unknown' ||

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { setOnline } from '../../src/stores/connection.store';
 import { device, zoneAt } from './device';
+import './native';
 
 setUpTests();
 // No test measures speed, and a file's first one also compiles much of React Native.
@@ -80,14 +81,6 @@ jest.mock('expo-localization', () => {
     getLocales,
     useLocales: getLocales,
     getCalendars: () => [{ timeZone: device.timeZone }],
-  };
-});
-jest.mock('expo-secure-store', () => {
-  const { keychain } = require('./device').device;
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
 

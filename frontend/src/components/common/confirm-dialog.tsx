@@ -10,15 +10,20 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
+  /** Nothing is lost by a yes. */
+  harmless?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Asks before something is lost. Open while mounted. */
+/** Asks first, mostly before something is lost. Open while mounted. */
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  cancelLabel,
+  harmless,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -40,8 +45,13 @@ export function ConfirmDialog({
             </Dialog.Content>
           </ScrollView>
           <Dialog.Actions style={styles.actions}>
-            <PillButton onPress={onCancel}>{t('common.cancel')}</PillButton>
-            <PillButton textColor={colors.error} onPress={onConfirm}>
+            <PillButton onPress={onCancel}>
+              {cancelLabel ?? t('common.cancel')}
+            </PillButton>
+            <PillButton
+              textColor={harmless ? undefined : colors.error}
+              onPress={onConfirm}
+            >
               {confirmLabel}
             </PillButton>
           </Dialog.Actions>

@@ -1,5 +1,6 @@
 import type { Plan } from '@event-photo-sales/contract';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useDemoRefusal, useUserId } from '../../hooks/scouting-queries';
@@ -7,12 +8,14 @@ import { useMinute } from '../../hooks/use-minute';
 import type { Teammate } from '../../hooks/use-teammates';
 import { useT } from '../../i18n/locale';
 import {
+  allowBackground,
   startSharing,
   stopSharing,
 } from '../../services/scouting/location-sharing';
 import { useSharing } from '../../stores/scouting.store';
 import { space, useColors } from '../../styles/theme';
 import { Card } from '../common/card';
+import { ConfirmDialog } from '../common/confirm-dialog';
 import { Icon } from '../common/icon';
 import { QuietText } from '../common/quiet-text';
 import { SwitchRow } from '../common/switch-row';
@@ -30,10 +33,14 @@ export function SharingCard({ plan, teammates }: SharingCardProps) {
   const ended = Date.parse(plan.endsAt) <= useMinute();
   const { share, stopsOwed } = useSharing();
   const reach = share?.eventId === plan.eventId ? share.reach : undefined;
+  const [explaining, setExplaining] = useState(false);
   const { mutate } = useMutation({
-    mutationFn: (on: boolean) =>
-      on ? startSharing(userId, plan) : stopSharing(userId),
+    mutationFn: async (on: boolean) =>
+      on
+        ? setExplaining(await startSharing(userId, plan))
+        : stopSharing(userId),
   });
+  const background = useMutation({ mutationFn: allowBackground });
   const idle = stopsOwed.includes(plan.eventId) ? 'stopping' : 'off';
   return (
     <Card style={styles.card}>
@@ -53,6 +60,20 @@ export function SharingCard({ plan, teammates }: SharingCardProps) {
           <QuietText>{age}</QuietText>
         </View>
       ))}
+      {explaining && reach === 'whileOpen' && (
+        <ConfirmDialog
+          harmless
+          title={t('scouting.sharing.background.title')}
+          message={t('scouting.sharing.background.message')}
+          confirmLabel={t('scouting.sharing.background.accept')}
+          cancelLabel={t('scouting.sharing.background.decline')}
+          onConfirm={() => {
+            setExplaining(false);
+            background.mutate(userId);
+          }}
+          onCancel={() => setExplaining(false)}
+        />
+      )}
     </Card>
   );
 }

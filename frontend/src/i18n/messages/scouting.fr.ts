@@ -126,6 +126,13 @@ export const scoutingInFrench = {
       'La course est terminée\u00a0: le partage de position est arrêté.',
     unavailable:
       'Pour partager votre position, activez la localisation et autorisez-la pour cette app dans vos réglages.',
+    background: {
+      title: 'Partager aussi téléphone verrouillé\u00a0?',
+      message:
+        'Votre équipe verra votre position même quand l’app est fermée, jusqu’à ce que vous arrêtiez ou que la course se termine. Dans les réglages d’Android, qui vont s’ouvrir, choisissez «\u00a0Toujours autoriser\u00a0» pour la position, puis revenez.',
+      accept: 'Continuer',
+      decline: 'App ouverte seulement',
+    },
     noticeTitle: 'Partage de votre position',
     noticeBody: 'Votre équipe voit où vous êtes jusqu’à la fin de la course.',
   },

@@ -121,6 +121,13 @@ export const scouting = defineMessages(
       stoppedAtEnd: 'The race has ended, so location sharing stopped.',
       unavailable:
         'To share your location, turn it on and allow it for this app in your settings.',
+      background: {
+        title: 'Keep sharing with the phone locked?',
+        message:
+          'Your team can then see your location even when the app is closed, until you stop or the race ends. In Android’s settings, which open next, choose “Allow all the time” for location, then come back.',
+        accept: 'Continue',
+        decline: 'Only while open',
+      },
       noticeTitle: 'Sharing your location',
       noticeBody: 'Your team sees where you are until the race ends.',
     },

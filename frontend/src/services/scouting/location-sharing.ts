@@ -6,7 +6,11 @@ import {
   type SharingState,
   useSharing,
 } from '../../stores/scouting.store';
-import { onSessionEnd, restoreSession } from '../../stores/session.store';
+import {
+  awaitsRestore,
+  onSessionEnd,
+  restoreSession,
+} from '../../stores/session.store';
 import { showToast } from '../../stores/toast.store';
 import { createTurns } from '../../utils/in-turn';
 import { toFailure } from '../failure';
@@ -86,13 +90,19 @@ const resume = (userId: string) =>
     }
   });
 
-/** One event at a time: sharing with another stops. */
+/**
+ * One event at a time: sharing with another stops.
+ * Resolves to whether the user should now be offered `allowBackground`.
+ */
 export async function startSharing(
   userId: string,
   { eventId, endsAt }: { eventId: string; endsAt: Instant },
-): Promise<void> {
+): Promise<boolean> {
   const reach = await locationSource.reach({ ask: true });
-  if (!reach) return showToast(say('scouting.sharing.unavailable'));
+  if (!reach) {
+    showToast(say('scouting.sharing.unavailable'));
+    return false;
+  }
   await inTurn(() =>
     sharing.update(userId, (state) => ({
       share: { eventId, endsAt, reach },
@@ -100,12 +110,20 @@ export async function startSharing(
     })),
   );
   await resume(userId);
+  return reach === 'whileOpen' && !!locationSource.askForBackground;
+}
+
+/** The share is already stored, so it survives the app being closed behind the settings page. */
+export async function allowBackground(userId: string): Promise<void> {
+  await locationSource.askForBackground?.();
+  await resume(userId);
 }
 
 /** The system may have started the app just for this call. A fix that fails is dropped: the next is newer. */
 export async function reportFix(fix: LocationFix): Promise<void> {
   const userId = (sharerId = (await restoreSession())?.user.id);
-  if (!userId) return locationSource.stop();
+  // A locked keychain is no sign-out: the service must be there when it opens.
+  if (!userId) return awaitsRestore() ? undefined : locationSource.stop();
   const { share } = await sharing.read(userId);
   if (!share) return resume(userId);
   if (hasPassed(share.endsAt)) return stopAtRaceEnd(userId);
