@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import {
+  withEntitlementsPlist,
+  withGradleProperties,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 const {
   APP_ID = 'app.eventphotosales',
@@ -122,8 +126,18 @@ const config: ExpoConfig = {
   ],
 };
 
+// Android's AsyncStorage refuses writes past 6 MB in all, which stored replies and a day's upload queue can reach.
+const withRoom = withGradleProperties(config, (mod) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  mod.modResults = [
+    ...mod.modResults.filter((item) => !('key' in item && item.key === key)),
+    { type: 'property', key, value: '200' },
+  ];
+  return mod;
+});
+
 // Plugins always add remote push and the old background fetch, which the app does not use.
-const withoutPush = withEntitlementsPlist(config, (mod) => {
+const withoutPush = withEntitlementsPlist(withRoom, (mod) => {
   delete mod.modResults['aps-environment'];
   return mod;
 });

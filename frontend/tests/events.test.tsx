@@ -4,13 +4,13 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import * as Brightness from 'expo-brightness';
 import { Platform, Share } from 'react-native';
 import { ok } from '../../backend/test/support/clients';
 import { shareAsImage } from '../src/services/image-sharing';
 import { useAppState } from './support/app-state';
 import './support/narrow-window';
 import { openAppAs } from './support/open-app';
+import { backlight } from './support/native/brightness';
 import { useRealApi } from './support/real-api';
 import { press, pressLabel, shown } from './support/screen';
 
@@ -21,9 +21,6 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const api = useRealApi();
 const moveApp = useAppState();
-const { backlight } = Brightness as never as {
-  backlight: { level: number; system: number };
-};
 const brightnessBecomes = (level) =>
   waitFor(() => expect(backlight.level).toBe(level));
 
@@ -69,6 +66,12 @@ test('acceptance check 3: the QR code is at full brightness, restored on leaving
   await press('Show QR code');
   await brightnessBecomes(1);
   jest.replaceProperty(Platform, 'OS', 'android');
+  await press('Close');
+  await brightnessBecomes(backlight.system);
+
+  backlight.readable = false;
+  await press('Show QR code');
+  await brightnessBecomes(1);
   await press('Close');
   await brightnessBecomes(backlight.system);
 });

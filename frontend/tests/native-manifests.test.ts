@@ -191,3 +191,9 @@ test("pod install has iOS's picker go on past a photo that iCloud cannot give", 
     'uri: ""',
   ]);
 });
+
+test("Android's storage has room past its default of 6 MB", () => {
+  expect(read('android/gradle.properties')).toMatch(
+    /^AsyncStorage_db_size_in_MB=200$/m,
+  );
+});

@@ -89,9 +89,19 @@ test('taps that keep coming are not dropped for ever', () => {
   expect(done).toHaveBeenCalledTimes(1);
 });
 
-test('a screen reader, which sends no touch, is never held back', () => {
+test('TalkBack, which sends no touch, is never held back', () => {
   touch('Delete');
   fireEvent.press(button('Yes'));
+  expect(done).toHaveBeenCalledTimes(1);
+});
+
+test('nor is VoiceOver, whose press arrives as a touch', () => {
+  const [, announce] = jest
+    .mocked(AccessibilityInfo.addEventListener)
+    .mock.calls.findLast(([name]) => name === 'screenReaderChanged');
+  act(() => announce(true));
+  touch('Delete');
+  touch('Yes');
   expect(done).toHaveBeenCalledTimes(1);
 });
 

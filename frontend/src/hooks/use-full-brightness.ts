@@ -6,17 +6,18 @@ import { AppState, Platform } from 'react-native';
 let original: number | undefined;
 let turn = Promise.resolve();
 
+// On Android the app's window overrides the level. Reading it can throw, and setting it back would keep overriding.
+const overrides = () => Platform.OS === 'android';
+
 async function raise(): Promise<void> {
-  original ??= await Brightness.getBrightnessAsync();
+  if (!overrides()) original ??= await Brightness.getBrightnessAsync();
   await Brightness.setBrightnessAsync(1);
 }
 
 async function restore(): Promise<void> {
-  if (original === undefined) return;
-  // On Android, setting the old value back would keep overriding automatic brightness.
-  await (Platform.OS === 'android'
-    ? Brightness.restoreSystemBrightnessAsync()
-    : Brightness.setBrightnessAsync(original));
+  if (overrides()) await Brightness.restoreSystemBrightnessAsync();
+  else if (original !== undefined)
+    await Brightness.setBrightnessAsync(original);
   original = undefined;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
 export type KeyActions = Partial<
@@ -7,12 +7,15 @@ export type KeyActions = Partial<
 
 /** A phone has one key: Android's back button, which acts as Escape. */
 export function useKeys({ Escape: escape }: KeyActions): void {
+  const listening = !!escape;
+  const onBack = useEffectEvent(() => escape?.());
+  // The last to subscribe is asked first, so a render must not subscribe again.
   useEffect(() => {
-    if (!escape) return;
+    if (!listening) return;
     const back = BackHandler.addEventListener(
       'hardwareBackPress',
-      () => (escape(), true),
+      () => (onBack(), true),
     );
     return () => back.remove();
-  }, [escape]);
+  }, [listening]);
 }

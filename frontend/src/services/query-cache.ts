@@ -27,7 +27,7 @@ declare module '@tanstack/react-query' {
 /** Raise it when a stored reply's shape changes: the cache is then fetched again. */
 const CACHE_FORMAT = '1';
 // Android cannot read a stored value over 2 MB.
-const STORED_CHARACTERS = 1_500_000;
+const STORED_BYTES = 1_500_000;
 const STORED_PAGES = 2;
 
 /** A reply younger than this is not asked for again when its screen opens. */
@@ -60,7 +60,7 @@ function firstPages(data: unknown): unknown {
 
 /** The most useful queries that fit, each as its last good reply, to be refreshed when shown. */
 function serialize(client: PersistedClient): string {
-  let room = STORED_CHARACTERS;
+  let room = STORED_BYTES;
   const queries = client.clientState.queries
     .map((query) => ({
       ...query,
@@ -80,7 +80,7 @@ function serialize(client: PersistedClient): string {
         b.state.dataUpdatedAt - a.state.dataUpdatedAt,
     )
     .filter((query) => {
-      const { length } = JSON.stringify(query);
+      const { length } = new TextEncoder().encode(JSON.stringify(query));
       if (length > room) return false;
       room -= length;
       return true;

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import type { Alert } from './describe-alert';
-import { ALERT_CHANNEL } from './notification-permission';
+import { ALERT_CHANNEL, openAlertChannel } from './notification-permission';
 
 type AlertData = Pick<Alert, 'userId' | 'target' | 'quiet'>;
 
@@ -22,9 +22,17 @@ Notifications.setNotificationHandler({
 
 export async function showAlert(alert: Alert): Promise<void> {
   const { id, title, body, ...data } = alert;
+  await openAlertChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data, sound: !alert.quiet },
+    content: {
+      title,
+      body,
+      data,
+      sound: !alert.quiet,
+      // The handler has no say in the background, where iOS would light the screen for each update.
+      interruptionLevel: alert.quiet ? 'passive' : 'active',
+    },
     trigger: { channelId: ALERT_CHANNEL },
   });
 }

@@ -19,6 +19,17 @@ interface StreamReader {
   onHeard?(): void;
 }
 
+/** On iOS, the body of a connection that died before its first read never ends, even on an abort. */
+const unlessAborted = <Value>(read: Promise<Value>, signal: AbortSignal) =>
+  new Promise<Value>((resolve, reject) => {
+    const giveUp = () => reject(new Error('The stream was given up'));
+    if (signal.aborted) giveUp();
+    signal.addEventListener('abort', giveUp);
+    read
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', giveUp));
+  });
+
 /** Reads `GET /live` from `after`, until it ends, fails, goes silent or is aborted. */
 export async function readStream(
   after: number,
@@ -48,11 +59,14 @@ export async function readStream(
         'last-event-id': String(after),
       },
     });
-    if (!response.ok) return await onRefusal(await response.json(), token);
+    if (!response.ok) {
+      const reply = await unlessAborted(response.json(), abort.signal);
+      return await onRefusal(reply, token);
+    }
     const reader = response.body!.getReader();
     const decoder = new TextDecoder();
     for (;;) {
-      const { done, value } = await reader.read();
+      const { done, value } = await unlessAborted(reader.read(), abort.signal);
       if (done) return;
       clearTimeout(watchdog);
       watchdog = watch();
