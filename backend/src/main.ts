@@ -3,9 +3,11 @@ import { program } from './cli/program';
 import { OperatorError } from './common/operator-error';
 
 program.parseAsync().catch((error) => {
-  // A system call's message, such as a missing file's, already names the cause.
+  // A system call's message, or a database's refusal to connect, already names the cause.
   console.error(
-    error instanceof OperatorError || error.syscall
+    error instanceof OperatorError ||
+      error.syscall ||
+      error.severity === 'FATAL'
       ? `error: ${error.message}`
       : error,
   );

@@ -71,7 +71,7 @@ test('a backup that stalls or is stopped holds no request, and leaves nothing', 
   expect(readdirSync(place)).toEqual(['saved.tar']);
 }, 300_000);
 
-test('a file that was lost before is named, and the rest is saved', async () => {
+test('a file that was lost before fails the command, and the rest is saved', async () => {
   const { env, app } = await running();
   const photos = join(env.DATA_DIR, 'photos');
   const lost = readdirSync(photos, { recursive: true, encoding: 'utf8' }).find(
@@ -80,8 +80,8 @@ test('a file that was lost before is named, and the rest is saved', async () => 
   rmSync(join(photos, lost));
   const file = join(folder(), 'saved.tar');
   expect(await startBackup(file, env).ended).toEqual({
-    code: 0,
-    stderr: expect.stringMatching(`warning: .*1 photo file.*${lost}`),
+    code: 1,
+    stderr: expect.stringMatching(`error: .*1 photo file.*${lost}`),
   });
   await expectWhole(file, app);
 }, 300_000);

@@ -1,6 +1,7 @@
 import { createBackup } from '../backup/create-backup';
 import { restoreBackup } from '../backup/restore-backup';
 import { countOf } from '../common/count-of';
+import { OperatorError } from '../common/operator-error';
 import { readSettings } from '../settings/read-settings';
 import { Settings } from '../settings/settings';
 
@@ -20,13 +21,14 @@ export async function backup(file: string): Promise<void> {
     file,
     showProgress(),
   );
-  if (missing.length)
-    console.error(
-      `warning: DATA_DIR lacks ${countOf(missing.length, 'photo file')} that the database names, such as ${missing[0]}. The backup holds the rest.`,
-    );
   console.log(
     `Saved ${countOf(rows, 'row')} and ${countOf(files, 'file')} to ${file}. It holds secrets: keep it private.`,
   );
+  // A failure, so that a script does not go on to delete the backups that still hold them.
+  if (missing.length)
+    throw new OperatorError(
+      `DATA_DIR lacks ${countOf(missing.length, 'photo file')} that the database names, such as ${missing[0]}. The backup holds the rest. Take what is lost from an earlier backup.`,
+    );
 }
 
 export async function restore(file: string): Promise<void> {
