@@ -3,6 +3,7 @@ import { AccessModule } from './access/access.module';
 import { AuthModule } from './auth/auth.module';
 import { BravosModule } from './bravos/bravos.module';
 import { DemoModule } from './demo/demo.module';
+import { DomainEventsModule } from './domain-events/domain-events.module';
 import { EventsModule } from './events/events.module';
 import { GalleryModule } from './gallery/gallery.module';
 import { HealthModule } from './health/health.module';
@@ -26,6 +27,7 @@ import { WebhooksModule } from './webhooks/webhooks.module';
     AuthModule,
     BravosModule,
     DemoModule,
+    DomainEventsModule,
     EventsModule,
     GalleryModule,
     HealthModule,
