@@ -31,8 +31,10 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${COMPILED.join('|')}|`),
   ),
-  // Tests call the real API, which only the Node build of axios can do here.
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    // Tests call the real API, which only the Node build of axios can do here.
     '^axios$': join(
       dirname(require.resolve('axios/package.json')),
       'dist/node/axios.cjs',

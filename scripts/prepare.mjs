@@ -35,6 +35,7 @@ const STEPS = {
       'frontend/metro',
       'frontend/metro.config.js',
       'frontend/index.ts',
+      'frontend/tsconfig.json',
       'frontend/app.config.ts',
     ],
     output: 'frontend/dist',

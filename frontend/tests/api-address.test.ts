@@ -1,8 +1,8 @@
 import { NativeModules } from 'react-native';
 import { PASSWORD } from '../../backend/test/support/clients';
-import { apiUrl } from '../src/services/api-address';
-import { signIn } from '../src/services/auth-service';
-import { useSession } from '../src/stores/session.store';
+import { apiUrl } from '@/services/api-address';
+import { signIn } from '@/services/sign-in/auth-service';
+import { useSession } from '@/stores/session.store';
 import { useRealApi } from './support/real-api';
 
 const api = useRealApi();

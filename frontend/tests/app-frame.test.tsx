@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { translator } from '../src/i18n/translate';
-import { formatMoney } from '../src/utils/format';
+import { translator } from '@/i18n/translate';
+import { formatMoney } from '@/utils/format';
 import { device } from './support/device';
 import { openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';

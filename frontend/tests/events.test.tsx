@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { ok } from '../../backend/test/support/clients';
-import { shareAsImage } from '../src/services/image-sharing';
+import { shareAsImage } from '@/services/events/image-sharing';
 import { useAppState } from './support/app-state';
 import './support/narrow-window';
 import { openAppAs } from './support/open-app';

@@ -8,12 +8,12 @@ import {
 } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { PASSWORD } from '../../backend/test/support/clients';
-import { App } from '../src/app';
-import { PushChannelContext } from '../src/hooks/use-live-updates';
-import { navigationRef } from '../src/navigation/routes';
-import { signIn, signOut } from '../src/services/auth-service';
-import { createScriptedChannel } from '../src/services/live/scripted-channel';
-import { usePreferences } from '../src/stores/preferences.store';
+import { App } from '@/app';
+import { PushChannelContext } from '@/hooks/live/use-live-updates';
+import { navigationRef } from '@/navigation/routes';
+import { signIn, signOut } from '@/services/sign-in/auth-service';
+import { createScriptedChannel } from '@/services/live/scripted-channel';
+import { usePreferences } from '@/stores/preferences.store';
 import { device } from './support/device';
 import { openApp } from './support/open-app';
 import { flip, pressLabel } from './support/screen';

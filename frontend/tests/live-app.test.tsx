@@ -7,8 +7,8 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ok } from '../../backend/test/support/clients';
-import { setOnline } from '../src/stores/connection.store';
-import { useLive } from '../src/stores/live.store';
+import { setOnline } from '@/stores/connection.store';
+import { useLive } from '@/stores/live/live.store';
 import { useAppState } from './support/app-state';
 import { device, zoneAt } from './support/device';
 import { openApp, openAppAs } from './support/open-app';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@event-photo-sales/contract';
 import { act } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { useLive } from '../src/stores/live.store';
+import { useLive } from '@/stores/live/live.store';
 import { simulateApi } from './support/simulated-api';
 import {
   DATE,

@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@event-photo-sales/contract';
 import { useQuery } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import { http } from '../src/services/http';
-import { setOnline } from '../src/stores/connection.store';
-import { useLive } from '../src/stores/live.store';
+import { http } from '@/services/http';
+import { setOnline } from '@/stores/connection.store';
+import { useLive } from '@/stores/live/live.store';
 import { simulateApi } from './support/simulated-api';
 import { openPhone, START, useFakeClock, wait } from './support/live-phone';
 

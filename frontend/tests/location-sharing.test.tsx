@@ -5,23 +5,19 @@ import { PaperProvider } from 'react-native-paper';
 import { ok, PASSWORD } from '../../backend/test/support/clients';
 import { eventually } from '../../backend/test/support/eventually';
 import { plannedRace } from '../../backend/test/support/race-plan';
-import { SharingCard } from '../src/components/scouting/sharing-card';
-import { signIn, signOut } from '../src/services/auth-service';
-import { createQueryClient } from '../src/services/query-cache';
+import { SharingCard } from '@/components/scouting/sharing-card';
+import { signIn, signOut } from '@/services/sign-in/auth-service';
+import { createQueryClient } from '@/services/query-cache';
 import {
   startSharing,
   stopSharing,
   watchSharing,
-} from '../src/services/scouting/location-sharing';
-import { LOCATION_TASK } from '../src/services/scouting/location-source';
-import '../src/services/scouting/location-task';
-import { useSharing } from '../src/stores/scouting.store';
-import {
-  endSession,
-  restoreSession,
-  useSession,
-} from '../src/stores/session.store';
-import { useToast } from '../src/stores/toast.store';
+} from '@/services/scouting/location-sharing';
+import { LOCATION_TASK } from '@/services/scouting/location-source';
+import '@/services/scouting/location-task';
+import { useSharing } from '@/stores/scouting/scouting.store';
+import { endSession, restoreSession, useSession } from '@/stores/session.store';
+import { useToast } from '@/stores/toast.store';
 import { useAppState } from './support/app-state';
 import { device } from './support/device';
 import { keychain } from './support/native/keychain';

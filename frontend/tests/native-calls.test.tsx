@@ -3,11 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { renderHook } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
-import { useKeys } from '../src/hooks/use-keys';
-import { claimAccountStorage } from '../src/services/account-storage';
-import { showAlert } from '../src/services/live/notifier';
-import { readStream } from '../src/services/live/read-stream';
-import { createQueryClient, storedCacheOf } from '../src/services/query-cache';
+import { useKeys } from '@/hooks/use-keys';
+import { claimAccountStorage } from '@/services/account-storage';
+import { showAlert } from '@/services/live/notifier';
+import { readStream } from '@/services/live/read-stream';
+import { createQueryClient, storedCacheOf } from '@/services/query-cache';
 import { system } from './support/native/notifications';
 
 jest.unmock('expo/fetch');

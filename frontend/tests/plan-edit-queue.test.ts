@@ -15,17 +15,17 @@ import {
   plannedRace,
   SECOND_DAY,
 } from '../../backend/test/support/race-plan';
-import { signIn, signOut } from '../src/services/auth-service';
-import { http } from '../src/services/http';
+import { signIn, signOut } from '@/services/sign-in/auth-service';
+import { http } from '@/services/http';
+import { queueEdit, sendEditsInOrder } from '@/services/scouting/edit-queue';
+import { planKey } from '@/services/scouting/scouting-service';
+import { setOnline } from '@/stores/connection.store';
 import {
-  queueEdit,
-  sendEditsInOrder,
-} from '../src/services/scouting/edit-queue';
-import { planKey } from '../src/services/scouting/scouting-service';
-import { setOnline } from '../src/stores/connection.store';
-import { pendingEdits, usePendingEdits } from '../src/stores/scouting.store';
-import { endSession } from '../src/stores/session.store';
-import { useToast } from '../src/stores/toast.store';
+  pendingEdits,
+  usePendingEdits,
+} from '@/stores/scouting/scouting.store';
+import { endSession } from '@/stores/session.store';
+import { useToast } from '@/stores/toast.store';
 import { useRealApi } from './support/real-api';
 
 jest.mock('expo-crypto', () => ({

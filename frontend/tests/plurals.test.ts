@@ -1,8 +1,8 @@
 import { LOCALES } from '@event-photo-sales/contract';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { sections } from '../src/i18n/messages';
-import { translator } from '../src/i18n/translate';
+import { sections } from '@/i18n/messages';
+import { translator } from '@/i18n/translate';
 
 const leaves = (node, key) =>
   typeof node === 'string' || 'one' in node

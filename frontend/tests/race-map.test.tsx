@@ -20,17 +20,17 @@ import {
   OFFENBURG,
   startTileServer,
 } from '../../backend/test/support/tile-server';
-import { RaceMap } from '../src/components/map/race-map';
-import { MAP_START_MS } from '../src/hooks/use-map-attempt';
-import { signIn } from '../src/services/auth-service';
-import '../src/services/maps/tile-shelf-wipe';
-import { createQueryClient, storedCacheOf } from '../src/services/query-cache';
-import { setOnline } from '../src/stores/connection.store';
-import { useSavedAreas } from '../src/stores/saved-area.store';
-import { endSession } from '../src/stores/session.store';
-import { skyUnder } from '../src/styles/map-colors';
-import { lightTheme } from '../src/styles/theme';
-import { MAX_DOTS } from '../src/utils/visible-dots';
+import { RaceMap } from '@/components/maps/race-map';
+import { MAP_START_MS } from '@/hooks/maps/use-map-attempt';
+import { signIn } from '@/services/sign-in/auth-service';
+import '@/services/maps/tile-shelf-wipe';
+import { createQueryClient, storedCacheOf } from '@/services/query-cache';
+import { setOnline } from '@/stores/connection.store';
+import { useSavedAreas } from '@/stores/maps/saved-area.store';
+import { endSession } from '@/stores/session.store';
+import { skyUnder } from '@/styles/map-colors';
+import { lightTheme } from '@/styles/theme';
+import { MAX_DOTS } from '@/utils/maps/visible-dots';
 import { webViews } from './__mocks__/@expo/dom-webview';
 import { camera } from './__mocks__/react-native-maps';
 import { useAppState } from './support/app-state';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { ok } from '../../backend/test/support/clients';
-import { navigationRef } from '../src/navigation/routes';
-import { http } from '../src/services/http';
+import { navigationRef } from '@/navigation/routes';
+import { http } from '@/services/http';
 import { device } from './support/device';
 import './support/narrow-window';
 import { openAppAs } from './support/open-app';

@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { Sheet } from '../src/components/common/sheet';
+import { Sheet } from '@/components/common/sheet';
 
 // The real sheet on the real Reanimated, whose reactions a test can silence as a busy phone does.
 jest.mock('@gorhom/bottom-sheet', () =>

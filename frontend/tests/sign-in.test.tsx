@@ -3,20 +3,20 @@ import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
 import { DeviceEventEmitter } from 'react-native';
 import { clientFor, PASSWORD } from '../../backend/test/support/clients';
-import { accountStorage } from '../src/services/account-storage';
+import { accountStorage } from '@/services/account-storage';
 import {
   renewSessionIfDue,
   signIn,
   signOut,
-} from '../src/services/auth-service';
-import { http } from '../src/services/http';
-import { usePreferences } from '../src/stores/preferences.store';
+} from '@/services/sign-in/auth-service';
+import { http } from '@/services/http';
+import { usePreferences } from '@/stores/preferences.store';
 import {
   beginSession,
   onSessionEnd,
   restoreSession,
   useSession,
-} from '../src/stores/session.store';
+} from '@/stores/session.store';
 
 import { device } from './support/device';
 import { openApp, openAppAs } from './support/open-app';

@@ -1,4 +1,4 @@
-import { darkTheme, lightTheme } from '../src/styles/theme';
+import { darkTheme, lightTheme } from '@/styles/theme';
 
 /** [red, green, blue, alpha] of "#RRGGBB" or "rgba(…)". */
 const channels = (color) =>

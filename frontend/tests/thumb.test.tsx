@@ -4,14 +4,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { ConfirmDialog } from '../src/components/common/confirm-dialog';
-import { PillButton } from '../src/components/common/pill-button';
-import { RoundButton } from '../src/components/common/round-button';
-import { SwitchRow } from '../src/components/common/switch-row';
-import { TapGuard } from '../src/components/common/tap-guard';
-import { ToastHost } from '../src/components/common/toast-host';
-import { forgetTap } from '../src/stores/tap.store';
-import { dismissToast, showToast } from '../src/stores/toast.store';
+import { ConfirmDialog } from '@/components/common/confirm-dialog';
+import { PillButton } from '@/components/common/pill-button';
+import { RoundButton } from '@/components/common/round-button';
+import { SwitchRow } from '@/components/common/switch-row';
+import { TapGuard } from '@/components/common/tap-guard';
+import { ToastHost } from '@/components/common/toast-host';
+import { forgetTap } from '@/stores/tap.store';
+import { dismissToast, showToast } from '@/stores/toast.store';
 
 const done = jest.fn();
 

@@ -3,9 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import fc from 'fast-check';
 import { ok } from '../../backend/test/support/clients';
-import { navigationRef } from '../src/navigation/routes';
-import { plotDay, readDay } from '../src/utils/day-curve';
-import { holdFeed } from '../src/utils/held-feed';
+import { navigationRef } from '@/navigation/routes';
+import { plotDay, readDay } from '@/utils/today/day-curve';
+import { holdFeed } from '@/utils/today/held-feed';
 import { openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';
 

@@ -4,16 +4,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { clientFor, PASSWORD } from '../../backend/test/support/clients';
 import { SECOND_DAY } from '../../backend/test/support/race-plan';
-import { signIn, signOut } from '../src/services/auth-service';
-import { http } from '../src/services/http';
-import { queueEdit } from '../src/services/scouting/edit-queue';
-import { pickPhotos } from '../src/services/upload/device/pick-photos';
+import { signIn, signOut } from '@/services/sign-in/auth-service';
+import { http } from '@/services/http';
+import { queueEdit } from '@/services/scouting/edit-queue';
+import { pickPhotos } from '@/services/upload/device/pick-photos';
+import { closeUploads, openUploads } from '@/services/upload/running-queue';
 import {
-  closeUploads,
-  openUploads,
-} from '../src/services/upload/running-queue';
-import { pendingEdits, usePendingEdits } from '../src/stores/scouting.store';
-import { endSession, useSession } from '../src/stores/session.store';
+  pendingEdits,
+  usePendingEdits,
+} from '@/stores/scouting/scouting.store';
+import { endSession, useSession } from '@/stores/session.store';
 import { device } from './support/device';
 import './support/narrow-window';
 import { openApp } from './support/open-app';

@@ -11,7 +11,7 @@ jest.doMock(
     deactivate: async (tag) => void (tags.delete(tag), releases++),
   }),
 );
-const { useAwakeWhile } = require('../src/hooks/use-awake-while');
+const { useAwakeWhile } = require('@/hooks/upload/use-awake-while');
 
 test('the end of one busy spell does not let the phone sleep through the next', async () => {
   const { rerender, unmount } = renderHook(useAwakeWhile, {

@@ -8,9 +8,9 @@ import {
 } from '../../backend/test/support/camera-jpeg';
 import { ok, PASSWORD, sha256 } from '../../backend/test/support/clients';
 import { eventually } from '../../backend/test/support/eventually';
-import { signIn } from '../src/services/auth-service';
-import { pickPhotos } from '../src/services/upload/device/pick-photos';
-import { openUploads } from '../src/services/upload/running-queue';
+import { signIn } from '@/services/sign-in/auth-service';
+import { pickPhotos } from '@/services/upload/device/pick-photos';
+import { openUploads } from '@/services/upload/running-queue';
 import { useRealApi } from './support/real-api';
 import { phone } from './support/upload-phone';
 

@@ -4,19 +4,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { PASSWORD } from '../../backend/test/support/clients';
 import { eventually } from '../../backend/test/support/eventually';
-import { signIn } from '../src/services/auth-service';
-import { pickPhotos } from '../src/services/upload/device/pick-photos';
-import {
-  closeUploads,
-  openUploads,
-} from '../src/services/upload/running-queue';
-import { hasStoredWork } from '../src/services/upload/stored-queue';
+import { signIn } from '@/services/sign-in/auth-service';
+import { pickPhotos } from '@/services/upload/device/pick-photos';
+import { closeUploads, openUploads } from '@/services/upload/running-queue';
+import { hasStoredWork } from '@/services/upload/stored-queue';
 import {
   isInDoubt,
   isOnItsWay,
   photosLeftIn,
-} from '../src/services/upload/upload-item';
-import { setOnline } from '../src/stores/connection.store';
+} from '@/services/upload/upload-item';
+import { setOnline } from '@/stores/connection.store';
 import { useRealApi } from './support/real-api';
 import { hang, phone, refusal, resetPhone } from './support/upload-phone';
 

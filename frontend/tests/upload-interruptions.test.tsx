@@ -1,9 +1,9 @@
 import { fillLibrary, uploadedTo } from './support/uploads';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { closeUploads } from '../src/services/upload/running-queue';
-import { BACKOFF } from '../src/services/upload/setbacks';
-import { setOnline } from '../src/stores/connection.store';
+import { closeUploads } from '@/services/upload/running-queue';
+import { BACKOFF } from '@/services/upload/setbacks';
+import { setOnline } from '@/stores/connection.store';
 import { device } from './support/device';
 import './support/narrow-window';
 import { openApp, openAppAs } from './support/open-app';

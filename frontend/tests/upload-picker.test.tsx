@@ -4,12 +4,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { sha256 } from '../../backend/test/support/clients';
 import { locatedJpeg } from '../../backend/test/support/located-jpeg';
-import { pickPhotos } from '../src/services/upload/device/pick-photos';
-import {
-  closeUploads,
-  openUploads,
-} from '../src/services/upload/running-queue';
-import { hasStoredWork } from '../src/services/upload/stored-queue';
+import { pickPhotos } from '@/services/upload/device/pick-photos';
+import { closeUploads, openUploads } from '@/services/upload/running-queue';
+import { hasStoredWork } from '@/services/upload/stored-queue';
 import './support/narrow-window';
 import { openApp, openAppAs } from './support/open-app';
 import { useRealApi } from './support/real-api';

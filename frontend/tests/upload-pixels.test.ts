@@ -4,8 +4,8 @@ import { planEdit } from '@event-photo-sales/contract';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { plainJpeg } from '../../backend/test/support/clients';
-import { openImage } from '../src/services/upload/device/open-image';
-import { shelf, shelved } from '../src/services/upload/device/shelf';
+import { openImage } from '@/services/upload/device/open-image';
+import { shelf, shelved } from '@/services/upload/device/shelf';
 import { phone, read } from './support/upload-phone';
 
 async function save(original, order) {

@@ -9,17 +9,14 @@ import {
 } from '../../backend/test/support/clients';
 import { eventually } from '../../backend/test/support/eventually';
 import { inspectScene, LEVEL } from '../../backend/test/support/level-scene';
-import { signIn } from '../src/services/auth-service';
-import { pickPhotos } from '../src/services/upload/device/pick-photos';
-import { shelved } from '../src/services/upload/device/shelf';
-import {
-  closeUploads,
-  openUploads,
-} from '../src/services/upload/running-queue';
-import { hasStoredWork } from '../src/services/upload/stored-queue';
-import { isReady } from '../src/services/upload/upload-item';
-import { setOnline } from '../src/stores/connection.store';
-import { endSession, useSession } from '../src/stores/session.store';
+import { signIn } from '@/services/sign-in/auth-service';
+import { pickPhotos } from '@/services/upload/device/pick-photos';
+import { shelved } from '@/services/upload/device/shelf';
+import { closeUploads, openUploads } from '@/services/upload/running-queue';
+import { hasStoredWork } from '@/services/upload/stored-queue';
+import { isReady } from '@/services/upload/upload-item';
+import { setOnline } from '@/stores/connection.store';
+import { endSession, useSession } from '@/stores/session.store';
 import { device } from './support/device';
 import { useRealApi } from './support/real-api';
 import { hang, phone, refusal } from './support/upload-phone';

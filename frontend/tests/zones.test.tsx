@@ -2,7 +2,7 @@ import { dayOf } from '@event-photo-sales/contract';
 import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { plannedRace } from '../../backend/test/support/race-plan';
-import { phoneZone } from '../src/utils/phone-zone';
+import { phoneZone } from '@/utils/phone-zone';
 import { device } from './support/device';
 import { total } from './support/live-app';
 import { openAppAs } from './support/open-app';
@@ -34,7 +34,7 @@ test.each(['Europe/Atlantis', 'Etc/Unknown', 'GMT+05:30', '', null])(
       jest
         .spyOn(require('expo-localization'), 'getCalendars')
         .mockReturnValue([{ timeZone: zone }]);
-      const { useLocalDay } = require('../src/stores/local-day.store');
+      const { useLocalDay } = require('@/stores/local-day.store');
       expect(useLocalDay.getState().timeZone).toBe(
         new DateTimeFormat().resolvedOptions().timeZone,
       );

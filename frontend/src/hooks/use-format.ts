@@ -1,13 +1,13 @@
 import type { Day, Money } from '@event-photo-sales/contract';
 import { useMemo } from 'react';
-import { useLocale } from '../i18n/locale';
+import { useLocale } from '@/i18n/locale';
 import {
   formatCount,
   formatDay,
   formatMoney,
   formatTime,
   type MoneyStyle,
-} from '../utils/format';
+} from '@/utils/format';
 
 /** The formatters, in the app's language. */
 export function useFormat() {

@@ -1,8 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { keepSessionUp } from '../services/session-upkeep';
-import { usePreferences } from '../stores/preferences.store';
-import { useSession } from '../stores/session.store';
+import { keepSessionUp } from '@/services/sign-in/session-upkeep';
+import { usePreferences } from '@/stores/preferences.store';
+import { useSession } from '@/stores/session.store';
 
 void SplashScreen.preventAutoHideAsync();
 

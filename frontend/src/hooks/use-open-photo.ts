@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { KnownPhoto, StackRoutes } from '../navigation/routes';
+import type { KnownPhoto, StackRoutes } from '@/navigation/routes';
 
 /** Opens the viewer on one of these photos, with what the caller knows of them. */
 export function useOpenPhoto() {

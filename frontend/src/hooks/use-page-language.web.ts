@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useLocale } from '../i18n/locale';
+import { useLocale } from '@/i18n/locale';
 
 /** A screen reader picks its voice from it, and a browser whether to offer a translation. */
 export function usePageLanguage(): void {

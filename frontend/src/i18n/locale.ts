@@ -1,7 +1,7 @@
 import { type Locale, LOCALES } from '@event-photo-sales/contract';
 import { getLocales, useLocales } from 'expo-localization';
 import { useMemo } from 'react';
-import { usePreferences } from '../stores/preferences.store';
+import { usePreferences } from '@/stores/preferences.store';
 import { type Translate, translator } from './translate';
 
 const firstSupported = (wanted: { languageCode: string | null }[]): Locale =>

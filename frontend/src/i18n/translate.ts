@@ -1,6 +1,6 @@
 import { type Locale, LOCALES } from '@event-photo-sales/contract';
 import { I18n } from 'i18n-js';
-import { formatCount } from '../utils/format';
+import { formatCount } from '@/utils/format';
 import { sections } from './messages';
 
 interface Plural {

@@ -5,11 +5,11 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
-import { lazyScreen } from '../components/common/lazy-screen';
-import { EventScreen } from '../screens/event-screen';
-import { PhotoScreen } from '../screens/photo-screen';
-import { PhotosScreen } from '../screens/photos-screen';
-import { QrScreen } from '../screens/qr-screen';
+import { lazyScreen } from '@/components/common/lazy-screen';
+import { EventScreen } from '@/screens/event-screen';
+import { PhotoScreen } from '@/screens/photo-screen';
+import { PhotosScreen } from '@/screens/photos-screen';
+import { QrScreen } from '@/screens/qr-screen';
 import { cardOptions } from './card-options';
 import { MainTabs } from './main-tabs';
 import { navigationRef, type StackRoutes } from './routes';
@@ -19,15 +19,15 @@ const Stack = createStackNavigator<StackRoutes>();
 // Loaded when first opened, so that a browser's first screen holds no map or upload code.
 const UploadScreen = lazyScreen(
   'Upload',
-  async () => (await import('../screens/upload-screen')).UploadScreen,
+  async () => (await import('@/screens/upload-screen')).UploadScreen,
 );
 const ScoutingScreen = lazyScreen(
   'Scouting',
-  async () => (await import('../screens/scouting-screen')).ScoutingScreen,
+  async () => (await import('@/screens/scouting-screen')).ScoutingScreen,
 );
 const MyDayScreen = lazyScreen(
   'MyDay',
-  async () => (await import('../screens/my-day-screen')).MyDayScreen,
+  async () => (await import('@/screens/my-day-screen')).MyDayScreen,
 );
 
 export function MainStack() {

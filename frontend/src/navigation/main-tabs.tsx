@@ -5,15 +5,15 @@ import {
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/common/icon';
-import { usePendingRequestCount } from '../hooks/request-queries';
-import { useT } from '../i18n/locale';
-import { EventsScreen } from '../screens/events-screen';
-import { RequestsScreen } from '../screens/requests-screen';
-import { SalesScreen } from '../screens/sales-screen';
-import { SettingsScreen } from '../screens/settings-screen';
-import { TodayScreen } from '../screens/today-screen';
-import { useColors } from '../styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
+import { usePendingRequestCount } from '@/hooks/requests/request-queries';
+import { useT } from '@/i18n/locale';
+import { EventsScreen } from '@/screens/events-screen';
+import { RequestsScreen } from '@/screens/requests-screen';
+import { SalesScreen } from '@/screens/sales-screen';
+import { SettingsScreen } from '@/screens/settings-screen';
+import { TodayScreen } from '@/screens/today-screen';
+import { useColors } from '@/styles/theme';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

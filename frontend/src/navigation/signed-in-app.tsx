@@ -2,12 +2,12 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
 import { Portal } from 'react-native-paper';
-import { useEventsPrefetch } from '../hooks/event-queries';
-import { useLiveUpdates } from '../hooks/use-live-updates';
-import { usePainted } from '../hooks/use-painted';
-import { useScoutingSync } from '../hooks/use-scouting-sync';
-import { useUploadResume } from '../hooks/use-upload-resume';
-import { createQueryClient, storedCacheOf } from '../services/query-cache';
+import { useEventsPrefetch } from '@/hooks/events/event-queries';
+import { useLiveUpdates } from '@/hooks/live/use-live-updates';
+import { usePainted } from '@/hooks/use-painted';
+import { useScoutingSync } from '@/hooks/scouting/use-scouting-sync';
+import { useUploadResume } from '@/hooks/upload/use-upload-resume';
+import { createQueryClient, storedCacheOf } from '@/services/query-cache';
 import { MainStack } from './main-stack';
 
 interface SignedInAppProps {

@@ -1,9 +1,9 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Notice } from '../components/common/notice';
-import { SignOutButton } from '../components/settings/sign-out-button';
-import { useT } from '../i18n/locale';
-import { useSession } from '../stores/session.store';
+import { Notice } from '@/components/common/notice';
+import { SignOutButton } from '@/components/settings/sign-out-button';
+import { useT } from '@/i18n/locale';
+import { useSession } from '@/stores/session.store';
 
 /** Signing out erases the stored data, which is the way out if that data is the cause. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Screen } from '../components/common/screen';
-import { EventDetail } from '../components/events/event-detail';
-import { useEvent } from '../hooks/event-queries';
-import { useEventDates } from '../hooks/use-event-dates';
-import { useTwoPanes } from '../hooks/use-two-panes';
-import { useT } from '../i18n/locale';
-import type { StackProps } from '../navigation/routes';
-import { showInPane } from '../stores/event-pane.store';
+import { Screen } from '@/components/common/screen';
+import { EventDetail } from '@/components/events/event-detail';
+import { useEvent } from '@/hooks/events/event-queries';
+import { useEventDates } from '@/hooks/events/use-event-dates';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import type { StackProps } from '@/navigation/routes';
+import { showInPane } from '@/stores/events/event-pane.store';
 
 export function EventScreen({ route, navigation }: StackProps<'Event'>) {
   const { eventId } = route.params;

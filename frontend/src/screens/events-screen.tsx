@@ -1,16 +1,16 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { QueryState } from '../components/common/query-state';
-import { Screen } from '../components/common/screen';
-import { EventDetail } from '../components/events/event-detail';
-import { EventList } from '../components/events/event-list';
-import { useEvents } from '../hooks/event-queries';
-import { useMinute } from '../hooks/use-minute';
-import { useTwoPanes } from '../hooks/use-two-panes';
-import { useT } from '../i18n/locale';
-import { showInPane, useEventPane } from '../stores/event-pane.store';
-import { toSections } from '../utils/event-sections';
+import { QueryState } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
+import { EventDetail } from '@/components/events/event-detail';
+import { EventList } from '@/components/events/event-list';
+import { useEvents } from '@/hooks/events/event-queries';
+import { useMinute } from '@/hooks/use-minute';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import { showInPane, useEventPane } from '@/stores/events/event-pane.store';
+import { toSections } from '@/utils/events/event-sections';
 
 export function EventsScreen() {
   const t = useT();

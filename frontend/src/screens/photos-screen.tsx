@@ -1,23 +1,23 @@
 import { MAX_PHOTOS_PER_DELETION } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../components/common/notice';
-import { PillButton } from '../components/common/pill-button';
-import { Screen } from '../components/common/screen';
-import { ToastRoom } from '../components/common/toast-room';
+import { Notice } from '@/components/common/notice';
+import { PillButton } from '@/components/common/pill-button';
+import { Screen } from '@/components/common/screen';
+import { ToastRoom } from '@/components/common/toast-room';
 import {
   GalleryFilters,
   type GalleryView,
-} from '../components/gallery/gallery-filters';
-import { PhotoGrid } from '../components/gallery/photo-grid';
-import { SelectionBar } from '../components/gallery/selection-bar';
-import { useEvent } from '../hooks/event-queries';
-import { useGallery } from '../hooks/gallery-queries';
-import { useOpenPhoto } from '../hooks/use-open-photo';
-import { useSettled } from '../hooks/use-settled';
-import { useT } from '../i18n/locale';
-import type { StackProps } from '../navigation/routes';
-import { showToast } from '../stores/toast.store';
+} from '@/components/gallery/gallery-filters';
+import { PhotoGrid } from '@/components/gallery/photo-grid';
+import { SelectionBar } from '@/components/gallery/selection-bar';
+import { useEvent } from '@/hooks/events/event-queries';
+import { useGallery } from '@/hooks/gallery/gallery-queries';
+import { useOpenPhoto } from '@/hooks/use-open-photo';
+import { useSettled } from '@/hooks/gallery/use-settled';
+import { useT } from '@/i18n/locale';
+import type { StackProps } from '@/navigation/routes';
+import { showToast } from '@/stores/toast.store';
 
 const EVERYTHING: GalleryView = { filter: 'all', digits: '' };
 

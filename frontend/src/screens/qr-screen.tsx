@@ -9,14 +9,14 @@ import {
 import { Text, ThemeProvider } from 'react-native-paper';
 import QRCode from 'react-native-qrcode-svg';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { QueryState } from '../components/common/query-state';
-import { RoundButton } from '../components/common/round-button';
-import { useEvent } from '../hooks/event-queries';
-import { useFullBrightness } from '../hooks/use-full-brightness';
-import { useT } from '../i18n/locale';
-import type { StackProps } from '../navigation/routes';
-import { fullAddress } from '../services/event-service';
-import { lightTheme, space, TOUCH_TARGET } from '../styles/theme';
+import { QueryState } from '@/components/common/query-state';
+import { RoundButton } from '@/components/common/round-button';
+import { useEvent } from '@/hooks/events/event-queries';
+import { useFullBrightness } from '@/hooks/events/use-full-brightness';
+import { useT } from '@/i18n/locale';
+import type { StackProps } from '@/navigation/routes';
+import { fullAddress } from '@/services/events/event-service';
+import { lightTheme, space, TOUCH_TARGET } from '@/styles/theme';
 
 const { paper, ink } = lightTheme.colors;
 

@@ -3,21 +3,21 @@ import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { loadMore, MorePages } from '../components/common/more-pages';
-import { Notice } from '../components/common/notice';
-import { QueryState } from '../components/common/query-state';
-import { Screen } from '../components/common/screen';
-import { ToastRoom } from '../components/common/toast-room';
-import { OpenRequest } from '../components/requests/open-request';
-import { RequestRow } from '../components/requests/request-row';
+import { loadMore, MorePages } from '@/components/common/more-pages';
+import { Notice } from '@/components/common/notice';
+import { QueryState } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
+import { ToastRoom } from '@/components/common/toast-room';
+import { OpenRequest } from '@/components/requests/open-request';
+import { RequestRow } from '@/components/requests/request-row';
 import {
   usePendingRequestCount,
   usePendingRequests,
-} from '../hooks/request-queries';
-import { usePullToRefresh } from '../hooks/use-pull-to-refresh';
-import { useTwoPanes } from '../hooks/use-two-panes';
-import { useT } from '../i18n/locale';
-import type { TabRoutes } from '../navigation/routes';
+} from '@/hooks/requests/request-queries';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import type { TabRoutes } from '@/navigation/routes';
 
 export function RequestsScreen({
   route,

@@ -1,12 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { Notice } from '../components/common/notice';
-import { QueryState } from '../components/common/query-state';
-import { Screen } from '../components/common/screen';
-import { EventPicker } from '../components/sales/event-picker';
-import { SalesReport } from '../components/sales/sales-report';
-import { useSalesSummary } from '../hooks/sales-queries';
-import { useT } from '../i18n/locale';
-import type { TabRoutes } from '../navigation/routes';
+import { Notice } from '@/components/common/notice';
+import { QueryState } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
+import { EventPicker } from '@/components/sales/event-picker';
+import { SalesReport } from '@/components/sales/sales-report';
+import { useSalesSummary } from '@/hooks/sales/sales-queries';
+import { useT } from '@/i18n/locale';
+import type { TabRoutes } from '@/navigation/routes';
 
 export function SalesScreen({
   route,

@@ -1,8 +1,8 @@
-import { PillButton } from '../components/common/pill-button';
-import { PlanMap } from '../components/scouting/plan-map';
-import { PlanScreen } from '../components/scouting/plan-screen';
-import { useT } from '../i18n/locale';
-import type { StackProps } from '../navigation/routes';
+import { PillButton } from '@/components/common/pill-button';
+import { PlanMap } from '@/components/scouting/plan-map';
+import { PlanScreen } from '@/components/scouting/plan-screen';
+import { useT } from '@/i18n/locale';
+import type { StackProps } from '@/navigation/routes';
 
 export function ScoutingScreen({ route, navigation }: StackProps<'Scouting'>) {
   const t = useT();

@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Card } from '../components/common/card';
-import { QuietText } from '../components/common/quiet-text';
-import { Screen } from '../components/common/screen';
-import { LanguageChoice } from '../components/settings/language-choice';
-import { NotificationSwitches } from '../components/settings/notification-switches';
-import { SignOutButton } from '../components/settings/sign-out-button';
-import { useT } from '../i18n/locale';
-import { useSession } from '../stores/session.store';
-import { space } from '../styles/theme';
+import { Card } from '@/components/common/card';
+import { QuietText } from '@/components/common/quiet-text';
+import { Screen } from '@/components/common/screen';
+import { LanguageChoice } from '@/components/settings/language-choice';
+import { NotificationSwitches } from '@/components/settings/notification-switches';
+import { SignOutButton } from '@/components/settings/sign-out-button';
+import { useT } from '@/i18n/locale';
+import { useSession } from '@/stores/session.store';
+import { space } from '@/styles/theme';
 
 export function SettingsScreen() {
   const t = useT();

@@ -6,14 +6,14 @@ import {
 } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { QuietText } from '../components/common/quiet-text';
-import { LanguageChoice } from '../components/settings/language-choice';
-import { SignInArt } from '../components/sign-in/sign-in-art';
-import { SignInForm } from '../components/sign-in/sign-in-form';
-import { useKeyboardOpen } from '../hooks/use-keyboard-open';
-import { useTwoPanes } from '../hooks/use-two-panes';
-import { useT } from '../i18n/locale';
-import { radius, space, useColors } from '../styles/theme';
+import { QuietText } from '@/components/common/quiet-text';
+import { LanguageChoice } from '@/components/settings/language-choice';
+import { SignInArt } from '@/components/sign-in/sign-in-art';
+import { SignInForm } from '@/components/sign-in/sign-in-form';
+import { useKeyboardOpen } from '@/hooks/sign-in/use-keyboard-open';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
 
 const FORM_WIDTH = 400;
 const LEAST_ART_HEIGHT = 130;

@@ -2,29 +2,29 @@ import { addDays, type Day, type FeedItem } from '@event-photo-sales/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FailureNotice } from '../components/common/query-state';
-import { Screen } from '../components/common/screen';
-import { ToastRoom } from '../components/common/toast-room';
-import { OrderSheet } from '../components/orders/order-sheet';
-import { ApplauseStrip } from '../components/today/applause-strip';
-import { BreakdownSheet } from '../components/today/breakdown-sheet';
-import { DayBar } from '../components/today/day-bar';
-import { DayFeed } from '../components/today/day-feed';
+import { FailureNotice } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
+import { ToastRoom } from '@/components/common/toast-room';
+import { OrderSheet } from '@/components/orders/order-sheet';
+import { ApplauseStrip } from '@/components/today/applause-strip';
+import { BreakdownSheet } from '@/components/today/breakdown-sheet';
+import { DayBar } from '@/components/today/day-bar';
+import { DayFeed } from '@/components/today/day-feed';
 import {
   FLOATING_ROOM,
   FloatingButton,
-} from '../components/today/floating-button';
-import { HeroCard } from '../components/today/hero-card';
-import { useDay } from '../hooks/today-queries';
-import { useArrivals } from '../hooks/use-arrivals';
-import { useFormat } from '../hooks/use-format';
-import { usePainted } from '../hooks/use-painted';
-import { useTwoPanes } from '../hooks/use-two-panes';
-import { useT } from '../i18n/locale';
-import type { TabRoutes } from '../navigation/routes';
-import { useConnection } from '../stores/connection.store';
-import { useLocalDay } from '../stores/local-day.store';
-import { space } from '../styles/theme';
+} from '@/components/today/floating-button';
+import { HeroCard } from '@/components/today/hero-card';
+import { useDay } from '@/hooks/today/today-queries';
+import { useArrivals } from '@/hooks/today/use-arrivals';
+import { useFormat } from '@/hooks/use-format';
+import { usePainted } from '@/hooks/use-painted';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import type { TabRoutes } from '@/navigation/routes';
+import { useConnection } from '@/stores/connection.store';
+import { useLocalDay } from '@/stores/local-day.store';
+import { space } from '@/styles/theme';
 
 type TodayScreenProps = BottomTabScreenProps<TabRoutes, 'Today'>;
 

@@ -1,12 +1,12 @@
-import { QueryState } from '../components/common/query-state';
-import { Screen } from '../components/common/screen';
-import { UploadPanel } from '../components/upload/upload-panel';
-import { useEvent } from '../hooks/event-queries';
-import { useUploadQueue } from '../hooks/upload-queries';
-import { useT } from '../i18n/locale';
-import type { StackProps } from '../navigation/routes';
+import { QueryState } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
+import { UploadPanel } from '@/components/upload/upload-panel';
+import { useEvent } from '@/hooks/events/event-queries';
+import { useUploadQueue } from '@/hooks/upload/upload-queries';
+import { useT } from '@/i18n/locale';
+import type { StackProps } from '@/navigation/routes';
 
-export { openUploads } from '../services/upload/running-queue';
+export { openUploads } from '@/services/upload/running-queue';
 
 export function UploadScreen({ route, navigation }: StackProps<'Upload'>) {
   const { eventId } = route.params;

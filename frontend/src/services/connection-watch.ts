@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { setOnline, useConnection } from '../stores/connection.store';
+import { setOnline, useConnection } from '@/stores/connection.store';
 import { http } from './http';
 import { watchNetwork } from './network-state';
 

@@ -4,8 +4,8 @@ import {
   type ErrorReply,
 } from '@event-photo-sales/contract';
 import { isAxiosError, isCancel } from 'axios';
-import { common } from '../i18n/messages/common';
-import type { MessageKey, Translate } from '../i18n/translate';
+import { common } from '@/i18n/messages/common';
+import type { MessageKey, Translate } from '@/i18n/translate';
 
 export interface Failure {
   code: ErrorCode | 'unreachable' | 'cancelled';

@@ -4,8 +4,8 @@ import axios, {
   CanceledError,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import { setOnline } from '../stores/connection.store';
-import { endSession, useSession } from '../stores/session.store';
+import { setOnline } from '@/stores/connection.store';
+import { endSession, useSession } from '@/stores/session.store';
 import { apiUrl } from './api-address';
 import { toFailure } from './failure';
 

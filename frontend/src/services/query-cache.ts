@@ -5,7 +5,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { showFailure } from '../stores/toast.store';
+import { showFailure } from '@/stores/toast.store';
 import { accountStorage } from './account-storage';
 import { toFailure } from './failure';
 

@@ -1,7 +1,7 @@
 import { type Day, dayOf } from '@event-photo-sales/contract';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { phoneZone } from '../utils/phone-zone';
+import { phoneZone } from '@/utils/phone-zone';
 
 interface LocalDay {
   timeZone: string;

@@ -1,12 +1,12 @@
 import type { Session } from '@event-photo-sales/contract';
 import { create } from 'zustand';
-import { say } from '../i18n/say';
+import { say } from '@/i18n/say';
 import {
   claimAccountStorage,
   releaseAccountStorage,
-} from '../services/account-storage';
-import { sessionVault } from '../services/session-vault';
-import { createTurns } from '../utils/in-turn';
+} from '@/services/account-storage';
+import { sessionVault } from '@/services/sign-in/session-vault';
+import { createTurns } from '@/utils/in-turn';
 import { showToast, useToast } from './toast.store';
 
 interface SignedOut {

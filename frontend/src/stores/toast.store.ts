@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { say } from '../i18n/say';
-import { describeFailure, toFailure } from '../services/failure';
+import { say } from '@/i18n/say';
+import { describeFailure, toFailure } from '@/services/failure';
 
 /** A new object for each toast, so that the same words can show twice. */
 export const useToast = create<{ toast: { text: string } | null }>(() => ({

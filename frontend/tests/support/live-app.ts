@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { usePreferences } from '../../src/stores/preferences.store';
+import { usePreferences } from '@/stores/preferences.store';
 import { openAppAs } from './open-app';
 import { useRealApi } from './real-api';
 

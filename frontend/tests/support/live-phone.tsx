@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import { useDay, useDayFeed } from '../../src/hooks/today-queries';
-import { useLiveUpdates } from '../../src/hooks/use-live-updates';
-import { createQueryClient } from '../../src/services/query-cache';
-import { useLocalDay } from '../../src/stores/local-day.store';
+import { useDay, useDayFeed } from '@/hooks/today/today-queries';
+import { useLiveUpdates } from '@/hooks/live/use-live-updates';
+import { createQueryClient } from '@/services/query-cache';
+import { useLocalDay } from '@/stores/local-day.store';
 
 export const ZONE = 'Europe/Paris';
 export const DATE = '2026-06-14';

@@ -1,8 +1,8 @@
 import { render } from '@testing-library/react-native';
 import { PASSWORD } from '../../../backend/test/support/clients';
-import { App } from '../../src/app';
-import { signIn } from '../../src/services/auth-service';
-import { useSession } from '../../src/stores/session.store';
+import { App } from '@/app';
+import { signIn } from '@/services/sign-in/auth-service';
+import { useSession } from '@/stores/session.store';
 
 /** Starts the app as after a restart: only what the phone stored is left. */
 export function openApp() {

@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
-import { setOnline } from '../../src/stores/connection.store';
+import { setOnline } from '@/stores/connection.store';
 import { device, zoneAt } from './device';
 import './native';
 

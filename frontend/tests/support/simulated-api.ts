@@ -11,7 +11,7 @@ import {
   toMoney,
 } from '@event-photo-sales/contract';
 import { fetch } from 'expo/fetch';
-import { http } from '../../src/services/http';
+import { http } from '@/services/http';
 
 const PAGE_ROWS = 12;
 const euros = (rows) =>

@@ -16,8 +16,8 @@ for (const [library, file, fake] of [
   jest.doMock(join(require.resolve(library), '..', file), () => require(fake));
 
 // Import this file before any of the app's.
-const { closeUploads } = require('../../src/services/upload/running-queue');
-const { BACKOFF } = require('../../src/services/upload/setbacks');
+const { closeUploads } = require('@/services/upload/running-queue');
+const { BACKOFF } = require('@/services/upload/setbacks');
 
 beforeEach(() => {
   resetPhone();

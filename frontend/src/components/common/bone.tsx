@@ -13,7 +13,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { space, useColors } from '../../styles/theme';
+import { space, useColors } from '@/styles/theme';
 
 interface BoneProps {
   color?: string;

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, space, useColors } from '../../styles/theme';
+import { radius, space, useColors } from '@/styles/theme';
 
 export function Card({ style, ...props }: ViewProps) {
   const colors = useColors();

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET, useColors } from '../../styles/theme';
+import { radius, space, TOUCH_TARGET, useColors } from '@/styles/theme';
 
 interface ChoiceChipProps {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { space, useColors } from '../../styles/theme';
+import { space, useColors } from '@/styles/theme';
 import { Card } from './card';
 import { Icon } from './icon';
 

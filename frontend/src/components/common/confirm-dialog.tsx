@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal, Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { useColors } from '../../styles/theme';
+import { useT } from '@/i18n/locale';
+import { useColors } from '@/styles/theme';
 import { ModalView } from './modal-view';
 import { PillButton } from './pill-button';
 import { useToastHeadroom } from './toast';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useModalFocus } from '../../hooks/use-modal-focus';
-import { useToastRoom } from '../../stores/toast-room.store';
+import { useModalFocus } from '@/hooks/use-modal-focus';
+import { useToastRoom } from '@/stores/toast-room.store';
 import { TOAST_ID } from './toast';
 
 interface ModalViewProps extends Pick<ViewProps, 'style' | 'children'> {

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useT } from '../../i18n/locale';
+import { useT } from '@/i18n/locale';
 import { PillButton } from './pill-button';
 import { FailureNotice, Loading } from './query-state';
 

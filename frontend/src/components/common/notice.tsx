@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { space, useColors } from '../../styles/theme';
+import { space, useColors } from '@/styles/theme';
 import { Icon, type IconName } from './icon';
 import { PillButton } from './pill-button';
 

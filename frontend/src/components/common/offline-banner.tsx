@@ -1,11 +1,11 @@
 import { dayOf } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import { useConnection } from '../../stores/connection.store';
-import { useLocalDay } from '../../stores/local-day.store';
-import { space, useColors } from '../../styles/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import { useConnection } from '@/stores/connection.store';
+import { useLocalDay } from '@/stores/local-day.store';
+import { space, useColors } from '@/styles/theme';
 import { Icon } from './icon';
 
 interface OfflineBannerProps {

@@ -1,8 +1,8 @@
 import type { PhotoLinks } from '@event-photo-sales/contract';
 import { Image, type ImageProps } from 'expo-image';
-import { onAccountWipe } from '../../services/account-storage';
-import { apiUrl } from '../../services/api-address';
-import { useColors } from '../../styles/theme';
+import { onAccountWipe } from '@/services/account-storage';
+import { apiUrl } from '@/services/api-address';
+import { useColors } from '@/styles/theme';
 
 interface PhotoImageProps extends Omit<ImageProps, 'source'> {
   photo: PhotoLinks;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from 'react-native-paper';
-import { HEADING_MAX_SCALE, radius, TOUCH_TARGET } from '../../styles/theme';
+import { HEADING_MAX_SCALE, radius, TOUCH_TARGET } from '@/styles/theme';
 
 /** Paper's button, tall enough for a thumb. */
 export function PillButton({

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useT } from '../../i18n/locale';
-import { describeFailure, toFailure } from '../../services/failure';
-import { space, useColors } from '../../styles/theme';
+import { useT } from '@/i18n/locale';
+import { describeFailure, toFailure } from '@/services/failure';
+import { space, useColors } from '@/styles/theme';
 import { Notice } from './notice';
 
 interface QueryStateProps<Data> {

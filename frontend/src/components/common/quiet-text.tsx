@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native-paper';
-import { useColors } from '../../styles/theme';
+import { useColors } from '@/styles/theme';
 
 /** Secondary text. */
 export function QuietText({ style, ...props }: TextProps<never>) {

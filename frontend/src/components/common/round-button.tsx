@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { IconButton, type IconButtonProps } from 'react-native-paper';
-import { allowRepeat } from '../../stores/tap.store';
-import { TOUCH_TARGET } from '../../styles/theme';
+import { allowRepeat } from '@/stores/tap.store';
+import { TOUCH_TARGET } from '@/styles/theme';
 
 interface RoundButtonProps extends Omit<IconButtonProps, 'theme' | 'ref'> {
   accessibilityLabel: string;

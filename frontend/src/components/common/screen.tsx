@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useT } from '../../i18n/locale';
+import { useT } from '@/i18n/locale';
 import {
   HEADING_MAX_SCALE,
   space,
   TOUCH_TARGET,
   useColors,
-} from '../../styles/theme';
+} from '@/styles/theme';
 import { DemoBadge } from './demo-badge';
 import { OfflineBanner } from './offline-banner';
 import { RoundButton } from './round-button';

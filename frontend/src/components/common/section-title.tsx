@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { fontSize, HEADING_MAX_SCALE } from '../../styles/theme';
+import { fontSize, HEADING_MAX_SCALE } from '@/styles/theme';
 
 interface SectionTitleProps {
   children: string;

@@ -9,14 +9,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSureOpening } from '../../hooks/use-sure-opening';
-import { useT } from '../../i18n/locale';
-import {
-  HEADING_MAX_SCALE,
-  radius,
-  space,
-  useColors,
-} from '../../styles/theme';
+import { useSureOpening } from '@/hooks/use-sure-opening';
+import { useT } from '@/i18n/locale';
+import { HEADING_MAX_SCALE, radius, space, useColors } from '@/styles/theme';
 import { ModalView } from './modal-view';
 import { QuietText } from './quiet-text';
 import { RoundButton } from './round-button';

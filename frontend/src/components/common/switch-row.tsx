@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch, Text } from 'react-native-paper';
-import { isStrayChange } from '../../stores/tap.store';
-import { space, TOUCH_TARGET } from '../../styles/theme';
+import { isStrayChange } from '@/stores/tap.store';
+import { space, TOUCH_TARGET } from '@/styles/theme';
 import { QuietText } from './quiet-text';
 
 interface SwitchRowProps {

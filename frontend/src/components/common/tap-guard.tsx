@@ -5,13 +5,8 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {
-  allowRepeat,
-  beginTap,
-  endTap,
-  isStrayTap,
-} from '../../stores/tap.store';
-import { holdToast, releaseToast } from '../../stores/toast.store';
+import { allowRepeat, beginTap, endTap, isStrayTap } from '@/stores/tap.store';
+import { holdToast, releaseToast } from '@/stores/toast.store';
 
 /** A finger that goes further than this is dragging. */
 const SLOP = 10;

@@ -7,8 +7,8 @@ import {
   isStrayTap,
   TAP_REACH,
   useTaps,
-} from '../../stores/tap.store';
-import { holdToast, releaseToast } from '../../stores/toast.store';
+} from '@/stores/tap.store';
+import { holdToast, releaseToast } from '@/stores/toast.store';
 
 /** Where a double-click has a meaning of its own: it selects a word, or zooms. */
 const TAKES_DOUBLE_CLICKS = '[dir=auto], input, canvas, [role=img]';

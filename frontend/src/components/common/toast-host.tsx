@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastRoom, useTopModal } from '../../stores/toast-room.store';
-import { expireToast, useToast } from '../../stores/toast.store';
+import { useToastRoom, useTopModal } from '@/stores/toast-room.store';
+import { expireToast, useToast } from '@/stores/toast.store';
 import { Toast, useToastHeadroom } from './toast';
 
 const SHOWN_MS = 5_000;

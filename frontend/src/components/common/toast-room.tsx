@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useToastRoom } from '../../stores/toast-room.store';
+import { useToastRoom } from '@/stores/toast-room.store';
 import { Toast } from './toast';
 
 interface ToastRoomProps extends ComponentProps<typeof Toast> {

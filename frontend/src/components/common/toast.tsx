@@ -7,14 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useToast } from '../../stores/toast.store';
-import {
-  HEADING_MAX_SCALE,
-  radius,
-  space,
-  useColors,
-} from '../../styles/theme';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useToast } from '@/stores/toast.store';
+import { HEADING_MAX_SCALE, radius, space, useColors } from '@/styles/theme';
 
 export const TOAST_ID = 'toast';
 const LINE_HEIGHT = 20;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { figures, space } from '../../styles/theme';
-import { QuietText } from '../common/quiet-text';
+import { figures, space } from '@/styles/theme';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface AmountRowProps {
   label: string;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { PillButton } from '../common/pill-button';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { PillButton } from '@/components/common/pill-button';
 
 interface EventActionsProps {
   eventId: string;

@@ -1,15 +1,15 @@
 import { hasTeamView } from '@event-photo-sales/contract';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { useEvent } from '../../hooks/event-queries';
-import { useEventDates } from '../../hooks/use-event-dates';
-import { space } from '../../styles/theme';
-import { Card } from '../common/card';
-import { QueryState } from '../common/query-state';
+import { useEvent } from '@/hooks/events/event-queries';
+import { useEventDates } from '@/hooks/events/use-event-dates';
+import { space } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { QueryState } from '@/components/common/query-state';
 import { EventActions } from './event-actions';
 import { GalleryCard } from './gallery-card';
 import { NetFigure } from './net-figure';
-import { QuietText } from '../common/quiet-text';
+import { QuietText } from '@/components/common/quiet-text';
 import { StatRow } from './stat-row';
 import { TeamCard } from './team-card';
 

@@ -6,10 +6,10 @@ import type {
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { Notice } from '../common/notice';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { Notice } from '@/components/common/notice';
 import { EventRow } from './event-row';
 import { LifetimeCard } from './lifetime-card';
 

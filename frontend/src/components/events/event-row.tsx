@@ -1,9 +1,9 @@
 import type { RaceEvent } from '@event-photo-sales/contract';
 import { Text } from 'react-native-paper';
-import { useEventDates } from '../../hooks/use-event-dates';
-import { useT } from '../../i18n/locale';
-import { ChoosableCard } from '../common/choosable-card';
-import { QuietText } from '../common/quiet-text';
+import { useEventDates } from '@/hooks/events/use-event-dates';
+import { useT } from '@/i18n/locale';
+import { ChoosableCard } from '@/components/common/choosable-card';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface EventRowProps {
   event: RaceEvent;

@@ -1,17 +1,17 @@
 import { type RaceEvent, VISIBILITIES } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
-import { useSetVisibility } from '../../hooks/event-queries';
-import { useT } from '../../i18n/locale';
-import { fullAddress } from '../../services/event-service';
-import { shareLink } from '../../services/link-sharing';
-import { openLink } from '../../services/open-link';
-import { showFailure, showToast } from '../../stores/toast.store';
-import { space } from '../../styles/theme';
-import { Card } from '../common/card';
-import { ChoiceChip } from '../common/choice-chip';
-import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
+import { useSetVisibility } from '@/hooks/events/event-queries';
+import { useT } from '@/i18n/locale';
+import { fullAddress } from '@/services/events/event-service';
+import { shareLink } from '@/services/events/link-sharing';
+import { openLink } from '@/services/open-link';
+import { showFailure, showToast } from '@/stores/toast.store';
+import { space } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { ChoiceChip } from '@/components/common/choice-chip';
+import { PillButton } from '@/components/common/pill-button';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface GalleryCardProps {
   event: RaceEvent;

@@ -1,6 +1,6 @@
 import { clamp } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { radius, useColors } from '../../styles/theme';
+import { radius, useColors } from '@/styles/theme';
 
 interface MeterProps {
   /** From 0 to 1. The text beside it gives the figures. */

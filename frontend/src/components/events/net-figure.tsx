@@ -1,10 +1,10 @@
 import type { Earnings } from '@event-photo-sales/contract';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import { useColors } from '../../styles/theme';
-import { QuietText } from '../common/quiet-text';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import { useColors } from '@/styles/theme';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface NetFigureProps {
   earnings: Earnings;

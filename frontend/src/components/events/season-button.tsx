@@ -2,11 +2,11 @@ import { type EventList, seasonOf } from '@event-photo-sales/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useT } from '../../i18n/locale';
-import { shareAsImage } from '../../services/image-sharing';
-import { useLocalDay } from '../../stores/local-day.store';
-import { PillButton } from '../common/pill-button';
-import { Sheet } from '../common/sheet';
+import { useT } from '@/i18n/locale';
+import { shareAsImage } from '@/services/events/image-sharing';
+import { useLocalDay } from '@/stores/local-day.store';
+import { PillButton } from '@/components/common/pill-button';
+import { Sheet } from '@/components/common/sheet';
 import { SeasonPoster } from './season-poster';
 
 interface SeasonButtonProps {

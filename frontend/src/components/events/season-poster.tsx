@@ -2,8 +2,8 @@ import { addEarnings, type SeasonRace } from '@event-photo-sales/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { space, useColors } from '../../styles/theme';
+import { useT } from '@/i18n/locale';
+import { space, useColors } from '@/styles/theme';
 import { NetFigure } from './net-figure';
 import { StatRow } from './stat-row';
 

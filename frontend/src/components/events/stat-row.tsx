@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import type { PluralKey } from '../../i18n/translate';
-import { space, useColors } from '../../styles/theme';
-import { QuietText } from '../common/quiet-text';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import type { PluralKey } from '@/i18n/translate';
+import { space, useColors } from '@/styles/theme';
+import { QuietText } from '@/components/common/quiet-text';
 
 /** A count takes its label from a message that agrees with it. */
 type Stat =

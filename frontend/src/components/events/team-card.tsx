@@ -1,10 +1,10 @@
 import { Divider, Text } from 'react-native-paper';
-import { useTeamShares } from '../../hooks/event-queries';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import { useSession } from '../../stores/session.store';
-import { Card } from '../common/card';
-import { QueryState } from '../common/query-state';
+import { useTeamShares } from '@/hooks/events/event-queries';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import { useSession } from '@/stores/session.store';
+import { Card } from '@/components/common/card';
+import { QueryState } from '@/components/common/query-state';
 import { AmountRow } from './amount-row';
 
 interface TeamCardProps {

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useT } from '../../i18n/locale';
-import { space, TOUCH_TARGET, useColors } from '../../styles/theme';
-import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
+import { useT } from '@/i18n/locale';
+import { space, TOUCH_TARGET, useColors } from '@/styles/theme';
+import { PillButton } from '@/components/common/pill-button';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface BibPillsProps {
   listed: number[];

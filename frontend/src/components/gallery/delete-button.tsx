@@ -1,10 +1,10 @@
 import type { Photo } from '@event-photo-sales/contract';
 import { useState } from 'react';
-import { useDeletePhotos } from '../../hooks/gallery-queries';
-import { useT } from '../../i18n/locale';
-import { showToast } from '../../stores/toast.store';
-import { ConfirmDialog } from '../common/confirm-dialog';
-import { PillButton } from '../common/pill-button';
+import { useDeletePhotos } from '@/hooks/gallery/gallery-queries';
+import { useT } from '@/i18n/locale';
+import { showToast } from '@/stores/toast.store';
+import { ConfirmDialog } from '@/components/common/confirm-dialog';
+import { PillButton } from '@/components/common/pill-button';
 
 interface DeleteButtonProps {
   eventId: string;

@@ -1,9 +1,9 @@
 import { PHOTO_FILTERS, type PhotoFilter } from '@event-photo-sales/contract';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Searchbar } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { space, useColors } from '../../styles/theme';
-import { ChoiceChip } from '../common/choice-chip';
+import { useT } from '@/i18n/locale';
+import { space, useColors } from '@/styles/theme';
+import { ChoiceChip } from '@/components/common/choice-chip';
 import { numberField } from './number-field';
 
 export interface GalleryView {

@@ -1,12 +1,12 @@
 import { mayEditPhoto, type Photo } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEvent } from '../../hooks/event-queries';
-import { useT } from '../../i18n/locale';
-import { useSession } from '../../stores/session.store';
-import { useColors } from '../../styles/theme';
-import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
+import { useEvent } from '@/hooks/events/event-queries';
+import { useT } from '@/i18n/locale';
+import { useSession } from '@/stores/session.store';
+import { useColors } from '@/styles/theme';
+import { PillButton } from '@/components/common/pill-button';
+import { QuietText } from '@/components/common/quiet-text';
 import { BibDialog } from './bib-dialog';
 import { DeleteButton } from './delete-button';
 

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { useGallery } from '../../hooks/gallery-queries';
-import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { space } from '../../styles/theme';
-import { loadMore, MorePages } from '../common/more-pages';
-import { QueryState } from '../common/query-state';
+import type { useGallery } from '@/hooks/gallery/gallery-queries';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { space } from '@/styles/theme';
+import { loadMore, MorePages } from '@/components/common/more-pages';
+import { QueryState } from '@/components/common/query-state';
 import { PhotoTile, TILE_MARGIN } from './photo-tile';
 
 const TILE_WIDTH = 125;

@@ -1,10 +1,10 @@
 import type { Photo } from '@event-photo-sales/contract';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
-import { PhotoImage } from '../common/photo-image';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
+import { PhotoImage } from '@/components/common/photo-image';
 
 export const TILE_MARGIN = 2;
 /** As many as fit on a tile. It counts the rest, which the viewer shows. */

@@ -1,8 +1,8 @@
 import type { Photo } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { space, useColors } from '../../styles/theme';
+import { useT } from '@/i18n/locale';
+import { space, useColors } from '@/styles/theme';
 import { DeleteButton } from './delete-button';
 
 interface SelectionBarProps {

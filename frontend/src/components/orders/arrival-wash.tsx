@@ -7,8 +7,8 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import { FRESH_MS } from '../../hooks/use-arrivals';
-import { radius } from '../../styles/theme';
+import { FRESH_MS } from '@/hooks/today/use-arrivals';
+import { radius } from '@/styles/theme';
 
 const FADE_MS = 1_000;
 

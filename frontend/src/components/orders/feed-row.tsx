@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useLargeText } from '../../hooks/use-large-text';
-import { figures, radius, space, useColors } from '../../styles/theme';
-import { Bone, TextBone } from '../common/bone';
-import { Card } from '../common/card';
-import { QuietText } from '../common/quiet-text';
+import { useLargeText } from '@/hooks/use-large-text';
+import { figures, radius, space, useColors } from '@/styles/theme';
+import { Bone, TextBone } from '@/components/common/bone';
+import { Card } from '@/components/common/card';
+import { QuietText } from '@/components/common/quiet-text';
 import { ArrivalWash } from './arrival-wash';
 import { STACK_WIDTH, TILE } from './photo-stack';
 

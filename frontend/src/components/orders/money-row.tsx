@@ -1,9 +1,9 @@
 import { dayOf, type MoneyItem } from '@event-photo-sales/contract';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import { useLocalDay } from '../../stores/local-day.store';
-import { useColors } from '../../styles/theme';
-import { orderTitle } from '../../utils/order-labels';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import { useLocalDay } from '@/stores/local-day.store';
+import { useColors } from '@/styles/theme';
+import { orderTitle } from '@/utils/orders/order-labels';
 import { FeedRow } from './feed-row';
 import { PhotoStack } from './photo-stack';
 import { RowBadge } from './row-badge';

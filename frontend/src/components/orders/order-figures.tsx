@@ -5,12 +5,12 @@ import {
 } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useT } from '../../i18n/locale';
-import { useSession } from '../../stores/session.store';
-import { radius, space, useColors } from '../../styles/theme';
-import { paymentLabel } from '../../utils/order-labels';
-import { QuietText } from '../common/quiet-text';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useT } from '@/i18n/locale';
+import { useSession } from '@/stores/session.store';
+import { radius, space, useColors } from '@/styles/theme';
+import { paymentLabel } from '@/utils/orders/order-labels';
+import { QuietText } from '@/components/common/quiet-text';
 import { ShareList } from './share-list';
 import { Statement } from './statement';
 

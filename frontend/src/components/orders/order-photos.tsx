@@ -1,11 +1,11 @@
 import type { PhotoLinks } from '@event-photo-sales/contract';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useTwoPanes } from '../../hooks/use-two-panes';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { PhotoImage } from '../common/photo-image';
+import { useFormat } from '@/hooks/use-format';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { PhotoImage } from '@/components/common/photo-image';
 
 const MAX_TILES = 12;
 const GUTTER = space.xs / 2;

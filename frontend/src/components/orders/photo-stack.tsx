@@ -1,8 +1,8 @@
 import type { PhotoLinks } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { radius, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
-import { PhotoImage } from '../common/photo-image';
+import { radius, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
+import { PhotoImage } from '@/components/common/photo-image';
 
 export const TILE = 52;
 const PEEK = 11;

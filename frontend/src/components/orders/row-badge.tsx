@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../styles/theme';
-import { Icon, type IconName } from '../common/icon';
+import { useColors } from '@/styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
 
 const SIZE = 32;
 

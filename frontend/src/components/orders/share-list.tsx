@@ -1,8 +1,8 @@
 import type { Money } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { radius, space, useColors } from '../../styles/theme';
+import { useFormat } from '@/hooks/use-format';
+import { radius, space, useColors } from '@/styles/theme';
 import { StatementLine } from './statement';
 
 interface ShareListProps {

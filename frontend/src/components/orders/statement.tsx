@@ -6,10 +6,10 @@ import {
 } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useT } from '../../i18n/locale';
-import { figures, space, useColors } from '../../styles/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useT } from '@/i18n/locale';
+import { figures, space, useColors } from '@/styles/theme';
 
 interface StatementLineProps {
   label: string;

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useGallery } from '../../hooks/gallery-queries';
-import { useT } from '../../i18n/locale';
-import type { KnownPhoto, StackRoutes } from '../../navigation/routes';
-import { loadMore } from '../common/more-pages';
-import { QuietText } from '../common/quiet-text';
+import { useGallery } from '@/hooks/gallery/gallery-queries';
+import { useT } from '@/i18n/locale';
+import type { KnownPhoto, StackRoutes } from '@/navigation/routes';
+import { loadMore } from '@/components/common/more-pages';
+import { QuietText } from '@/components/common/quiet-text';
 
 const READ_AHEAD = 5;
 

@@ -1,10 +1,10 @@
 import type { Photo } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import type { Translate } from '../../i18n/translate';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon, type IconName } from '../common/icon';
+import { useT } from '@/i18n/locale';
+import type { Translate } from '@/i18n/translate';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
 
 interface FactProps {
   icon: IconName;

@@ -3,11 +3,11 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import { usePhoto } from '../../hooks/photo-queries';
-import type { KnownPhoto } from '../../navigation/routes';
-import { space, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
-import { PhotoImage } from '../common/photo-image';
+import { usePhoto } from '@/hooks/photo-viewer/photo-queries';
+import type { KnownPhoto } from '@/navigation/routes';
+import { space, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
+import { PhotoImage } from '@/components/common/photo-image';
 
 interface PhotoSlideProps {
   photoId: string;

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useStageGestures } from '../../hooks/use-stage-gestures';
-import { useT } from '../../i18n/locale';
-import type { KnownPhoto } from '../../navigation/routes';
-import { space, useColors } from '../../styles/theme';
-import { RoundButton } from '../common/round-button';
+import { useStageGestures } from '@/hooks/photo-viewer/use-stage-gestures';
+import { useT } from '@/i18n/locale';
+import type { KnownPhoto } from '@/navigation/routes';
+import { space, useColors } from '@/styles/theme';
+import { RoundButton } from '@/components/common/round-button';
 import { PhotoSlide } from './photo-slide';
 
 interface PhotoStageProps {

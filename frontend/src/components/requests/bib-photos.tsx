@@ -2,15 +2,10 @@ import type { Photo, RequestDetail } from '@event-photo-sales/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import {
-  HEADING_MAX_SCALE,
-  radius,
-  space,
-  useColors,
-} from '../../styles/theme';
-import { PhotoImage } from '../common/photo-image';
-import { QuietText } from '../common/quiet-text';
+import { useT } from '@/i18n/locale';
+import { HEADING_MAX_SCALE, radius, space, useColors } from '@/styles/theme';
+import { PhotoImage } from '@/components/common/photo-image';
+import { QuietText } from '@/components/common/quiet-text';
 import { SquareTile } from './square-tile';
 
 const SHOWN = 2;

@@ -1,9 +1,9 @@
 import type { RunnerRequest } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon, type IconName } from '../common/icon';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
 
 interface ClueChipsProps {
   request: RunnerRequest;

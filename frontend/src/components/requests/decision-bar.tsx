@@ -1,13 +1,13 @@
 import type { RunnerRequest } from '@event-photo-sales/contract';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDecision } from '../../hooks/request-queries';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useT } from '../../i18n/locale';
-import { useConnection } from '../../stores/connection.store';
-import { space, useColors } from '../../styles/theme';
-import { effectOf } from '../../utils/request-words';
-import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
+import { useDecision } from '@/hooks/requests/request-queries';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useT } from '@/i18n/locale';
+import { useConnection } from '@/stores/connection.store';
+import { space, useColors } from '@/styles/theme';
+import { effectOf } from '@/utils/requests/request-words';
+import { PillButton } from '@/components/common/pill-button';
+import { QuietText } from '@/components/common/quiet-text';
 import { DecisionStatus } from './decision-status';
 
 /** The narrowest window that holds both buttons' longest words on one line, at the usual text size. */

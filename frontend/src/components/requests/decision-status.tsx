@@ -1,10 +1,10 @@
 import type { RequestState, RunnerRequest } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { describeDecision } from '../../utils/request-words';
-import { QuietText } from '../common/quiet-text';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { describeDecision } from '@/utils/requests/request-words';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface DecisionStatusProps {
   request: RunnerRequest;

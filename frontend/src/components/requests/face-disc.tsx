@@ -1,7 +1,7 @@
 import type { Box, Photo } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../styles/theme';
-import { PhotoImage } from '../common/photo-image';
+import { useColors } from '@/styles/theme';
+import { PhotoImage } from '@/components/common/photo-image';
 
 const SIZE = 52;
 /** How much of the disc the face fills. */

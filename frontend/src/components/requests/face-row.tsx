@@ -1,10 +1,10 @@
 import type { Face, Photo, PhotoFaces } from '@event-photo-sales/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { PillButton } from '@/components/common/pill-button';
+import { QuietText } from '@/components/common/quiet-text';
 import { FaceDisc } from './face-disc';
 
 interface FaceRowProps {

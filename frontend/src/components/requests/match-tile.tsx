@@ -1,8 +1,8 @@
 import type { FaceMatch } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
 import { PhotoCaption } from './photo-caption';
 import { RingedPhoto } from './ringed-photo';
 import { SquareTile } from './square-tile';

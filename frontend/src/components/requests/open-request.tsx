@@ -1,16 +1,16 @@
 import type { RunnerRequest } from '@event-photo-sales/contract';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useRequest } from '../../hooks/request-queries';
-import { useOpenPhoto } from '../../hooks/use-open-photo';
-import { useRequestWords } from '../../hooks/use-request-words';
-import { useT } from '../../i18n/locale';
-import { HEADING_MAX_SCALE, space } from '../../styles/theme';
-import { Card } from '../common/card';
-import { PillButton } from '../common/pill-button';
-import { QueryState } from '../common/query-state';
-import { QuietText } from '../common/quiet-text';
-import { Sheet } from '../common/sheet';
+import { useRequest } from '@/hooks/requests/request-queries';
+import { useOpenPhoto } from '@/hooks/use-open-photo';
+import { useRequestWords } from '@/hooks/requests/use-request-words';
+import { useT } from '@/i18n/locale';
+import { HEADING_MAX_SCALE, space } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { PillButton } from '@/components/common/pill-button';
+import { QueryState } from '@/components/common/query-state';
+import { QuietText } from '@/components/common/quiet-text';
+import { Sheet } from '@/components/common/sheet';
 import { RequestReview } from './request-review';
 
 interface OpenRequestProps {

@@ -1,6 +1,6 @@
 import type { Photo } from '@event-photo-sales/contract';
-import { useT } from '../../i18n/locale';
-import { QuietText } from '../common/quiet-text';
+import { useT } from '@/i18n/locale';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface PhotoCaptionProps {
   photo: Photo;

@@ -1,12 +1,12 @@
 import type { RunnerRequest } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useRequestWords } from '../../hooks/use-request-words';
-import { radius, space, useColors } from '../../styles/theme';
-import { ChoosableCard } from '../common/choosable-card';
-import { Icon } from '../common/icon';
-import { PhotoImage } from '../common/photo-image';
-import { QuietText } from '../common/quiet-text';
+import { useRequestWords } from '@/hooks/requests/use-request-words';
+import { radius, space, useColors } from '@/styles/theme';
+import { ChoosableCard } from '@/components/common/choosable-card';
+import { Icon } from '@/components/common/icon';
+import { PhotoImage } from '@/components/common/photo-image';
+import { QuietText } from '@/components/common/quiet-text';
 import { ClueChips } from './clue-chips';
 
 interface RequestRowProps {

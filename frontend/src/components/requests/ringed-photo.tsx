@@ -1,7 +1,7 @@
 import type { Box, Photo } from '@event-photo-sales/contract';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { radius, useColors } from '../../styles/theme';
-import { PhotoImage } from '../common/photo-image';
+import { radius, useColors } from '@/styles/theme';
+import { PhotoImage } from '@/components/common/photo-image';
 
 /** A ring stands clear of its face by this much of the face's size. */
 const MARGIN = 0.25;

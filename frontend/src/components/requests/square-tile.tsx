@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet } from 'react-native';
-import { radius, useColors } from '../../styles/theme';
+import { radius, useColors } from '@/styles/theme';
 
 interface SquareTileProps extends Omit<PressableProps, 'style'> {
   children: ReactNode;

@@ -1,9 +1,9 @@
 import type { SalesSlice, SalesSummary } from '@event-photo-sales/contract';
-import { useT } from '../../i18n/locale';
-import { paymentLabel } from '../../utils/order-labels';
-import { Card } from '../common/card';
-import { ShareList } from '../orders/share-list';
-import { Statement } from '../orders/statement';
+import { useT } from '@/i18n/locale';
+import { paymentLabel } from '@/utils/orders/order-labels';
+import { Card } from '@/components/common/card';
+import { ShareList } from '@/components/orders/share-list';
+import { Statement } from '@/components/orders/statement';
 
 interface BreakdownCardProps {
   summary: SalesSummary;

@@ -1,16 +1,16 @@
 import type { Day, SalesWeek } from '@event-photo-sales/contract';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
 import {
   figures,
   radius,
   space,
   TOUCH_TARGET,
   useColors,
-} from '../../styles/theme';
-import { QuietText } from '../common/quiet-text';
+} from '@/styles/theme';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface DayBarsProps {
   week: SalesWeek;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RadioButton } from 'react-native-paper';
-import { useEvents } from '../../hooks/event-queries';
-import { useEventDates } from '../../hooks/use-event-dates';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { PillButton } from '../common/pill-button';
-import { QueryState } from '../common/query-state';
-import { Sheet } from '../common/sheet';
+import { useEvents } from '@/hooks/events/event-queries';
+import { useEventDates } from '@/hooks/events/use-event-dates';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { PillButton } from '@/components/common/pill-button';
+import { QueryState } from '@/components/common/query-state';
+import { Sheet } from '@/components/common/sheet';
 
 interface EventPickerProps {
   /** Undefined for all events. */

@@ -2,14 +2,14 @@ import type { Day, MoneyItem } from '@event-photo-sales/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRefreshSales, useSalesOrders } from '../../hooks/sales-queries';
-import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { loadMore, MorePages } from '../common/more-pages';
-import { Notice } from '../common/notice';
-import { QueryState } from '../common/query-state';
-import { MoneyRow } from '../orders/money-row';
+import { useRefreshSales, useSalesOrders } from '@/hooks/sales/sales-queries';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { loadMore, MorePages } from '@/components/common/more-pages';
+import { Notice } from '@/components/common/notice';
+import { QueryState } from '@/components/common/query-state';
+import { MoneyRow } from '@/components/orders/money-row';
 
 /** How much of the header stays in sight above a chosen day's orders. */
 const HEADER_KEPT = 200;

@@ -1,12 +1,12 @@
 import type { MoneyItem, SalesSummary } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/use-format';
-import { useTwoPanes } from '../../hooks/use-two-panes';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { ChoiceChip } from '../common/choice-chip';
-import { OrderSheet } from '../orders/order-sheet';
+import { useFormat } from '@/hooks/use-format';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { ChoiceChip } from '@/components/common/choice-chip';
+import { OrderSheet } from '@/components/orders/order-sheet';
 import { BreakdownCard } from './breakdown-card';
 import { OrderList } from './order-list';
 import { SummaryCard } from './summary-card';

@@ -1,11 +1,11 @@
 import type { SalesSummary } from '@event-photo-sales/contract';
 import { Divider } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import { Card } from '../common/card';
-import { QuietText } from '../common/quiet-text';
-import { NetFigure } from '../events/net-figure';
-import { StatRow } from '../events/stat-row';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import { Card } from '@/components/common/card';
+import { QuietText } from '@/components/common/quiet-text';
+import { NetFigure } from '@/components/events/net-figure';
+import { StatRow } from '@/components/events/stat-row';
 
 interface SummaryCardProps {
   summary: SalesSummary;

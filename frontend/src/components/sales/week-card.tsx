@@ -1,14 +1,14 @@
 import type { Day, SalesWeek } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useSalesWeek } from '../../hooks/sales-queries';
-import { useEventDates } from '../../hooks/use-event-dates';
-import { useT } from '../../i18n/locale';
-import { TOUCH_TARGET } from '../../styles/theme';
-import { Card } from '../common/card';
-import { QueryState } from '../common/query-state';
-import { QuietText } from '../common/quiet-text';
-import { RoundButton } from '../common/round-button';
+import { useSalesWeek } from '@/hooks/sales/sales-queries';
+import { useEventDates } from '@/hooks/events/use-event-dates';
+import { useT } from '@/i18n/locale';
+import { TOUCH_TARGET } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { QueryState } from '@/components/common/query-state';
+import { QuietText } from '@/components/common/quiet-text';
+import { RoundButton } from '@/components/common/round-button';
 import { DayBars } from './day-bars';
 
 export interface WeekView {

@@ -10,14 +10,14 @@ import {
   type SpotDraft,
   useNewSpot,
   WHERE_I_AM,
-} from '../../hooks/use-new-spot';
-import { usePlanWords } from '../../hooks/use-plan-words';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { ModalView } from '../common/modal-view';
-import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
-import { useToastHeadroom } from '../common/toast';
+} from '@/hooks/scouting/use-new-spot';
+import { usePlanWords } from '@/hooks/scouting/use-plan-words';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { ModalView } from '@/components/common/modal-view';
+import { PillButton } from '@/components/common/pill-button';
+import { QuietText } from '@/components/common/quiet-text';
+import { useToastHeadroom } from '@/components/common/toast';
 import { ChoiceRow } from './choice-row';
 import { FormField } from './form-field';
 

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { space } from '../../styles/theme';
-import { ChoiceChip } from '../common/choice-chip';
-import { QuietText } from '../common/quiet-text';
+import { space } from '@/styles/theme';
+import { ChoiceChip } from '@/components/common/choice-chip';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface ChoiceRowProps {
   label: string;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
-import { INPUT_HEIGHT } from '../../styles/theme';
+import { INPUT_HEIGHT } from '@/styles/theme';
 
 interface FormFieldProps extends TextInputProps {
   label: string;

@@ -1,12 +1,12 @@
 import type { Day, Leg, Plan } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { usePlanWords } from '../../hooks/use-plan-words';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
-import { QuietText } from '../common/quiet-text';
+import { useFormat } from '@/hooks/use-format';
+import { usePlanWords } from '@/hooks/scouting/use-plan-words';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
+import { QuietText } from '@/components/common/quiet-text';
 
 interface LegNoteProps {
   plan: Plan;

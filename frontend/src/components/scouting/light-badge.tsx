@@ -1,9 +1,9 @@
 import type { Light } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
 
 const LOOKS = {
   golden: ['weather-sunset', 'warningContainer', 'onWarningContainer'],

@@ -1,10 +1,10 @@
 import type { Day, Pass, Plan } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { usePlanWords } from '../../hooks/use-plan-words';
-import { useT } from '../../i18n/locale';
-import { figures, space } from '../../styles/theme';
-import { QuietText } from '../common/quiet-text';
+import { usePlanWords } from '@/hooks/scouting/use-plan-words';
+import { useT } from '@/i18n/locale';
+import { figures, space } from '@/styles/theme';
+import { QuietText } from '@/components/common/quiet-text';
 import { LightBadge } from './light-badge';
 
 interface PassListProps {

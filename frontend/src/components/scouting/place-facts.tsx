@@ -9,15 +9,15 @@ import {
 } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { usePlanWords } from '../../hooks/use-plan-words';
-import { useT } from '../../i18n/locale';
-import { openLink } from '../../services/open-link';
-import { showFailure } from '../../stores/toast.store';
-import { radius, space, useColors } from '../../styles/theme';
-import { directionLinks } from '../../utils/directions';
-import { PhotoImage } from '../common/photo-image';
-import { PillButton } from '../common/pill-button';
-import { QuietText } from '../common/quiet-text';
+import { usePlanWords } from '@/hooks/scouting/use-plan-words';
+import { useT } from '@/i18n/locale';
+import { openLink } from '@/services/open-link';
+import { showFailure } from '@/stores/toast.store';
+import { radius, space, useColors } from '@/styles/theme';
+import { directionLinks } from '@/utils/scouting/directions';
+import { PhotoImage } from '@/components/common/photo-image';
+import { PillButton } from '@/components/common/pill-button';
+import { QuietText } from '@/components/common/quiet-text';
 import { LightBadge } from './light-badge';
 import { PassList } from './pass-list';
 

@@ -1,11 +1,11 @@
 import { isTimeZone, type Plan } from '@event-photo-sales/contract';
 import type { ReactNode } from 'react';
-import { useEvent } from '../../hooks/event-queries';
-import { usePlan } from '../../hooks/scouting-queries';
-import { useT } from '../../i18n/locale';
-import { useLocalDay } from '../../stores/local-day.store';
-import { QueryState } from '../common/query-state';
-import { Screen } from '../common/screen';
+import { useEvent } from '@/hooks/events/event-queries';
+import { usePlan } from '@/hooks/scouting/scouting-queries';
+import { useT } from '@/i18n/locale';
+import { useLocalDay } from '@/stores/local-day.store';
+import { QueryState } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
 
 interface PlanScreenProps {
   eventId: string;

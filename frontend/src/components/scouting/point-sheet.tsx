@@ -4,10 +4,10 @@ import {
   passesOn,
   type Plan,
 } from '@event-photo-sales/contract';
-import { usePlanWords } from '../../hooks/use-plan-words';
-import { useT } from '../../i18n/locale';
-import { PillButton } from '../common/pill-button';
-import { Sheet } from '../common/sheet';
+import { usePlanWords } from '@/hooks/scouting/use-plan-words';
+import { useT } from '@/i18n/locale';
+import { PillButton } from '@/components/common/pill-button';
+import { Sheet } from '@/components/common/sheet';
 import { PlaceFacts } from './place-facts';
 
 interface PointSheetProps {

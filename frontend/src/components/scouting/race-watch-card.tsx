@@ -8,15 +8,15 @@ import {
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { usePlanWords } from '../../hooks/use-plan-words';
-import type { RaceWatch } from '../../hooks/use-race-watch';
-import { useT } from '../../i18n/locale';
-import { figures, space, TOUCH_TARGET, useColors } from '../../styles/theme';
-import { Card } from '../common/card';
-import { ChoiceChip } from '../common/choice-chip';
-import { QuietText } from '../common/quiet-text';
-import { RoundButton } from '../common/round-button';
+import { useFormat } from '@/hooks/use-format';
+import { usePlanWords } from '@/hooks/scouting/use-plan-words';
+import type { RaceWatch } from '@/hooks/scouting/use-race-watch';
+import { useT } from '@/i18n/locale';
+import { figures, space, TOUCH_TARGET, useColors } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { ChoiceChip } from '@/components/common/choice-chip';
+import { QuietText } from '@/components/common/quiet-text';
+import { RoundButton } from '@/components/common/round-button';
 import { LightBadge } from './light-badge';
 
 const STEP_MS = 15 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import type { Plan, Spot } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { space, useColors } from '../../styles/theme';
-import { Card } from '../common/card';
+import { space, useColors } from '@/styles/theme';
+import { Card } from '@/components/common/card';
 import { LegNote } from './leg-note';
 import { SpotSummary } from './spot-summary';
 import { StopDot } from './stop-dot';

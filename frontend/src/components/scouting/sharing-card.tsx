@@ -3,22 +3,22 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useDemoRefusal, useUserId } from '../../hooks/scouting-queries';
-import { useMinute } from '../../hooks/use-minute';
-import type { Teammate } from '../../hooks/use-teammates';
-import { useT } from '../../i18n/locale';
+import { useDemoRefusal, useUserId } from '@/hooks/scouting/scouting-queries';
+import { useMinute } from '@/hooks/use-minute';
+import type { Teammate } from '@/hooks/scouting/use-teammates';
+import { useT } from '@/i18n/locale';
 import {
   allowBackground,
   startSharing,
   stopSharing,
-} from '../../services/scouting/location-sharing';
-import { useSharing } from '../../stores/scouting.store';
-import { space, useColors } from '../../styles/theme';
-import { Card } from '../common/card';
-import { ConfirmDialog } from '../common/confirm-dialog';
-import { Icon } from '../common/icon';
-import { QuietText } from '../common/quiet-text';
-import { SwitchRow } from '../common/switch-row';
+} from '@/services/scouting/location-sharing';
+import { useSharing } from '@/stores/scouting/scouting.store';
+import { space, useColors } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { ConfirmDialog } from '@/components/common/confirm-dialog';
+import { Icon } from '@/components/common/icon';
+import { QuietText } from '@/components/common/quiet-text';
+import { SwitchRow } from '@/components/common/switch-row';
 
 interface SharingCardProps {
   plan: Plan;

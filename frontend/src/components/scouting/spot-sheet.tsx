@@ -5,13 +5,13 @@ import {
   type Spot,
 } from '@event-photo-sales/contract';
 import { useState } from 'react';
-import { useEditPlan } from '../../hooks/scouting-queries';
-import { usePlanWords } from '../../hooks/use-plan-words';
-import { useT } from '../../i18n/locale';
-import { useColors } from '../../styles/theme';
-import { ConfirmDialog } from '../common/confirm-dialog';
-import { PillButton } from '../common/pill-button';
-import { Sheet } from '../common/sheet';
+import { useEditPlan } from '@/hooks/scouting/scouting-queries';
+import { usePlanWords } from '@/hooks/scouting/use-plan-words';
+import { useT } from '@/i18n/locale';
+import { useColors } from '@/styles/theme';
+import { ConfirmDialog } from '@/components/common/confirm-dialog';
+import { PillButton } from '@/components/common/pill-button';
+import { Sheet } from '@/components/common/sheet';
 import { ChoiceRow } from './choice-row';
 import { PlaceFacts } from './place-facts';
 

@@ -2,9 +2,9 @@ import type { Plan, Spot } from '@event-photo-sales/contract';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { space, TOUCH_TARGET, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
-import { QuietText } from '../common/quiet-text';
+import { space, TOUCH_TARGET, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
+import { QuietText } from '@/components/common/quiet-text';
 import { PassList } from './pass-list';
 
 interface SpotSummaryProps {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { radius, useColors } from '../../styles/theme';
+import { radius, useColors } from '@/styles/theme';
 
 const DOT_SIZE = 32;
 

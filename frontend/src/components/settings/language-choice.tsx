@@ -1,9 +1,9 @@
 import { type Locale, LOCALES } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { useLocale, useT } from '../../i18n/locale';
-import { usePreferences } from '../../stores/preferences.store';
-import { space } from '../../styles/theme';
-import { ChoiceChip } from '../common/choice-chip';
+import { useLocale, useT } from '@/i18n/locale';
+import { usePreferences } from '@/stores/preferences.store';
+import { space } from '@/styles/theme';
+import { ChoiceChip } from '@/components/common/choice-chip';
 
 interface LanguageChoiceProps {
   /** Also offers to follow the device. */

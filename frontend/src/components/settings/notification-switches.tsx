@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { HelperText } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { askToNotify } from '../../services/live/notification-permission';
+import { useT } from '@/i18n/locale';
+import { askToNotify } from '@/services/live/notification-permission';
 import {
   type NotificationPrefs,
   usePreferences,
-} from '../../stores/preferences.store';
-import { SwitchRow } from '../common/switch-row';
+} from '@/stores/preferences.store';
+import { SwitchRow } from '@/components/common/switch-row';
 
 type AlertType = keyof NotificationPrefs;
 const TYPES: AlertType[] = ['sale', 'request', 'bravo', 'online'];

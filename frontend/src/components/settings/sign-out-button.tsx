@@ -1,12 +1,15 @@
 import { useState } from 'react';
-import { useT } from '../../i18n/locale';
-import { signOut } from '../../services/auth-service';
-import { findUnsentWork, type UnsentWork } from '../../services/unsent-work';
-import { useIsDemo } from '../../stores/session.store';
-import { useColors } from '../../styles/theme';
-import { describeUnsent } from '../../utils/describe-unsent';
-import { ConfirmDialog } from '../common/confirm-dialog';
-import { PillButton } from '../common/pill-button';
+import { useT } from '@/i18n/locale';
+import { signOut } from '@/services/sign-in/auth-service';
+import {
+  findUnsentWork,
+  type UnsentWork,
+} from '@/services/sign-in/unsent-work';
+import { useIsDemo } from '@/stores/session.store';
+import { useColors } from '@/styles/theme';
+import { describeUnsent } from '@/utils/sign-in/describe-unsent';
+import { ConfirmDialog } from '@/components/common/confirm-dialog';
+import { PillButton } from '@/components/common/pill-button';
 
 /** Says what would be lost and asks, except in the demo, which has nothing to lose. */
 export function SignOutButton() {

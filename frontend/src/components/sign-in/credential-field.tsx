@@ -2,9 +2,9 @@ import { CREDENTIAL_LENGTH } from '@event-photo-sales/contract';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import type { MessageKey } from '../../i18n/translate';
-import { INPUT_HEIGHT, radius, useColors } from '../../styles/theme';
+import { useT } from '@/i18n/locale';
+import type { MessageKey } from '@/i18n/translate';
+import { INPUT_HEIGHT, radius, useColors } from '@/styles/theme';
 
 export type TypedCredentials = Record<keyof typeof CREDENTIAL_LENGTH, string>;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { type ButtonProps, Text } from 'react-native-paper';
-import { fontSize, INPUT_HEIGHT, space, useColors } from '../../styles/theme';
-import { PillButton } from '../common/pill-button';
+import { fontSize, INPUT_HEIGHT, space, useColors } from '@/styles/theme';
+import { PillButton } from '@/components/common/pill-button';
 
 interface EntryButtonProps extends ButtonProps {
   hint: string;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useT } from '../../i18n/locale';
-import { describeFailure, toFailure } from '../../services/failure';
+import { useT } from '@/i18n/locale';
+import { describeFailure, toFailure } from '@/services/failure';
 import { FormMessage } from './form-message';
 
 /** The wait counts down in steps, so that a screen reader is not told every second. */

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon, type IconName } from '../common/icon';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
 
 interface FormMessageProps {
   text: string;

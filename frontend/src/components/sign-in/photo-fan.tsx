@@ -8,9 +8,9 @@ import Animated, {
   withDelay,
   withSpring,
 } from 'react-native-reanimated';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon, type IconName } from '../common/icon';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
 
 const SPRING = { damping: 15, stiffness: 110, mass: 1 };
 /** Below this size the tags would hide the runners. */
@@ -19,21 +19,21 @@ const LEAST_TAGGED_SIZE = 120;
 /** Places are in sizes of the middle print, from its centre. */
 const PRINTS = [
   {
-    source: require('../../../assets/sign-in/left.jpg'),
+    source: require('@assets/sign-in/left.jpg'),
     x: -0.64,
     y: 0.1,
     turn: -10,
     scale: 0.8,
   },
   {
-    source: require('../../../assets/sign-in/right.jpg'),
+    source: require('@assets/sign-in/right.jpg'),
     x: 0.64,
     y: 0.1,
     turn: 10,
     scale: 0.8,
   },
   {
-    source: require('../../../assets/sign-in/middle.jpg'),
+    source: require('@assets/sign-in/middle.jpg'),
     x: 0,
     y: 0,
     turn: 0,

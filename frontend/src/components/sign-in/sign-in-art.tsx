@@ -4,7 +4,7 @@ import { StyleSheet, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { type AppTheme, radius } from '../../styles/theme';
+import { type AppTheme, radius } from '@/styles/theme';
 import { PhotoFan } from './photo-fan';
 
 const PRINT_SIZE = { least: 70, most: 320 };

@@ -4,8 +4,8 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import { useOneShot } from '../../hooks/use-one-shot';
-import { Icon } from '../common/icon';
+import { useOneShot } from '@/hooks/today/use-one-shot';
+import { Icon } from '@/components/common/icon';
 
 const DEGREES = [-170, -140, -110, -75, -45, -15];
 const HAND = 14;

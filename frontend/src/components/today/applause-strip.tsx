@@ -7,16 +7,16 @@ import {
   View,
 } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useOpenPhoto } from '../../hooks/use-open-photo';
-import { useTwoPanes } from '../../hooks/use-two-panes';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Bone } from '../common/bone';
-import { Icon } from '../common/icon';
-import { PhotoImage } from '../common/photo-image';
-import { QuietText } from '../common/quiet-text';
-import { SectionTitle } from '../common/section-title';
+import { useFormat } from '@/hooks/use-format';
+import { useOpenPhoto } from '@/hooks/use-open-photo';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Bone } from '@/components/common/bone';
+import { Icon } from '@/components/common/icon';
+import { PhotoImage } from '@/components/common/photo-image';
+import { QuietText } from '@/components/common/quiet-text';
+import { SectionTitle } from '@/components/common/section-title';
 
 const TILE = 96;
 const GAP_PERCENT = 2;

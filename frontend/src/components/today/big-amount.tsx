@@ -1,7 +1,7 @@
 import { StyleSheet, type TextProps, useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useTwoPanes } from '../../hooks/use-two-panes';
-import { figures, fontSize, space, useColors } from '../../styles/theme';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { figures, fontSize, space, useColors } from '@/styles/theme';
 
 export const AMOUNT_HEIGHT = 56;
 /** The line above the amount. */

@@ -1,12 +1,12 @@
 import type { BravoItem } from '@event-photo-sales/contract';
-import { useFormat } from '../../hooks/use-format';
-import { useOpenPhoto } from '../../hooks/use-open-photo';
-import { useT } from '../../i18n/locale';
-import { useLocalDay } from '../../stores/local-day.store';
-import { useColors } from '../../styles/theme';
-import { FeedRow } from '../orders/feed-row';
-import { PhotoStack } from '../orders/photo-stack';
-import { RowBadge } from '../orders/row-badge';
+import { useFormat } from '@/hooks/use-format';
+import { useOpenPhoto } from '@/hooks/use-open-photo';
+import { useT } from '@/i18n/locale';
+import { useLocalDay } from '@/stores/local-day.store';
+import { useColors } from '@/styles/theme';
+import { FeedRow } from '@/components/orders/feed-row';
+import { PhotoStack } from '@/components/orders/photo-stack';
+import { RowBadge } from '@/components/orders/row-badge';
 import { ApplauseBurst } from './applause-burst';
 
 interface BravoRowProps {

@@ -1,10 +1,10 @@
 import type { TodayView } from '@event-photo-sales/contract';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import { netLabel } from '../../utils/day-words';
-import { Sheet } from '../common/sheet';
-import { ShareList } from '../orders/share-list';
-import { Statement, StatementLine } from '../orders/statement';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import { netLabel } from '@/utils/today/day-words';
+import { Sheet } from '@/components/common/sheet';
+import { ShareList } from '@/components/orders/share-list';
+import { Statement, StatementLine } from '@/components/orders/statement';
 
 interface BreakdownSheetProps {
   day: TodayView;

@@ -2,17 +2,17 @@ import { addDays, type Day } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
 import {
   HEADING_MAX_SCALE,
   space,
   TOUCH_TARGET,
   useColors,
-} from '../../styles/theme';
-import { QuietText } from '../common/quiet-text';
-import { RoundButton } from '../common/round-button';
-import { Sheet } from '../common/sheet';
+} from '@/styles/theme';
+import { QuietText } from '@/components/common/quiet-text';
+import { RoundButton } from '@/components/common/round-button';
+import { Sheet } from '@/components/common/sheet';
 
 const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
 

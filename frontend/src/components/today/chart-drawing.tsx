@@ -10,8 +10,8 @@ import Svg, {
   Stop,
   Text,
 } from 'react-native-svg';
-import { type AppTheme, fontSize } from '../../styles/theme';
-import { type DayCurve, plotDay } from '../../utils/day-curve';
+import { type AppTheme, fontSize } from '@/styles/theme';
+import { type DayCurve, plotDay } from '@/utils/today/day-curve';
 
 /** The marker may stand over the plot's sides by this much. */
 const BLEED = 12;

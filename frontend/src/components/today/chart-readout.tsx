@@ -1,10 +1,10 @@
 import { type Minor, toMoney } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useT } from '../../i18n/locale';
-import { figures, useColors } from '../../styles/theme';
-import { type DayCurve, gainAt } from '../../utils/day-curve';
+import { useFormat } from '@/hooks/use-format';
+import { useT } from '@/i18n/locale';
+import { figures, useColors } from '@/styles/theme';
+import { type DayCurve, gainAt } from '@/utils/today/day-curve';
 import { BigAmount, LABEL_HEIGHT } from './big-amount';
 
 interface ChartReadoutProps {

@@ -1,18 +1,18 @@
 import { addDays, type Day } from '@event-photo-sales/contract';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/use-format';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useT } from '../../i18n/locale';
+import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useT } from '@/i18n/locale';
 import {
   HEADING_MAX_SCALE,
   space,
   TOUCH_TARGET,
   useColors,
-} from '../../styles/theme';
-import { Icon } from '../common/icon';
-import { QuietText } from '../common/quiet-text';
-import { RoundButton } from '../common/round-button';
+} from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
+import { QuietText } from '@/components/common/quiet-text';
+import { RoundButton } from '@/components/common/round-button';
 import { CalendarSheet } from './calendar-sheet';
 
 interface DayBarProps {

@@ -1,12 +1,12 @@
 import type { FeedFilter } from '@event-photo-sales/contract';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import type { DayFeedQuery } from '../../hooks/today-queries';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { Notice } from '../common/notice';
-import { FailureNotice } from '../common/query-state';
-import { FeedRowSkeleton } from '../orders/feed-row';
+import type { DayFeedQuery } from '@/hooks/today/today-queries';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { Notice } from '@/components/common/notice';
+import { FailureNotice } from '@/components/common/query-state';
+import { FeedRowSkeleton } from '@/components/orders/feed-row';
 
 const SKELETON_ROWS = 8;
 

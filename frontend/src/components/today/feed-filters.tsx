@@ -1,9 +1,9 @@
 import { FEED_FILTERS, type FeedFilter } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '../../i18n/locale';
-import { space } from '../../styles/theme';
-import { ChoiceChip } from '../common/choice-chip';
-import { SectionTitle } from '../common/section-title';
+import { useT } from '@/i18n/locale';
+import { space } from '@/styles/theme';
+import { ChoiceChip } from '@/components/common/choice-chip';
+import { SectionTitle } from '@/components/common/section-title';
 
 interface FeedFiltersProps {
   filter: FeedFilter;

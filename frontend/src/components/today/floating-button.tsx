@@ -6,8 +6,8 @@ import {
   space,
   TOUCH_TARGET,
   useColors,
-} from '../../styles/theme';
-import { Icon, type IconName } from '../common/icon';
+} from '@/styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
 
 /** Left under a list, so that its end can scroll clear of the button. */
 export const FLOATING_ROOM = 70;

@@ -1,11 +1,11 @@
 import type { TodayView } from '@event-photo-sales/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Arrivals } from '../../hooks/use-arrivals';
-import { useTwoPanes } from '../../hooks/use-two-panes';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Bone } from '../common/bone';
+import type { Arrivals } from '@/hooks/today/use-arrivals';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Bone } from '@/components/common/bone';
 import { DayChart } from './day-chart';
 import { HeroCounts } from './hero-counts';
 import { HeroSummary, HeroSummarySkeleton } from './hero-summary';

@@ -1,17 +1,11 @@
 import type { TodayView } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../hooks/use-format';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useT } from '../../i18n/locale';
-import {
-  figures,
-  fontSize,
-  radius,
-  space,
-  useColors,
-} from '../../styles/theme';
-import { TextBone } from '../common/bone';
+import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useT } from '@/i18n/locale';
+import { figures, fontSize, radius, space, useColors } from '@/styles/theme';
+import { TextBone } from '@/components/common/bone';
 import { ApplauseBurst } from './applause-burst';
 
 const COUNTS = [

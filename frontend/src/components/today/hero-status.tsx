@@ -2,13 +2,13 @@ import type { MoneyItem, TodayView } from '@event-photo-sales/contract';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useFormat } from '../../hooks/use-format';
-import { useIsLive } from '../../hooks/use-is-live';
-import { useLargeText } from '../../hooks/use-large-text';
-import { useOneShot } from '../../hooks/use-one-shot';
-import { useT } from '../../i18n/locale';
-import { radius, space, useColors } from '../../styles/theme';
-import { Icon } from '../common/icon';
+import { useFormat } from '@/hooks/use-format';
+import { useIsLive } from '@/hooks/live/use-is-live';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useOneShot } from '@/hooks/today/use-one-shot';
+import { useT } from '@/i18n/locale';
+import { radius, space, useColors } from '@/styles/theme';
+import { Icon } from '@/components/common/icon';
 
 function Landed({ amount }: { amount: string }) {
   const colors = useColors();

@@ -1,6 +1,6 @@
 import { type Money, toMinor, toMoney } from '@event-photo-sales/contract';
-import { useCountUp } from '../../hooks/use-count-up';
-import { useFormat } from '../../hooks/use-format';
+import { useCountUp } from '@/hooks/today/use-count-up';
+import { useFormat } from '@/hooks/use-format';
 import { BigAmount } from './big-amount';
 
 interface NetTotalProps {

@@ -1,5 +1,5 @@
-import type { MessageKey, Translate } from '../../i18n/translate';
-import { upload } from '../../i18n/messages/upload';
+import type { MessageKey, Translate } from '@/i18n/translate';
+import { upload } from '@/i18n/messages/upload';
 import {
   type Choices,
   isInDoubt,
@@ -8,7 +8,7 @@ import {
   needsAnalysis,
   type Prepared,
   type UploadItem,
-} from '../../services/upload/upload-item';
+} from '@/services/upload/upload-item';
 
 export type Status = keyof typeof upload.en.status;
 

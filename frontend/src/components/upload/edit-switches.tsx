@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useT } from '../../i18n/locale';
-import { ALL_OFF, type Switches } from '../../services/upload/upload-item';
-import type { UploadQueue } from '../../services/upload/upload-queue';
-import { useConnection } from '../../stores/connection.store';
-import { useIsDemo } from '../../stores/session.store';
-import { showToast } from '../../stores/toast.store';
-import { space } from '../../styles/theme';
-import { Card } from '../common/card';
-import { QuietText } from '../common/quiet-text';
-import { SwitchRow } from '../common/switch-row';
+import { useT } from '@/i18n/locale';
+import { ALL_OFF, type Switches } from '@/services/upload/upload-item';
+import type { UploadQueue } from '@/services/upload/upload-queue';
+import { useConnection } from '@/stores/connection.store';
+import { useIsDemo } from '@/stores/session.store';
+import { showToast } from '@/stores/toast.store';
+import { space } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { QuietText } from '@/components/common/quiet-text';
+import { SwitchRow } from '@/components/common/switch-row';
 
 const NAMES = Object.keys(ALL_OFF) as (keyof Switches)[];
 

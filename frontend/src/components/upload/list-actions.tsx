@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '../../i18n/locale';
+import { useT } from '@/i18n/locale';
 import {
   isFinished,
   isOnItsWay,
   type UploadItem,
-} from '../../services/upload/upload-item';
-import { space } from '../../styles/theme';
-import { ConfirmDialog } from '../common/confirm-dialog';
-import { PillButton } from '../common/pill-button';
+} from '@/services/upload/upload-item';
+import { space } from '@/styles/theme';
+import { ConfirmDialog } from '@/components/common/confirm-dialog';
+import { PillButton } from '@/components/common/pill-button';
 
 interface ListActionsProps {
   items: UploadItem[];

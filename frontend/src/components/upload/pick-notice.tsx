@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useT } from '../../i18n/locale';
-import { space, useColors } from '../../styles/theme';
-import { Card } from '../common/card';
-import { Icon } from '../common/icon';
-import { PillButton } from '../common/pill-button';
-import { RoundButton } from '../common/round-button';
+import { useT } from '@/i18n/locale';
+import { space, useColors } from '@/styles/theme';
+import { Card } from '@/components/common/card';
+import { Icon } from '@/components/common/icon';
+import { PillButton } from '@/components/common/pill-button';
+import { RoundButton } from '@/components/common/round-button';
 
 interface PickNoticeProps {
   words: string;

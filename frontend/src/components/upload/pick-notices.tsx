@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
-import { useT } from '../../i18n/locale';
-import type { Translate } from '../../i18n/translate';
-import { describeCut } from '../../services/upload/describe-cut';
-import type { Shortfall } from '../../services/upload/device/device.types';
-import type { Intake } from '../../services/upload/upload-item';
-import type { UploadQueue } from '../../services/upload/upload-queue';
+import { useT } from '@/i18n/locale';
+import type { Translate } from '@/i18n/translate';
+import { describeCut } from '@/services/upload/describe-cut';
+import type { Shortfall } from '@/services/upload/device/device.types';
+import type { Intake } from '@/services/upload/upload-item';
+import type { UploadQueue } from '@/services/upload/upload-queue';
 import { PickNotice } from './pick-notice';
 
 const MOST_NAMES = 5;

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { useT } from '../../i18n/locale';
-import type { Prepared } from '../../services/upload/upload-item';
-import { Sheet } from '../common/sheet';
+import { useT } from '@/i18n/locale';
+import type { Prepared } from '@/services/upload/upload-item';
+import { Sheet } from '@/components/common/sheet';
 import { describePrepared } from './describe-item';
 import { ShelfImage } from './shelf-image';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { type ButtonProps, Text } from 'react-native-paper';
-import { useAwakeWhile } from '../../hooks/use-awake-while';
-import { useT } from '../../i18n/locale';
+import { useAwakeWhile } from '@/hooks/upload/use-awake-while';
+import { useT } from '@/i18n/locale';
 import {
   type Choices,
   type Intake,
@@ -10,18 +10,18 @@ import {
   isSetAside,
   photosLeftIn,
   type UploadItem,
-} from '../../services/upload/upload-item';
-import type { UploadQueue } from '../../services/upload/upload-queue';
-import { useIsDemo } from '../../stores/session.store';
-import { showToast } from '../../stores/toast.store';
+} from '@/services/upload/upload-item';
+import type { UploadQueue } from '@/services/upload/upload-queue';
+import { useIsDemo } from '@/stores/session.store';
+import { showToast } from '@/stores/toast.store';
 import {
   HEADING_MAX_SCALE,
   space,
   TOUCH_TARGET,
   useColors,
-} from '../../styles/theme';
-import { PillButton } from '../common/pill-button';
-import { Meter } from '../events/meter';
+} from '@/styles/theme';
+import { PillButton } from '@/components/common/pill-button';
+import { Meter } from '@/components/events/meter';
 
 interface SendBarProps {
   queue: UploadQueue;

@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useShelfUri } from '../../hooks/upload-queries';
+import { useShelfUri } from '@/hooks/upload/upload-queries';
 
 interface ShelfImageProps extends Omit<ImageProps, 'source'> {
   file: string;

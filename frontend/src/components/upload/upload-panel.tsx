@@ -1,22 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useUploadState } from '../../hooks/upload-queries';
-import { useOpenPhoto } from '../../hooks/use-open-photo';
-import { useTwoPanes } from '../../hooks/use-two-panes';
-import { useT } from '../../i18n/locale';
-import { pickPhotos } from '../../services/upload/device/pick-photos';
+import { useUploadState } from '@/hooks/upload/upload-queries';
+import { useOpenPhoto } from '@/hooks/use-open-photo';
+import { useTwoPanes } from '@/hooks/use-two-panes';
+import { useT } from '@/i18n/locale';
+import { pickPhotos } from '@/services/upload/device/pick-photos';
 import {
   isFinished,
   isReady,
   type UploadItem,
-} from '../../services/upload/upload-item';
-import type { UploadQueue } from '../../services/upload/upload-queue';
-import { useConnection } from '../../stores/connection.store';
-import { space } from '../../styles/theme';
-import { Notice } from '../common/notice';
-import { Loading } from '../common/query-state';
-import { ToastRoom } from '../common/toast-room';
+} from '@/services/upload/upload-item';
+import type { UploadQueue } from '@/services/upload/upload-queue';
+import { useConnection } from '@/stores/connection.store';
+import { space } from '@/styles/theme';
+import { Notice } from '@/components/common/notice';
+import { Loading } from '@/components/common/query-state';
+import { ToastRoom } from '@/components/common/toast-room';
 import { statusOf } from './describe-item';
 import { EditSwitches } from './edit-switches';
 import { ListActions } from './list-actions';

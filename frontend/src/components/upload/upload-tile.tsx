@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import type { UploadItem } from '../../services/upload/upload-item';
-import { radius, useColors } from '../../styles/theme';
-import { Icon, type IconName } from '../common/icon';
-import { PhotoImage } from '../common/photo-image';
+import type { UploadItem } from '@/services/upload/upload-item';
+import { radius, useColors } from '@/styles/theme';
+import { Icon, type IconName } from '@/components/common/icon';
+import { PhotoImage } from '@/components/common/photo-image';
 import { ShelfImage } from './shelf-image';
 
 interface UploadTileProps {

@@ -1,4 +1,4 @@
-import { defineMessages } from '../define-messages';
+import { defineMessages } from '@/i18n/define-messages';
 import { scoutingInFrench } from './scouting.fr';
 
 export const scouting = defineMessages(

@@ -1,4 +1,4 @@
-import { defineMessages } from '../define-messages';
+import { defineMessages } from '@/i18n/define-messages';
 
 // Each in its own tongue, so that it can be found from the other.
 const languageNames = { en: 'English', fr: 'Français' };

@@ -1,4 +1,4 @@
-import { accountStorage, onAccountChange } from '../account-storage';
+import { accountStorage, onAccountChange } from '@/services/account-storage';
 
 const KEY = 'alert-mark/1';
 

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { navigationRef } from '../../navigation/routes';
+import { navigationRef } from '@/navigation/routes';
 import type { AlertTarget } from './describe-alert';
 import { onAlertTap } from './notifier';
 

@@ -1,11 +1,11 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import { usePreferences } from '../../stores/preferences.store';
+import { usePreferences } from '@/stores/preferences.store';
 import {
   onSessionEnd,
   restoreSession,
   useSession,
-} from '../../stores/session.store';
+} from '@/stores/session.store';
 import { claimAlert, loadMark, saveMark, setMark } from './alert-mark';
 import { describeSummary } from './describe-alert';
 import { isToday } from './is-today';

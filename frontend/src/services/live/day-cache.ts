@@ -12,8 +12,8 @@ import {
   type QueryClient,
   queryOptions,
 } from '@tanstack/react-query';
-import { useLocalDay } from '../../stores/local-day.store';
-import { fetchDay } from '../today-service';
+import { useLocalDay } from '@/stores/local-day.store';
+import { fetchDay } from '@/services/today/today-service';
 import { withOvertaken } from './live-batches';
 
 /** Keeps the stored day small, however long the app stays open. */

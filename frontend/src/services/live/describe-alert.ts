@@ -1,8 +1,8 @@
 import { sum, toMinor, toMoney } from '@event-photo-sales/contract';
-import { currentLocale } from '../../i18n/locale';
-import { say } from '../../i18n/say';
-import type { StackRoutes } from '../../navigation/routes';
-import { formatMoney } from '../../utils/format';
+import { currentLocale } from '@/i18n/locale';
+import { say } from '@/i18n/say';
+import type { StackRoutes } from '@/navigation/routes';
+import { formatMoney } from '@/utils/format';
 import type { AlertEvent, AlertType } from './push-channel';
 
 /** Where a tap leads. */

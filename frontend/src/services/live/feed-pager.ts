@@ -7,7 +7,7 @@ import {
   type TodayView,
 } from '@event-photo-sales/contract';
 import { createStore } from 'zustand';
-import { fetchFeedPage } from '../today-service';
+import { fetchFeedPage } from '@/services/today/today-service';
 import { withOvertaken } from './live-batches';
 
 interface Pages {

@@ -1,5 +1,5 @@
 import { dayOf, type LiveEvent } from '@event-photo-sales/contract';
-import { useLocalDay } from '../../stores/local-day.store';
+import { useLocalDay } from '@/stores/local-day.store';
 
 /** By the clock itself: in the background the store's day may not have turned. */
 export function isToday({ data }: LiveEvent): boolean {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@event-photo-sales/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
-import { usePreferences } from '../../stores/preferences.store';
+import { usePreferences } from '@/stores/preferences.store';
 import { claimAlert, saveMark, setMark } from './alert-mark';
 import { describeBurst } from './describe-alert';
 import { gather, type Gatherer } from './gather';

@@ -1,6 +1,6 @@
 import { type LiveEvent, MINUTE_MS } from '@event-photo-sales/contract';
 import type { QueryClient } from '@tanstack/react-query';
-import { useLive } from '../../stores/live.store';
+import { useLive } from '@/stores/live/live.store';
 import { applyToCache, confirmToday, passTime } from './day-cache';
 import { gather } from './gather';
 import { isToday } from './is-today';

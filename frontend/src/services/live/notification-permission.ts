@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { say } from '../../i18n/say';
+import { say } from '@/i18n/say';
 
 export const ALERT_CHANNEL = 'race-day';
 

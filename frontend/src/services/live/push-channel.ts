@@ -1,5 +1,5 @@
 import type { LiveEvent, LiveSignal } from '@event-photo-sales/contract';
-import type { NotificationPrefs } from '../../stores/preferences.store';
+import type { NotificationPrefs } from '@/stores/preferences.store';
 
 /** `lost` says when the channel was last heard; it tries again by itself. */
 export type Push = LiveEvent | LiveSignal | { type: 'lost'; heardAt: number };

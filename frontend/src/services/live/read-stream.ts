@@ -5,9 +5,9 @@ import {
 } from '@event-photo-sales/contract';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
-import { endSession, useSession } from '../../stores/session.store';
-import { apiUrl } from '../api-address';
-import { failureOfReply } from '../failure';
+import { endSession, useSession } from '@/stores/session.store';
+import { apiUrl } from '@/services/api-address';
+import { failureOfReply } from '@/services/failure';
 
 const SILENCE_MS = 2.5 * HEARTBEAT_MS;
 

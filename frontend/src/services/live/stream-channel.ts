@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
-import { setOnline, useConnection } from '../../stores/connection.store';
-import { http } from '../http';
+import { setOnline, useConnection } from '@/stores/connection.store';
+import { http } from '@/services/http';
 import { channelOver, type Push, type PushChannel } from './push-channel';
 import { readStream } from './read-stream';
 

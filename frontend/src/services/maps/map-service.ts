@@ -3,7 +3,7 @@ import {
   fillTemplate,
   type TileId,
 } from '@event-photo-sales/contract';
-import { http } from '../http';
+import { http } from '@/services/http';
 
 export const fetchEventMap = async (eventId: string): Promise<EventMap> =>
   (await http.get<EventMap>(`/events/${eventId}/map`)).data;

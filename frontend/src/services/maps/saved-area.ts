@@ -3,13 +3,13 @@ import {
   type TileId,
   type TileLayer,
 } from '@event-photo-sales/contract';
-import { useConnection } from '../../stores/connection.store';
+import { useConnection } from '@/stores/connection.store';
 import {
   type SavedArea,
   updateSavedArea,
   useSavedAreas,
-} from '../../stores/saved-area.store';
-import { onSessionEnd } from '../../stores/session.store';
+} from '@/stores/maps/saved-area.store';
+import { onSessionEnd } from '@/stores/session.store';
 import { fetchEventMap, fetchTile } from './map-service';
 import { tileShelf } from './tile-shelf';
 

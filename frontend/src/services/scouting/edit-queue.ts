@@ -1,16 +1,16 @@
 import type { Plan, PlanEdit } from '@event-photo-sales/contract';
 import type { QueryClient } from '@tanstack/react-query';
-import { say } from '../../i18n/say';
-import { useConnection } from '../../stores/connection.store';
+import { say } from '@/i18n/say';
+import { useConnection } from '@/stores/connection.store';
 import {
   type PendingEdit,
   pendingEdits,
   usePendingEdits,
-} from '../../stores/scouting.store';
-import { showToast } from '../../stores/toast.store';
-import { newId } from '../../utils/new-id';
-import { isAccountInUse } from '../account-storage';
-import { toFailure } from '../failure';
+} from '@/stores/scouting/scouting.store';
+import { showToast } from '@/stores/toast.store';
+import { newId } from '@/utils/new-id';
+import { isAccountInUse } from '@/services/account-storage';
+import { toFailure } from '@/services/failure';
 import { planKey, sendEdit } from './scouting-service';
 
 const FIRST_RETRY_MS = 1_000;

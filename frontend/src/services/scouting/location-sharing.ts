@@ -1,19 +1,19 @@
 import type { Instant, LocationFix } from '@event-photo-sales/contract';
 import { AppState } from 'react-native';
-import { say } from '../../i18n/say';
+import { say } from '@/i18n/say';
 import {
   sharing,
   type SharingState,
   useSharing,
-} from '../../stores/scouting.store';
+} from '@/stores/scouting/scouting.store';
 import {
   awaitsRestore,
   onSessionEnd,
   restoreSession,
-} from '../../stores/session.store';
-import { showToast } from '../../stores/toast.store';
-import { createTurns } from '../../utils/in-turn';
-import { toFailure } from '../failure';
+} from '@/stores/session.store';
+import { showToast } from '@/stores/toast.store';
+import { createTurns } from '@/utils/in-turn';
+import { toFailure } from '@/services/failure';
 import { locationSource } from './location-source';
 import { sendLocation, withdrawLocation } from './scouting-service';
 

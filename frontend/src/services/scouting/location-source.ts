@@ -5,8 +5,8 @@ import {
 } from '@event-photo-sales/contract';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import { say } from '../../i18n/say';
-import type { SharingReach } from '../../stores/scouting.store';
+import { say } from '@/i18n/say';
+import type { SharingReach } from '@/stores/scouting/scouting.store';
 
 export const LOCATION_TASK = 'share-location';
 const EVERY_MS = 30_000;

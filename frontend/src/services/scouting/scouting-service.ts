@@ -8,7 +8,7 @@ import type {
   RunnerPositions,
   TeamLocations,
 } from '@event-photo-sales/contract';
-import { http } from '../http';
+import { http } from '@/services/http';
 
 export const planKey = (eventId: string) => ['plan', eventId];
 

@@ -1,5 +1,5 @@
-import { useConnection } from '../../stores/connection.store';
-import { toFailure } from '../failure';
+import { useConnection } from '@/stores/connection.store';
+import { toFailure } from '@/services/failure';
 import type { Task } from './lane';
 import { BACKOFF } from './setbacks';
 import { isInDoubt, type UploadItem } from './upload-item';

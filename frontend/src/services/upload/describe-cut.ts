@@ -1,4 +1,4 @@
-import type { Translate } from '../../i18n/translate';
+import type { Translate } from '@/i18n/translate';
 import { type Intake, photosLeftIn } from './upload-item';
 
 /** There is no count when the app was closed before the picker had answered. */

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
-import { say } from '../../i18n/say';
-import { showToast } from '../../stores/toast.store';
-import { createTurns } from '../../utils/in-turn';
-import { newId } from '../../utils/new-id';
+import { say } from '@/i18n/say';
+import { showToast } from '@/stores/toast.store';
+import { createTurns } from '@/utils/in-turn';
+import { newId } from '@/utils/new-id';
 import { describeCut } from './describe-cut';
 import type {
   PhotoPick,

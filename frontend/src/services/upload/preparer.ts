@@ -1,6 +1,6 @@
-import { say } from '../../i18n/say';
-import { useConnection } from '../../stores/connection.store';
-import { showToast } from '../../stores/toast.store';
+import { say } from '@/i18n/say';
+import { useConnection } from '@/stores/connection.store';
+import { showToast } from '@/stores/toast.store';
 import { shelf } from './device/shelf';
 import { keysOf } from './keys-of';
 import type { Task } from './lane';

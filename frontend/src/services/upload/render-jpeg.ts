@@ -4,7 +4,7 @@ import {
   type PixelSize,
   planEdit,
 } from '@event-photo-sales/contract';
-import { newId } from '../../utils/new-id';
+import { newId } from '@/utils/new-id';
 import type { OpenImage } from './device/device.types';
 import { openImage } from './device/open-image';
 import { shelf } from './device/shelf';

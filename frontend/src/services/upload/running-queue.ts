@@ -1,5 +1,5 @@
-import { onSessionEnd } from '../../stores/session.store';
-import { createTurns } from '../../utils/in-turn';
+import { onSessionEnd } from '@/stores/session.store';
+import { createTurns } from '@/utils/in-turn';
 import { UploadList } from './upload-list';
 import { UploadQueue } from './upload-queue';
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { useConnection } from '../../stores/connection.store';
+import { useConnection } from '@/stores/connection.store';
 import type { Task } from './lane';
 import { isRefusal, Setbacks } from './setbacks';
 import { isHashed, isOnItsWay, isReady, type UploadItem } from './upload-item';

@@ -1,5 +1,5 @@
 import { isAxiosError } from 'axios';
-import { toFailure } from '../failure';
+import { toFailure } from '@/services/failure';
 import type { UploadFailure, UploadItem } from './upload-item';
 
 const MOST_SERVER_ERRORS = 3;

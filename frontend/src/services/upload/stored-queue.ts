@@ -2,7 +2,7 @@ import {
   accountStorage,
   onAccountErase,
   onAccountWipe,
-} from '../account-storage';
+} from '@/services/account-storage';
 import { emptyShelf } from './device/shelf-place';
 import { eraseQueue, peekQueue } from './item-records';
 import { photosLeftIn } from './upload-item';

@@ -1,10 +1,10 @@
 import { DEFAULT_UPLOAD_SETTINGS } from '@event-photo-sales/contract';
 import { createStore, type StoreApi } from 'zustand';
-import { say } from '../../i18n/say';
-import { showToast } from '../../stores/toast.store';
-import { createTurns } from '../../utils/in-turn';
-import { newId } from '../../utils/new-id';
-import { accountStorage } from '../account-storage';
+import { say } from '@/i18n/say';
+import { showToast } from '@/stores/toast.store';
+import { createTurns } from '@/utils/in-turn';
+import { newId } from '@/utils/new-id';
+import { accountStorage } from '@/services/account-storage';
 import { applyChange, type Change } from './apply-change';
 import {
   readQueue,

@@ -1,4 +1,4 @@
-import { useConnection } from '../../stores/connection.store';
+import { useConnection } from '@/stores/connection.store';
 import { ArrivalCheck } from './arrival-check';
 import { Intakes } from './intakes';
 import type { Picker } from './device/device.types';

@@ -6,7 +6,7 @@ import {
   type UploadSettings,
 } from '@event-photo-sales/contract';
 import type { AxiosRequestConfig } from 'axios';
-import { http } from '../http';
+import { http } from '@/services/http';
 import { fileBody } from './device/file-body';
 import type { UploadItem } from './upload-item';
 

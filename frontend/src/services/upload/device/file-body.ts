@@ -1,5 +1,5 @@
 import { AxiosError, type AxiosRequestConfig, CanceledError } from 'axios';
-import { http } from '../../http';
+import { http } from '@/services/http';
 import { shelved } from './shelf';
 
 /**

@@ -5,7 +5,7 @@ import {
   type ImageManipulatorContext,
   SaveFormat,
 } from 'expo-image-manipulator';
-import { newId } from '../../../utils/new-id';
+import { newId } from '@/utils/new-id';
 import type { OpenImage } from './device.types';
 import { editSteps } from './edit-steps';
 import { moveToShelf, shelved } from './shelf';

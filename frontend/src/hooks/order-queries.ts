@@ -1,9 +1,0 @@
-import { useQuery } from '@tanstack/react-query';
-import { fetchOrder } from '../services/order-service';
-
-export const useOrder = (id: string) =>
-  useQuery({
-    queryKey: ['order-detail', id],
-    queryFn: () => fetchOrder(id),
-    meta: { staleOn: ['refund', 'request'] },
-  });

@@ -1,5 +1,0 @@
-import type { OrderDetail } from '@event-photo-sales/contract';
-import { http } from './http';
-
-export const fetchOrder = async (id: string): Promise<OrderDetail> =>
-  (await http.get<OrderDetail>(`/orders/${id}`)).data;
