@@ -4,8 +4,8 @@ import sql from 'sql-template-tag';
 import { ApiError, requireAll, unknownReference } from '../common/api-error';
 import { requireDistinct } from '../common/require-distinct';
 import { Database } from '../database/database';
+import { DomainEvents } from '../domain-events/domain-events';
 import { LiveLog } from '../live/live-log';
-import { VisionTriggers } from '../vision/vision-triggers';
 import type { PutEventDto } from './dto/put-event.dto';
 import type { RunnerDto } from './dto/put-runners.dto';
 import { EventEntity } from './event.entity';
@@ -17,7 +17,7 @@ export class EventIntakeService {
   constructor(
     private readonly db: Database,
     private readonly live: LiveLog,
-    private readonly vision: VisionTriggers,
+    private readonly events: DomainEvents,
   ) {}
 
   async put(id: string, { members, ...fields }: PutEventDto): Promise<void> {
@@ -57,7 +57,7 @@ export class EventIntakeService {
       for (const { userId } of changed)
         this.live.changed('account', id, userId);
       this.live.changed('event', id);
-      await this.vision.eventSaved(id);
+      await this.events.emit('event.saved', { eventId: id });
     });
   }
 
@@ -73,7 +73,10 @@ export class EventIntakeService {
       await this.db.run(sql`
         insert into runners (event_id, bib, people)
         select ${eventId}, * from jsonb_to_recordset(${JSON.stringify(rows)}) as (bib integer, people jsonb)`);
-      await this.vision.startListSaved(eventId);
+      const changed = await this.db.run(sql`
+        update events set start_list_digest = digest from start_list_digest(${eventId}) digest
+        where id = ${eventId} and start_list_digest is distinct from digest`);
+      if (changed) await this.events.emit('startList.changed', { eventId });
       this.live.changed('event', eventId);
     });
     return rows.length;

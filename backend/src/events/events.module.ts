@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { MikroOrmModule } from '@mikro-orm/nestjs';
-import { VisionModule } from '../vision/vision.module';
+import { LedgerModule } from '../ledger/ledger.module';
+import { LiveModule } from '../live/live.module';
+import { WebhooksModule } from '../webhooks/webhooks.module';
 import { EventIntakeService } from './event-intake.service';
 import { EventEntity } from './event.entity';
 import { EventsController } from './events.controller';
@@ -11,7 +13,12 @@ import { WebsiteEventsController } from './website-events.controller';
 import { WebsiteEventsService } from './website-events.service';
 
 @Module({
-  imports: [MikroOrmModule.forFeature([EventEntity]), VisionModule],
+  imports: [
+    MikroOrmModule.forFeature([EventEntity]),
+    LedgerModule,
+    LiveModule,
+    WebhooksModule,
+  ],
   controllers: [EventsController, WebsiteEventsController],
   providers: [
     EventIntakeService,

@@ -66,18 +66,13 @@ export class PhotoTagsService {
     });
   }
 
-  /** In the transaction that saved the list, which holds the event's row. False if its bibs are as they were. */
-  async followStartList(eventId: string): Promise<boolean> {
-    const changed = await this.db.run(sql`
-      update events set start_list_digest = digest from start_list_digest(${eventId}) digest
-      where id = ${eventId} and start_list_digest is distinct from digest`);
-    if (!changed) return false;
+  /** In the transaction that changed the list, which holds the event's row. */
+  async followStartList(eventId: string): Promise<void> {
     // Whoever tags or restores one of them has either committed by then, or will see the new list.
     const photos = await this.db.rows<{ id: string }>(
       sql`select id from photos where event_id = ${eventId} order by id for no key update`,
     );
     await this.reapply(photos.map(({ id }) => id));
-    return true;
   }
 
   /** For photos that the open transaction holds. */

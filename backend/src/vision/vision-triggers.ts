@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { isDemoId } from '../common/demo-ids';
+import { DomainEvents } from '../domain-events/domain-events';
 import { PhotoTagsService } from '../photos/photo-tags.service';
 import { BibReadingService } from './bib-reading.service';
 import { BibRereadingService } from './bib-rereading.service';
@@ -14,7 +15,14 @@ export class VisionTriggers {
     private readonly rereading: BibRereadingService,
     private readonly tags: PhotoTagsService,
     private readonly faces: FaceIndexService,
-  ) {}
+    events: DomainEvents,
+  ) {
+    events.on('event.saved', ({ eventId }) => faces.followSetting(eventId));
+    events.on('startList.changed', async ({ eventId }) => {
+      await tags.followStartList(eventId);
+      await rereading.request(eventId);
+    });
+  }
 
   async photoStored(photoId: string): Promise<void> {
     if (isDemoId(photoId)) return;
@@ -33,16 +41,5 @@ export class VisionTriggers {
 
   photosDeleted(photoIds: string[]): Promise<void> {
     return this.faces.forgetPhotos(photoIds);
-  }
-
-  /** After `runners` and the event's `runner_count` are written. */
-  async startListSaved(eventId: string): Promise<void> {
-    if (await this.tags.followStartList(eventId))
-      await this.rereading.request(eventId);
-  }
-
-  /** The website saved the event, and may have switched face matching. */
-  eventSaved(eventId: string): Promise<void> {
-    return this.faces.followSetting(eventId);
   }
 }
