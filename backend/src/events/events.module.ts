@@ -7,7 +7,7 @@ import { EventIntakeService } from './event-intake.service';
 import { EventEntity } from './event.entity';
 import { EventsController } from './events.controller';
 import { EventsService } from './events.service';
-import { RaceEarnings } from './race-earnings';
+import { RaceEarningsRepository } from './race-earnings.repository';
 import { TeamSharesService } from './team-shares.service';
 import { WebsiteEventsController } from './website-events.controller';
 import { WebsiteEventsService } from './website-events.service';
@@ -23,10 +23,10 @@ import { WebsiteEventsService } from './website-events.service';
   providers: [
     EventIntakeService,
     EventsService,
-    RaceEarnings,
+    RaceEarningsRepository,
     TeamSharesService,
     WebsiteEventsService,
   ],
-  exports: [EventIntakeService, RaceEarnings, WebsiteEventsService],
+  exports: [EventIntakeService, RaceEarningsRepository, WebsiteEventsService],
 })
 export class EventsModule {}

@@ -15,7 +15,7 @@ import { BooksService } from '../ledger/books.service';
 import { LiveLog } from '../live/live-log';
 import { Settings } from '../settings/settings';
 import { Webhooks } from '../webhooks/webhooks';
-import { RaceEarnings } from './race-earnings';
+import { RaceEarningsRepository } from './race-earnings.repository';
 import { LISTING_COLUMNS } from './website-events.service';
 
 type EventRow = Omit<RaceEvent, keyof Earnings | 'endsAt' | 'currency'> & {
@@ -28,7 +28,7 @@ export class EventsService {
   constructor(
     private readonly db: Database,
     private readonly books: BooksService,
-    private readonly earnings: RaceEarnings,
+    private readonly earnings: RaceEarningsRepository,
     private readonly live: LiveLog,
     private readonly webhooks: Webhooks,
     private readonly settings: Settings,

@@ -13,6 +13,7 @@ import { Database } from '../database/database';
 import { Settings } from '../settings/settings';
 import { toWireAmounts } from './amounts';
 import { type Books, TEAM } from './books';
+import { IN_BOOK } from './bravo-audience';
 import type { FeedCursor } from './feed-cursor';
 
 export interface MoneyRow extends Amounts {
@@ -88,7 +89,7 @@ export class FeedReader {
     const rows = await this.bravoRows(sql`
       select b.* from ${books.table(eventIds)}, lateral (
         select * from bravos
-        where event_id = book.event_id and book.owner in ('*', photographer_id) and created_at >= ${from}
+        where ${IN_BOOK} and created_at >= ${from}
           and (created_at, id) < (${before.at}, ${beforeId})
         order by created_at desc, id desc limit ${limit}) b
       order by created_at desc, id desc limit ${limit}`);

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { prepared } from '../database/prepared';
 import { TEAM } from './books';
+import { bravoOwners } from './bravo-audience';
 
 export interface LedgerLine extends Amounts {
   owner: string;
@@ -71,7 +72,7 @@ export class LedgerService {
   ): Promise<void> {
     await this.db.run(prepared`
       insert into ledger_quarters as q (event_id, owner, at, bravos)
-      select ${eventId}, unnest(${[TEAM, photographerId]}::text[]), ${quarterOf(at)}, 1
+      select ${eventId}, unnest(${bravoOwners(photographerId)}::text[]), ${quarterOf(at)}, 1
       on conflict (event_id, owner, at) do update set bravos = q.bravos + 1`);
   }
 }

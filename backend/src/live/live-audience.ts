@@ -8,7 +8,8 @@ import {
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../database/database';
-import { Books, TEAM } from '../ledger/books';
+import { Books } from '../ledger/books';
+import { seesBravosOf } from '../ledger/bravo-audience';
 import { FeedReader } from '../ledger/feed-reader';
 import type { LiveEntry } from './live-entries';
 import { groupBy, LiveSubjects, type Subjects } from './live-subjects';
@@ -28,9 +29,6 @@ function booksIn(eventId: string, userId: string, role?: Role): Books {
   );
 }
 
-const follows = (owner: string, photographerId?: string) =>
-  owner === TEAM || owner === photographerId;
-
 /** A teammate's photo that goes online raises no alert, but its bibs are news to every member. */
 function entryFor(
   books: Books,
@@ -39,7 +37,7 @@ function entryFor(
 ): LiveEntry {
   const { type, eventId, id } = entry;
   return type === 'online' &&
-    !follows(books.ownerIn(eventId), photographers.get(id))
+    !seesBravosOf(books, eventId, photographers.get(id))
     ? { ...entry, type: 'change', topic: 'photo' }
     : entry;
 }
@@ -102,7 +100,8 @@ export class LiveAudience {
       }
       case 'bravo': {
         const bravo = subjects.bravos.get(id);
-        if (!bravo || !follows(owner, bravo.photographerId)) return undefined;
+        if (!bravo || !seesBravosOf(books, eventId, bravo.photographerId))
+          return undefined;
         const applause = subjects.applause.get(bravo.photoId) ?? [];
         return { ...this.feed.toBravoItem(bravo), applause };
       }

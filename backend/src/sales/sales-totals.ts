@@ -16,7 +16,7 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { RaceEarnings } from '../events/race-earnings';
+import { RaceEarningsRepository } from '../events/race-earnings.repository';
 import { toWireAmounts } from '../ledger/amounts';
 import { Settings } from '../settings/settings';
 import type { Scope } from './sales-scope';
@@ -79,7 +79,7 @@ function byPaymentMethod(rows: TotalRow[], currency: string): SalesSlice[] {
 export class SalesTotals {
   constructor(
     private readonly db: Database,
-    private readonly earnings: RaceEarnings,
+    private readonly earnings: RaceEarningsRepository,
     private readonly settings: Settings,
     private readonly clock: Clock,
   ) {}

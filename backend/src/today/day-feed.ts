@@ -13,6 +13,7 @@ import sql from 'sql-template-tag';
 import { LinkSigner } from '../access/link-signer';
 import { Database } from '../database/database';
 import type { Books } from '../ledger/books';
+import { IN_BOOK } from '../ledger/bravo-audience';
 import { readCursor } from '../ledger/feed-cursor';
 import { FeedReader } from '../ledger/feed-reader';
 import type { RaceFigures } from './day-figures';
@@ -88,7 +89,7 @@ export class DayFeed {
       from (
         select b.* from ${books.table(eventIds)}, lateral (
           select photo_id, count(*) from bravos
-          where event_id = book.event_id and book.owner in ('*', photographer_id)
+          where ${IN_BOOK}
             and created_at >= ${new Date(day.start)} and created_at < ${new Date(day.end)}
           group by photo_id) b
         order by count desc, photo_id

@@ -12,6 +12,8 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../database/database';
 import type { Books } from '../ledger/books';
+import { seesBravosOf } from '../ledger/bravo-audience';
+import { IS_TEAM } from '../ledger/is-team';
 
 export interface RaceFigures extends Amounts {
   eventId: string;
@@ -41,7 +43,7 @@ export class DayFigures {
   async races(books: Books, day: DayBounds): Promise<RaceFigures[]> {
     const races = await this.db.rows<RaceFigures>(sql`
       select race.*, coalesce(own.net, 0) as "ownNet",
-        (race.sales, race.net) <> (coalesce(own.sales, 0), coalesce(own.net, 0)) as team,
+        ${IS_TEAM} as team,
         (select name from events where id = race."eventId")
       from (
         select event_id as "eventId", sum(sales) as sales, sum(refund_count) as "refundCount", sum(photos) as photos,
@@ -52,9 +54,10 @@ export class DayFigures {
         where event_id = race."eventId" and owner = ${books.userId} and ${within(day)}
       ) own
       order by race.net desc, race."eventId"`);
-    // Someone who has left an event keeps its money, not its applause.
     return races.map((race) =>
-      books.joined.includes(race.eventId) ? race : { ...race, bravos: 0 },
+      seesBravosOf(books, race.eventId, books.userId)
+        ? race
+        : { ...race, bravos: 0 },
     );
   }
 

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { Database } from '../database/database';
 import type { Books } from '../ledger/books';
+import { IS_TEAM } from '../ledger/is-team';
 import { Settings } from '../settings/settings';
 
 type RaceRow = Omit<LifetimeRace, 'net' | 'ownNet'> & {
@@ -12,7 +13,7 @@ type RaceRow = Omit<LifetimeRace, 'net' | 'ownNet'> & {
 
 /** What each race has earned a user, from the ledger's running totals. */
 @Injectable()
-export class RaceEarnings {
+export class RaceEarningsRepository {
   constructor(
     private readonly db: Database,
     private readonly settings: Settings,
@@ -23,7 +24,7 @@ export class RaceEarnings {
     const rows = await this.db.rows<RaceRow>(sql`
       select e.id as "eventId", e.name, e.start_date as "startDate",
         race.net, race.sales as "salesCount", race.photos as "photosSold", own.net as "ownNet",
-        (race.sales, race.net) <> (own.sales, own.net) as team
+        ${IS_TEAM} as team
       from (
         select event_id, sum(net) as net, sum(sales) as sales, sum(photos) as photos
         from ${books.rowsOf('ledger_totals')} t ${eventId ? sql`where event_id = ${eventId}` : empty}
