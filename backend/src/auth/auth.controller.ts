@@ -19,13 +19,6 @@ export class AuthController {
     return this.auth.signIn(dto, address);
   }
 
-  @Post('demo')
-  @HttpCode(200)
-  @Access('public')
-  demo(): Promise<Session> {
-    return this.auth.enterDemo();
-  }
-
   @Post('refresh')
   @HttpCode(200)
   @Access('account', { openToDemo: true })

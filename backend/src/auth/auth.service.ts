@@ -2,14 +2,10 @@ import {
   type Credentials,
   type LoginReply,
   normalizeEmail,
-  type Session,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error';
-import { DEMO_USER_ID } from '../common/demo-ids';
 import { Database } from '../database/database';
-import { DemoKeeper } from '../demo/demo-keeper';
-import { Settings } from '../settings/settings';
 import { PasswordCheck } from '../users/password-check';
 import { UserEntity } from '../users/user.entity';
 import { DeviceKeys } from './device-keys';
@@ -24,8 +20,6 @@ export class AuthService {
     private readonly passwords: PasswordCheck,
     private readonly throttle: SignInThrottle,
     private readonly deviceKeys: DeviceKeys,
-    private readonly demo: DemoKeeper,
-    private readonly settings: Settings,
   ) {}
 
   async signIn(credentials: Credentials, address: string): Promise<LoginReply> {
@@ -43,13 +37,5 @@ export class AuthService {
       ...this.tokens.issue(user),
       deviceKey: this.deviceKeys.issue(user, deviceId),
     };
-  }
-
-  async enterDemo(): Promise<Session> {
-    if (!this.settings.DEMO)
-      throw new ApiError('demo_off', 'This server has no demo');
-    await this.demo.ready();
-    const user = await this.db.em.findOneOrFail(UserEntity, DEMO_USER_ID);
-    return this.tokens.issue(user);
   }
 }

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { CoursesService } from './courses.service';
-import { DemoPlan } from './demo/demo-plan';
 import { LocationsService } from './locations.service';
 import { PlanChanges } from './plan-changes';
 import { PlanReader } from './plan-reader';
@@ -20,7 +19,6 @@ import { WebsiteScoutingController } from './website-scouting.controller';
   ],
   providers: [
     CoursesService,
-    DemoPlan,
     LocationsService,
     PlanChanges,
     PlanReader,
@@ -29,5 +27,6 @@ import { WebsiteScoutingController } from './website-scouting.controller';
     SpotStore,
     StreetPhotosService,
   ],
+  exports: [CoursesService, SpotStore],
 })
 export class ScoutingModule {}
