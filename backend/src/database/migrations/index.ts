@@ -14,6 +14,7 @@ import buyers from './013-buyers';
 import requestDeciders from './014-request-deciders';
 import installation from './015-installation';
 import imageKeys from './016-image-keys';
+import constraints from './017-constraints';
 
 /** Run in order, once each. A released one is never edited: add another. */
 export const migrations = [
@@ -33,4 +34,5 @@ export const migrations = [
   { name: '014-request-deciders', sql: requestDeciders },
   { name: '015-installation', sql: installation },
   { name: '016-image-keys', sql: imageKeys },
+  { name: '017-constraints', sql: constraints },
 ];
