@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import { withDatabase } from '../src/backup/with-database';
-import { PhotoPurgeService } from '../src/gallery/photo-purge.service';
+import { PhotoPurgeService } from '../src/photos/photo-purge.service';
 import { IncomingSweepService } from '../src/photos/incoming-sweep.service';
 import { SAVED, startBackup, useInstallations } from './support/backups';
 import { clientFor, ok, plainJpeg } from './support/clients';

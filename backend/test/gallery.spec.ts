@@ -1,7 +1,7 @@
 import { DAY_MS } from '@event-photo-sales/contract';
 import { existsSync } from 'node:fs';
 import sql from 'sql-template-tag';
-import { PhotoPurgeService } from '../src/gallery/photo-purge.service';
+import { PhotoPurgeService } from '../src/photos/photo-purge.service';
 import { PhotoFiles } from '../src/photos/photo-files';
 import { ok } from './support/clients';
 import { eventually } from './support/eventually';

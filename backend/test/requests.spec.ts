@@ -1,5 +1,5 @@
 import { DAY_MS, DELETED_PHOTO_DAYS } from '@event-photo-sales/contract';
-import { PhotoPurgeService } from '../src/gallery/photo-purge.service';
+import { PhotoPurgeService } from '../src/photos/photo-purge.service';
 import { ok } from './support/clients';
 import { openLive } from './support/live-client';
 import { PACK, useRequestApi } from './support/request-api';

@@ -1,7 +1,9 @@
 import {
   EntityManager,
+  type EntityName,
   IsolationLevel,
   type Knex,
+  type RequiredEntityData,
   TransactionContext,
   type TransactionOptions,
 } from '@mikro-orm/postgresql';
@@ -46,6 +48,16 @@ export class Database {
 
   get em(): EntityManager {
     return this.current ?? this.root.fork();
+  }
+
+  /** Skips the rows whose key is taken, and returns how many went in: `em.upsert` does not tell. */
+  async insertNew<Row extends object>(
+    entity: EntityName<Row>,
+    ...rows: RequiredEntityData<Row>[]
+  ): Promise<number> {
+    if (!rows.length) return 0;
+    const insertion = this.em.qb(entity).insert(rows).onConflict().ignore();
+    return (await insertion.execute('run')).affectedRows;
   }
 
   async rows<Row>(query: Sql): Promise<Row[]> {

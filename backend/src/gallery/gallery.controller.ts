@@ -27,13 +27,13 @@ import {
   GalleryQueryDto,
   PhotoSelectionDto,
 } from './dto/gallery.dto';
-import { GalleryPages } from './gallery-pages';
+import { GalleryRepository } from './gallery.repository';
 import { PhotoEditingService } from './photo-editing.service';
 
 @Controller()
 export class GalleryController {
   constructor(
-    private readonly pages: GalleryPages,
+    private readonly pages: GalleryRepository,
     private readonly editing: PhotoEditingService,
   ) {}
 

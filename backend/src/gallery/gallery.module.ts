@@ -1,21 +1,23 @@
+import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Module } from '@nestjs/common';
 import { EventsModule } from '../events/events.module';
+import { PhotosModule } from '../photos/photos.module';
 import { VisionModule } from '../vision/vision.module';
-import { GalleryPages } from './gallery-pages';
 import { GalleryController } from './gallery.controller';
+import { GalleryRepository } from './gallery.repository';
+import { LikeEntity } from './like.entity';
 import { LikesService } from './likes.service';
 import { PhotoEditingService } from './photo-editing.service';
-import { PhotoPurgeService } from './photo-purge.service';
 import { WebsiteGalleryController } from './website-gallery.controller';
 
 @Module({
-  imports: [EventsModule, VisionModule],
-  controllers: [GalleryController, WebsiteGalleryController],
-  providers: [
-    GalleryPages,
-    LikesService,
-    PhotoEditingService,
-    PhotoPurgeService,
+  imports: [
+    MikroOrmModule.forFeature([LikeEntity]),
+    EventsModule,
+    PhotosModule,
+    VisionModule,
   ],
+  controllers: [GalleryController, WebsiteGalleryController],
+  providers: [GalleryRepository, LikesService, PhotoEditingService],
 })
 export class GalleryModule {}

@@ -11,7 +11,7 @@ import { ApiError, requireAll } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { LiveLog } from '../live/live-log';
-import { PhotoReader } from '../photos/photo-reader';
+import { PhotoRepository } from '../photos/photo.repository';
 import { PhotoTagsService } from '../photos/photo-tags.service';
 import { VisionTriggers } from '../vision/vision-triggers';
 import { Webhooks } from '../webhooks/webhooks';
@@ -34,7 +34,7 @@ function fateOf(photo: LockedPhoto, editor: Membership): keyof DeletionOutcome {
 export class PhotoEditingService {
   constructor(
     private readonly db: Database,
-    private readonly reader: PhotoReader,
+    private readonly reader: PhotoRepository,
     private readonly tags: PhotoTagsService,
     private readonly vision: VisionTriggers,
     private readonly webhooks: Webhooks,

@@ -12,14 +12,14 @@ import { Access } from '../access/access.decorator';
 import { WebsiteIdParams } from '../common/id-params.dto';
 import { WebsiteEventsService } from '../events/website-events.service';
 import { OnlinePhotosQuery, PutLikeDto } from './dto/gallery.dto';
-import { GalleryPages } from './gallery-pages';
+import { GalleryRepository } from './gallery.repository';
 import { LikesService } from './likes.service';
 
 @Controller('website')
 export class WebsiteGalleryController {
   constructor(
     private readonly events: WebsiteEventsService,
-    private readonly pages: GalleryPages,
+    private readonly pages: GalleryRepository,
     private readonly likes: LikesService,
   ) {}
 

@@ -11,7 +11,7 @@ import { prepared } from '../database/prepared';
 import { LiveLog } from '../live/live-log';
 import { VisionTriggers } from '../vision/vision-triggers';
 import { PhotoFiles, type StoredFile } from './photo-files';
-import { PHOTO_COLUMNS, PhotoReader } from './photo-reader';
+import { PHOTO_COLUMNS, PhotoRepository } from './photo.repository';
 import { PhotoTagsService } from './photo-tags.service';
 
 interface Upload {
@@ -34,7 +34,7 @@ export class PhotoIntakeService {
   constructor(
     private readonly db: Database,
     private readonly files: PhotoFiles,
-    private readonly reader: PhotoReader,
+    private readonly reader: PhotoRepository,
     private readonly tags: PhotoTagsService,
     private readonly live: LiveLog,
     private readonly vision: VisionTriggers,

@@ -26,17 +26,17 @@ import {
   WebsitePhotoQuery,
 } from './dto/photo-queries.dto';
 import { JpegBody } from './jpeg-body.decorator';
-import { OnlinePhotosService } from './online-photos.service';
+import { PhotoIntakeRepository } from './photo-intake.repository';
 import { PhotoIntakeService } from './photo-intake.service';
-import { PhotoReader } from './photo-reader';
+import { PhotoRepository } from './photo.repository';
 import { PhotoSettings } from './photo-settings';
 
 @Controller()
 export class PhotosController {
   constructor(
     private readonly intake: PhotoIntakeService,
-    private readonly online: OnlinePhotosService,
-    private readonly reader: PhotoReader,
+    private readonly online: PhotoIntakeRepository,
+    private readonly reader: PhotoRepository,
     private readonly settings: PhotoSettings,
   ) {}
 

@@ -12,7 +12,7 @@ import type { Viewer } from '../access/access.decorator';
 import { notFound } from '../common/api-error';
 import { toPage } from '../common/to-page';
 import { Database } from '../database/database';
-import { PhotoReader } from '../photos/photo-reader';
+import { PhotoRepository } from '../photos/photo.repository';
 import {
   APPROVABLE,
   CLAIM,
@@ -51,7 +51,7 @@ const DOUBTS = signsThatHold({
 export class RequestReader {
   constructor(
     private readonly db: Database,
-    private readonly photos: PhotoReader,
+    private readonly photos: PhotoRepository,
   ) {}
 
   pending(viewer: Viewer, cursor?: string): Promise<RequestPage> {

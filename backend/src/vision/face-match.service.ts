@@ -12,7 +12,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import { ApiError, notFound } from '../common/api-error';
 import { Database } from '../database/database';
-import { PhotoReader } from '../photos/photo-reader';
+import { PhotoRepository } from '../photos/photo.repository';
 import { PhotoTagsService } from '../photos/photo-tags.service';
 import { faceDistance, SAME_FACE } from './face-descriptor';
 import { IS_SCANNED, unscannedPhotos } from './face-index.service';
@@ -28,7 +28,7 @@ interface Described {
 export class FaceMatchService {
   constructor(
     private readonly db: Database,
-    private readonly photos: PhotoReader,
+    private readonly photos: PhotoRepository,
     private readonly tags: PhotoTagsService,
   ) {}
 

@@ -32,7 +32,7 @@ export async function openPicture(
   return { data, width: info.width, height: info.height };
 }
 
-const toSharp = ({ data, width, height }: Picture) =>
+export const toSharp = ({ data, width, height }: Picture) =>
   sharp(data, { raw: { width, height, channels: 3 } });
 
 /** One byte of brightness a pixel, smoothed by that many pixels to quieten noise. */

@@ -1,6 +1,5 @@
-import sharp from 'sharp';
 import type { Point } from './area';
-import type { Picture } from './picture';
+import { type Picture, toSharp } from './picture';
 
 const LONG_EDGE = 768;
 /** A segment's length, in pixels. A long edge gives many, and so counts for more. */
@@ -83,9 +82,7 @@ export async function segmentsOf(
   picture: Picture,
   turn: 0 | 90,
 ): Promise<Segment[]> {
-  const { data: grey, info } = await sharp(picture.data, {
-    raw: { width: picture.width, height: picture.height, channels: 3 },
-  })
+  const { data: grey, info } = await toSharp(picture)
     .greyscale()
     .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside' })
     .rotate(turn)

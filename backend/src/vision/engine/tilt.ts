@@ -1,3 +1,4 @@
+import { sum } from '@event-photo-sales/contract';
 import { holds } from './area';
 import type { Person } from './people-finder';
 import type { Picture } from './picture';
@@ -19,7 +20,6 @@ const BY_CHANCE = 8;
 /** The log of the odds of each of `LEANS`. The weights below were fitted on turned photos. */
 type Odds = number[];
 
-const sum = (values: number[]) => values.reduce((a, b) => a + b, 0);
 const together = (...cues: Odds[]): Odds =>
   LEANS.map((_, index) => sum(cues.map((odds) => odds[index]!)));
 

@@ -5,7 +5,7 @@ import { Database } from '../database/database';
 
 /** Tells which photos a race has already, before they are sent. */
 @Injectable()
-export class OnlinePhotosService {
+export class PhotoIntakeRepository {
   constructor(private readonly db: Database) {}
 
   async check(

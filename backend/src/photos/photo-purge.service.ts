@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { Jobs } from '../jobs/jobs';
-import { PhotoFiles } from '../photos/photo-files';
+import { PhotoFiles } from './photo-files';
 
 const BATCH = 200;
 

@@ -14,7 +14,7 @@ export const PHOTO_COLUMNS = sql`
 
 /** Photos in their wire form. */
 @Injectable()
-export class PhotoReader {
+export class PhotoRepository {
   constructor(
     private readonly db: Database,
     private readonly signer: LinkSigner,

@@ -6,7 +6,7 @@ import type {
 import { Injectable } from '@nestjs/common';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { toPage } from '../common/to-page';
-import { PhotoReader } from '../photos/photo-reader';
+import { PhotoRepository } from '../photos/photo.repository';
 import type { OnlinePhotosQuery } from './dto/gallery.dto';
 
 const APP_PAGE = 60;
@@ -32,8 +32,8 @@ const among = (ids: Sql) => sql`p.id = any(array(${ids}))`;
 
 /** An event's photos, a page at a time. */
 @Injectable()
-export class GalleryPages {
-  constructor(private readonly reader: PhotoReader) {}
+export class GalleryRepository {
+  constructor(private readonly reader: PhotoRepository) {}
 
   forApp(
     eventId: string,
