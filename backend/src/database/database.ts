@@ -12,6 +12,7 @@ import { createHash } from 'node:crypto';
 import {
   type ClientBase,
   type CustomTypesConfig,
+  type DatabaseError,
   type QueryResult,
   TypeOverrides,
   types,
@@ -44,7 +45,15 @@ export class Database {
   private readonly hooks = new WeakMap<object, Hooks>();
   private readonly statementNames = new Map<string, string>();
 
-  constructor(private readonly root: EntityManager) {}
+  constructor(private readonly root: EntityManager) {
+    // Errors are logged, and MikroORM's would quote the statement's values and the failing row.
+    root
+      .getKnex()
+      .on('query-error', (error: DatabaseError, { sql }: { sql: string }) => {
+        error.message = error.message.replace(`${sql} - `, '');
+        error.detail = undefined;
+      });
+  }
 
   get em(): EntityManager {
     return this.current ?? this.root.fork();

@@ -8,13 +8,12 @@ const MESSAGES =
 /** The database is out of reach: the same work may succeed later. */
 export function isOutage(error: unknown): boolean {
   const {
-    name,
     syscall,
     code = '',
     message = '',
   } = Object(error) as NodeJS.ErrnoException;
   return (
-    name === 'KnexTimeoutError' ||
+    message.startsWith('Knex: Timeout acquiring a connection') ||
     // A Unix socket's file goes with its server.
     syscall === 'connect' ||
     CODES.test(code) ||
