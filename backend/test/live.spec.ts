@@ -1,6 +1,9 @@
 import { DAY_MS } from '@event-photo-sales/contract';
 import sql from 'sql-template-tag';
-import { LiveEntries, MAX_REPLAY } from '../src/live/live-entries';
+import {
+  LiveEntriesRepository,
+  MAX_REPLAY,
+} from '../src/live/live-entries.repository';
 import { LiveHub } from '../src/live/live-hub';
 import { LivePresence } from '../src/live/live-presence';
 import { MAX_UNREAD_BYTES, Parcel } from '../src/live/live-stream';
@@ -80,12 +83,12 @@ describe('coming back', () => {
 
     await api.website.bravo(photoId);
     const { seq: last } = await today(app);
-    await api.get(LiveEntries).purge();
+    await api.get(LiveEntriesRepository).purge();
     expect(await typesFrom(last - 2)).toEqual(['request', 'bravo', 'ready']);
     await api.db.run(
       sql`update live_events set logged_at = now() - interval '3 days'`,
     );
-    await api.get(LiveEntries).purge();
+    await api.get(LiveEntriesRepository).purge();
     expect(await typesFrom(last - 2)).toEqual(['reload', 'ready']);
     expect(await typesFrom(last - 1)).toEqual(['bravo', 'ready']);
     expect((await today(app)).seq).toBe(last);

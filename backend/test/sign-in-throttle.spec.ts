@@ -1,6 +1,7 @@
 import { DAY_MS } from '@event-photo-sales/contract';
 import sql from 'sql-template-tag';
 import { AuthPurgeService } from '../src/auth/auth-purge.service';
+import { SignInFailuresRepository } from '../src/auth/sign-in-failures.repository';
 import { SignInThrottle } from '../src/auth/sign-in-throttle';
 import { Secrets } from '../src/settings/secrets';
 import { ok, PASSWORD } from './support/clients';
@@ -65,10 +66,12 @@ test('throttles that share only the database share the five tries', async () => 
   const check = jest.fn(async () => false);
   await Promise.allSettled(
     Array.from({ length: 12 }, () =>
-      new SignInThrottle(api.db, api.clock, api.get(Secrets)).attempt(
-        { email: 'lea@example.com', address: VENUE },
-        check,
-      ),
+      new SignInThrottle(
+        api.db,
+        api.get(SignInFailuresRepository),
+        api.clock,
+        api.get(Secrets),
+      ).attempt({ email: 'lea@example.com', address: VENUE }, check),
     ),
   );
   expect(check).toHaveBeenCalledTimes(5);

@@ -3,16 +3,23 @@ import * as argon2 from '@node-rs/argon2';
 import * as bcrypt from '@node-rs/bcrypt';
 import sql from 'sql-template-tag';
 import { AuthPurgeService } from '../src/auth/auth-purge.service';
-import { verifyPassword } from '../src/users/passwords';
 import { clientFor, ok, PASSWORD } from './support/clients';
 import { useApi } from './support/test-api';
 
-// Still the real check: the tests only watch which hashes it is given.
-jest.mock('../src/users/passwords', () => {
-  const real = jest.requireActual('../src/users/passwords');
-  return { ...real, verifyPassword: jest.fn(real.verifyPassword) };
+// Still the real checks: the tests only watch what the two libraries are given.
+const mockChecks = jest.fn((check, _hash) => check());
+jest.mock('@node-rs/argon2', () => {
+  const real = jest.requireActual('@node-rs/argon2');
+  const verify = (hash, password) =>
+    mockChecks(() => real.verify(hash, password), hash);
+  return { ...real, verify };
 });
-const checks = jest.mocked(verifyPassword);
+jest.mock('@node-rs/bcrypt', () => {
+  const real = jest.requireActual('@node-rs/bcrypt');
+  const verify = (password, hash) =>
+    mockChecks(() => real.verify(password, hash), hash);
+  return { ...real, verify };
+});
 
 const api = useApi();
 const login = (email, password = PASSWORD) =>
@@ -54,13 +61,13 @@ describe('credentials', () => {
       await imported(await argon2.hash(PASSWORD, { memoryCost: 64 })),
     ];
     for (const id of users) {
-      checks.mockClear();
+      mockChecks.mockClear();
       const reply = await login(`${id}@example.com`, 'wrong');
       expect([reply.status, reply.body]).toEqual([
         401,
         { code: 'wrong_credentials', message: 'Wrong email or password' },
       ]);
-      const costs = checks.mock.calls.map(
+      const costs = mockChecks.mock.calls.map(
         ([, hash]) => /m=\d+|^\$2b\$\d\d/.exec(hash)![0],
       );
       expect(costs.sort()).toEqual(['$2b$05', '$2b$06', 'm=19456', 'm=64']);
@@ -70,17 +77,17 @@ describe('credentials', () => {
   });
 
   test('at most two passwords are checked at once', async () => {
-    const real = checks.getMockImplementation()!;
+    const real = mockChecks.getMockImplementation()!;
     let running = 0;
     let most = 0;
-    checks.mockImplementation((password, hash) => {
+    mockChecks.mockImplementation((check, hash) => {
       most = Math.max(most, ++running);
-      return real(password, hash).finally(() => running--);
+      return real(check, hash).finally(() => running--);
     });
     await Promise.all(
       [...'abcdefgh'].map((name) => login(`${name}@example.com`)),
     );
-    checks.mockImplementation(real);
+    mockChecks.mockImplementation(real);
     expect(most).toBeLessThanOrEqual(2);
   });
 

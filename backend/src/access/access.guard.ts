@@ -2,25 +2,15 @@ import { type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { AuthGuard } from '@nestjs/passport';
 import { createHash, timingSafeEqual } from 'node:crypto';
-import sql, { type Sql } from 'sql-template-tag';
 import { ApiError, notFound } from '../common/api-error';
-import { Database } from '../database/database';
-import { prepared } from '../database/prepared';
 import { Secrets } from '../settings/secrets';
 import {
   type GuardedRequest,
-  type Membership,
-  type MemberScope,
   ROUTE_ACCESS,
   type RouteAccess,
 } from './access.decorator';
+import { MembershipRepository } from './membership.repository';
 import { RequestBudget } from './request-budget';
-
-const EVENT_OF: Record<MemberScope, (id: string) => Sql> = {
-  event: (id) => sql`${id}`,
-  photo: (id) => sql`(select event_id from photos where id = ${id})`,
-  request: (id) => sql`(select event_id from requests where id = ${id})`,
-};
 
 const digest = (text: string) => createHash('sha256').update(text).digest();
 
@@ -31,7 +21,7 @@ export class AccessGuard extends AuthGuard('jwt') {
 
   constructor(
     private readonly reflector: Reflector,
-    private readonly db: Database,
+    private readonly memberships: MembershipRepository,
     private readonly budget: RequestBudget,
     secrets: Secrets,
   ) {
@@ -60,12 +50,13 @@ export class AccessGuard extends AuthGuard('jwt') {
     ) {
       throw new ApiError('demo_read_only', 'Not available in demo');
     }
-    if (access.rule !== 'account')
-      request.membership = await this.membership(
-        access.rule,
-        request.params.id!,
-        viewer.id,
-      );
+    if (access.rule === 'account') return true;
+    request.membership = await this.memberships.find(
+      access.rule,
+      request.params.id!,
+      viewer.id,
+    );
+    if (!request.membership) throw notFound(access.rule);
     return true;
   }
 
@@ -86,19 +77,5 @@ export class AccessGuard extends AuthGuard('jwt') {
       'unauthorized',
       'Send the WEBSITE_KEY as a bearer token',
     );
-  }
-
-  private async membership(
-    scope: MemberScope,
-    id: string,
-    userId: string,
-  ): Promise<Membership> {
-    const membership =
-      !id.includes('\0') &&
-      (await this.db.row<Membership>(prepared`
-        select user_id as "userId", event_id as "eventId", role
-        from members where user_id = ${userId} and event_id = ${EVENT_OF[scope](id)}`));
-    if (!membership) throw notFound(scope);
-    return membership;
   }
 }

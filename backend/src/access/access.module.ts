@@ -2,12 +2,14 @@ import { Global, Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccessGuard } from './access.guard';
 import { LinkSigner } from './link-signer';
+import { MembershipRepository } from './membership.repository';
 import { RequestBudget } from './request-budget';
 
 @Global()
 @Module({
   providers: [
     LinkSigner,
+    MembershipRepository,
     RequestBudget,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],

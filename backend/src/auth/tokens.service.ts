@@ -2,13 +2,13 @@ import { DAY_MS, type Session, type User } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { randomUUID } from 'node:crypto';
-import sql from 'sql-template-tag';
 import type { Viewer } from '../access/access.decorator';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { prepared } from '../database/prepared';
 import { Settings } from '../settings/settings';
-import { toUser, type UserEntity } from '../users/user.entity';
+import { toUser } from '../users/user.entity';
+import { RevokedSessionEntity } from './revoked-session.entity';
+import { SessionsRepository } from './sessions.repository';
 
 const TOKEN_LIFE_MS = 30 * DAY_MS;
 const RENEW_AFTER_MS = DAY_MS;
@@ -26,12 +26,13 @@ export class TokensService {
   constructor(
     private readonly jwt: JwtService,
     private readonly db: Database,
+    private readonly sessions: SessionsRepository,
     private readonly clock: Clock,
     private readonly settings: Settings,
   ) {}
 
   issue(
-    user: User & Pick<UserEntity, 'tokenEpoch'>,
+    user: User & Pick<Viewer, 'tokenEpoch'>,
     sessionId: string = randomUUID(),
   ): Session {
     const exp = Math.floor((this.clock.now() + TOKEN_LIFE_MS) / 1000);
@@ -54,31 +55,42 @@ export class TokensService {
     epoch,
     exp,
   }: Claims): Promise<Viewer | undefined> {
-    if (exp * 1000 <= this.clock.now()) return undefined;
-    const user = await this.db.row<Viewer>(prepared`
-      select id, email, display_name as "displayName", locale, is_demo as "isDemo"
-      from users
-      where id = ${sub} and token_epoch = ${epoch} and (${this.settings.DEMO} or not is_demo)
-        and not exists (select from revoked_sessions where id = ${sid})`);
-    return (
-      user && {
-        ...user,
-        sessionId: sid,
-        tokenEpoch: epoch,
-        tokenExpiresAt: exp * 1000,
-      }
+    const token = {
+      id: sub,
+      sessionId: sid,
+      tokenEpoch: epoch,
+      tokenExpiresAt: exp * 1000,
+    };
+    if (this.hasExpired(token)) return undefined;
+    const user = await this.sessions.userOf(token);
+    if (!user || (user.isDemo && !this.settings.DEMO)) return undefined;
+    return { ...user, ...token };
+  }
+
+  /** Looks again at viewers who were let in earlier, at many in one query. */
+  async stillValid(viewers: Viewer[]): Promise<Set<Viewer>> {
+    if (!viewers.length) return new Set();
+    const ended = await this.sessions.endedAmong(viewers);
+    return new Set(
+      viewers.filter(
+        (viewer) => !this.hasExpired(viewer) && !ended.has(viewer.sessionId),
+      ),
     );
   }
 
-  async revoke({ sessionId }: Viewer): Promise<void> {
-    await this.db.run(sql`
-      insert into revoked_sessions values (${sessionId}, ${new Date(this.clock.now() + TOKEN_LIFE_MS)})
-      on conflict do nothing`);
+  async revoke({ sessionId: id }: Viewer): Promise<void> {
+    const expiresAt = new Date(this.clock.now() + TOKEN_LIFE_MS);
+    await this.db.em.upsert(RevokedSessionEntity, { id, expiresAt });
   }
 
   /** The extra day covers a renewal that raced the sign-out, and clocks that differ. */
   async purge(): Promise<void> {
-    await this.db.run(sql`
-      delete from revoked_sessions where expires_at < ${new Date(this.clock.now() - DAY_MS)}`);
+    await this.db.em.nativeDelete(RevokedSessionEntity, {
+      expiresAt: { $lt: new Date(this.clock.now() - DAY_MS) },
+    });
+  }
+
+  private hasExpired(token: { tokenExpiresAt: number }): boolean {
+    return token.tokenExpiresAt <= this.clock.now();
   }
 }

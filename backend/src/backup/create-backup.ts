@@ -3,7 +3,7 @@ import { mkdir, rename } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { OperatorError } from '../common/operator-error';
 import { syncFolder } from '../common/write-durably';
-import { PHOTOS_FOLDER } from '../photos/photo-places';
+import { PHOTOS_FOLDER } from '../settings/places';
 import type { Settings } from '../settings/settings';
 import {
   KEPT_FOLDERS,

@@ -1,5 +1,5 @@
 import type { Day, Visibility } from '@event-photo-sales/contract';
-import { Entity, PrimaryKey, Property } from '@mikro-orm/core';
+import { Entity, type Opt, PrimaryKey, Property } from '@mikro-orm/core';
 
 @Entity({ tableName: 'events' })
 export class EventEntity {
@@ -13,6 +13,8 @@ export class EventEntity {
   /** What the website last sent, which the app may have changed since. */
   @Property({ type: 'text', nullable: true }) websiteVisibility?: Visibility;
   @Property({ type: 'text' }) galleryUrl!: string;
-  @Property({ type: 'boolean' }) faceMatching!: boolean;
-  @Property({ type: 'integer' }) runnerCount!: number;
+  @Property({ type: 'boolean', default: false }) faceMatching!: Opt<boolean>;
+  @Property({ type: 'integer', default: 0 }) runnerCount!: Opt<number>;
+  /** Of the start list's bibs, to tell a repeat from a change. */
+  @Property({ type: 'blob', nullable: true }) startListDigest?: Buffer;
 }

@@ -6,15 +6,19 @@ import { WebhooksModule } from '../webhooks/webhooks.module';
 import { EventIntakeService } from './event-intake.service';
 import { EventEntity } from './event.entity';
 import { EventsController } from './events.controller';
+import { EventsRepository } from './events.repository';
 import { EventsService } from './events.service';
+import { MemberEntity } from './member.entity';
 import { RaceEarningsRepository } from './race-earnings.repository';
+import { RunnerEntity } from './runner.entity';
+import { RunnersRepository } from './runners.repository';
 import { TeamSharesService } from './team-shares.service';
 import { WebsiteEventsController } from './website-events.controller';
 import { WebsiteEventsService } from './website-events.service';
 
 @Module({
   imports: [
-    MikroOrmModule.forFeature([EventEntity]),
+    MikroOrmModule.forFeature([EventEntity, MemberEntity, RunnerEntity]),
     LedgerModule,
     LiveModule,
     WebhooksModule,
@@ -22,8 +26,10 @@ import { WebsiteEventsService } from './website-events.service';
   controllers: [EventsController, WebsiteEventsController],
   providers: [
     EventIntakeService,
+    EventsRepository,
     EventsService,
     RaceEarningsRepository,
+    RunnersRepository,
     TeamSharesService,
     WebsiteEventsService,
   ],

@@ -1,6 +1,5 @@
 import {
   addEarnings,
-  type Earnings,
   type EventList,
   milestonesOf,
   type RaceEvent,
@@ -8,25 +7,22 @@ import {
   type Visibility,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql, { empty } from 'sql-template-tag';
 import { notFound } from '../common/api-error';
 import { Database } from '../database/database';
 import { BooksService } from '../ledger/books.service';
 import { LiveLog } from '../live/live-log';
 import { Settings } from '../settings/settings';
 import { Webhooks } from '../webhooks/webhooks';
+import { EventEntity } from './event.entity';
+import { EventsRepository } from './events.repository';
 import { RaceEarningsRepository } from './race-earnings.repository';
-import { LISTING_COLUMNS } from './website-events.service';
-
-type EventRow = Omit<RaceEvent, keyof Earnings | 'endsAt' | 'currency'> & {
-  endsAt: Date;
-};
 
 /** Events as their members see them. */
 @Injectable()
 export class EventsService {
   constructor(
     private readonly db: Database,
+    private readonly events: EventsRepository,
     private readonly books: BooksService,
     private readonly earnings: RaceEarningsRepository,
     private readonly live: LiveLog,
@@ -57,8 +53,11 @@ export class EventsService {
 
   setVisibility(eventId: string, visibility: Visibility): Promise<void> {
     return this.db.transaction(async () => {
-      const changed = await this.db.run(sql`
-        update events set visibility = ${visibility} where id = ${eventId} and visibility <> ${visibility}`);
+      const changed = await this.db.em.nativeUpdate(
+        EventEntity,
+        { id: eventId, visibility: { $ne: visibility } },
+        { visibility },
+      );
       if (!changed) return;
       await this.webhooks.send('event.visibility_changed', {
         eventId,
@@ -75,14 +74,7 @@ export class EventsService {
         await this.books.of(userId),
         eventId,
       );
-      const rows = await this.db.rows<EventRow>(sql`
-        select ${LISTING_COLUMNS}, gallery_url as "qrPayload", ends_at as "endsAt",
-          face_matching as "faceMatching", runner_count as "runnerCount", m.role,
-          (select count(*) from members where event_id = e.id) as "memberCount",
-          (select coalesce(sum(photos), 0) from photo_counts where event_id = e.id) as "photoCount"
-        from members m join events e on e.id = m.event_id
-        where m.user_id = ${userId} ${eventId ? sql`and e.id = ${eventId}` : empty}
-        order by start_date desc, id`);
+      const rows = await this.events.joinedBy(userId, eventId);
       const earned = new Map(races.map((race) => [race.eventId, [race]]));
       const events = rows.map((row) => ({
         ...row,

@@ -1,9 +1,8 @@
 import { ApiError } from '../common/api-error';
 import type { RunnerDto } from './dto/put-runners.dto';
+import type { Person } from './runner.entity';
 
 const MAX_EMAILS_PER_BIB = 1_000;
-
-type Person = Omit<RunnerDto, 'bib'>;
 
 export interface BibPeople {
   bib: number;

@@ -1,5 +1,4 @@
 import { Controller, Get } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { Access } from '../access/access.decorator';
 import { Database } from '../database/database';
 
@@ -10,7 +9,7 @@ export class HealthController {
   @Get()
   @Access('public')
   async check(): Promise<{ status: 'ok' }> {
-    await this.db.run(sql`select 1`);
+    await this.db.execute('select 1');
     return { status: 'ok' };
   }
 }

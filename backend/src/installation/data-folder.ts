@@ -5,8 +5,7 @@ import { basename, resolve } from 'node:path';
 import { OperatorError } from '../common/operator-error';
 import { unlessMissing } from '../common/unless-missing';
 import { writeDurably } from '../common/write-durably';
-import { PHOTOS_FOLDER } from '../photos/photo-places';
-import { secretPath } from '../settings/places';
+import { PHOTOS_FOLDER, secretPath } from '../settings/places';
 
 export const MARK_FILE = 'installation.json';
 

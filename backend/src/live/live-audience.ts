@@ -6,19 +6,14 @@ import {
   toInstant,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
-import { Database } from '../database/database';
 import { Books } from '../ledger/books';
 import { seesBravosOf } from '../ledger/bravo-audience';
 import { FeedReader } from '../ledger/feed-reader';
-import type { LiveEntry } from './live-entries';
-import { groupBy, LiveSubjects, type Subjects } from './live-subjects';
-
-interface Member {
-  eventId: string;
-  userId: string;
-  role: Role;
-}
+import type { LiveEntry } from './live-entries.repository';
+import {
+  LiveSubjectsRepository,
+  type Subjects,
+} from './live-subjects.repository';
 
 /** Someone who is no member has the books of one who has left. */
 function booksIn(eventId: string, userId: string, role?: Role): Books {
@@ -46,8 +41,7 @@ function entryFor(
 @Injectable()
 export class LiveAudience {
   constructor(
-    private readonly db: Database,
-    private readonly subjects: LiveSubjects,
+    private readonly subjects: LiveSubjectsRepository,
     private readonly feed: FeedReader,
   ) {}
 
@@ -58,12 +52,11 @@ export class LiveAudience {
   ): Promise<Map<string, LiveEvent[]>> {
     const mail = new Map<string, LiveEvent[]>();
     if (!entries.length) return mail;
-    const teams = await this.teamsOf(entries);
     const subjects = await this.subjects.of(entries);
     for (const entry of entries) {
       const { seq, type, topic, eventId, id } = entry;
       const roles = new Map(
-        teams.get(eventId)?.map(({ userId, role }) => [userId, role]),
+        subjects.teams.get(eventId)?.map(({ userId, role }) => [userId, role]),
       );
       // A refund also reaches a photographer who has left.
       const paid = subjects.money.get(`${type}/${id}`) ?? [];
@@ -111,12 +104,5 @@ export class LiveAudience {
       case 'change':
         return { ...subject, topic: topic! };
     }
-  }
-
-  private async teamsOf(entries: readonly LiveEntry[]) {
-    const eventIds = [...new Set(entries.map((entry) => entry.eventId))];
-    const members = await this.db.rows<Member>(sql`
-      select event_id as "eventId", user_id as "userId", role from members where event_id = any(${eventIds})`);
-    return groupBy(members, (member) => member.eventId);
   }
 }

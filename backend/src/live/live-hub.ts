@@ -3,18 +3,18 @@ import { Injectable } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import pLimit from 'p-limit';
 import type { Viewer } from '../access/access.decorator';
+import { TokensService } from '../auth/tokens.service';
 import { ApiError, unavailable } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { countOf } from '../common/count-of';
 import { Database } from '../database/database';
 import { LiveAudience } from './live-audience';
-import { LiveEntries } from './live-entries';
+import { LiveEntriesRepository } from './live-entries.repository';
 import { LiveLog } from './live-log';
 import { LivePresence } from './live-presence';
-import { LiveSessions } from './live-sessions';
 import { LiveSettings } from './live-settings';
 import { LiveStream, Parcel } from './live-stream';
-import { RECENT_MS } from './live-subjects';
+import { RECENT_MS } from './live-subjects.repository';
 
 const BATCH = 500;
 
@@ -31,10 +31,10 @@ export class LiveHub {
   constructor(
     private readonly db: Database,
     private readonly log: LiveLog,
-    private readonly entries: LiveEntries,
+    private readonly entries: LiveEntriesRepository,
     private readonly audience: LiveAudience,
     private readonly presence: LivePresence,
-    private readonly sessions: LiveSessions,
+    private readonly tokens: TokensService,
     private readonly settings: LiveSettings,
     private readonly clock: Clock,
   ) {}
@@ -69,7 +69,7 @@ export class LiveHub {
     return this.inTurn(async () => {
       if (this.presence.isEmpty) return;
       await this.catchUp();
-      const streams = await this.sessions.keepValid(this.presence.streamsOf());
+      const streams = await this.keepValid(this.presence.streamsOf());
       for (const stream of streams) stream.tick(this.position);
     });
   }
@@ -106,7 +106,7 @@ export class LiveHub {
           this.presence.isWatching(userId),
         );
         const addressed = this.presence.streamsOf(mail.keys());
-        const streams = await this.sessions.keepValid(addressed);
+        const streams = await this.keepValid(addressed);
         return { entries, mail, streams };
       });
       const recentFrom = toInstant(this.clock.now() - RECENT_MS);
@@ -127,6 +127,15 @@ export class LiveHub {
     if (!entries) return undefined;
     const mail = await this.audience.address(entries, (id) => id === userId);
     return new Parcel(mail.get(userId) ?? []);
+  }
+
+  /** The guard saw each token only once, when its stream opened. Closes those that have ended since. */
+  private async keepValid(streams: LiveStream[]): Promise<LiveStream[]> {
+    const valid = await this.tokens.stillValid(
+      streams.map(({ viewer }) => viewer),
+    );
+    for (const stream of streams) if (!valid.has(stream.viewer)) stream.close();
+    return streams.filter(({ viewer }) => valid.has(viewer));
   }
 
   private closeAll(): void {

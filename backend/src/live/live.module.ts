@@ -1,28 +1,35 @@
+import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Global, Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
+import { LedgerModule } from '../ledger/ledger.module';
 import { provideSettings } from '../settings/read-settings';
 import { LiveAudience } from './live-audience';
-import { LiveEntries } from './live-entries';
+import { LiveEntriesRepository } from './live-entries.repository';
+import { LiveEventEntity } from './live-event.entity';
 import { LiveHub } from './live-hub';
 import { LiveLog } from './live-log';
 import { LivePresence } from './live-presence';
 import { LivePump } from './live-pump';
-import { LiveSessions } from './live-sessions';
 import { LiveSettings } from './live-settings';
-import { LiveSubjects } from './live-subjects';
+import { LiveSubjectsRepository } from './live-subjects.repository';
 import { LiveController } from './live.controller';
 
 @Global()
 @Module({
+  imports: [
+    MikroOrmModule.forFeature([LiveEventEntity]),
+    AuthModule,
+    LedgerModule,
+  ],
   controllers: [LiveController],
   providers: [
     LiveAudience,
-    LiveEntries,
+    LiveEntriesRepository,
     LiveHub,
     LiveLog,
     LivePresence,
     LivePump,
-    LiveSessions,
-    LiveSubjects,
+    LiveSubjectsRepository,
     provideSettings(LiveSettings),
   ],
   exports: [LiveLog, LivePresence],

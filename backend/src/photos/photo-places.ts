@@ -1,10 +1,10 @@
 // Where photos are, within DATA_DIR.
 import { isDemoId } from '../common/demo-ids';
+import { PHOTOS_FOLDER } from '../settings/places';
 
 export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
-export const PHOTOS_FOLDER = 'photos';
 /** On the photos' own disk. What lies here is swept once it is an hour old. */
 export const DRAFTS_FOLDER = `${PHOTOS_FOLDER}/drafts.tmp`;
 

@@ -1,25 +1,24 @@
 import { Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
-import sql from 'sql-template-tag';
 import { unavailable } from '../common/api-error';
 import { Database } from '../database/database';
 import { hashPassword, isArgon2, verifyPassword } from './passwords';
+import { UserEntity } from './user.entity';
+import { UsersRepository } from './users.repository';
 
 // Hashes run on Node's four worker threads, which files and photos need too.
 const AT_ONCE = 2;
 const MAX_WAITING = 200;
 const BCRYPT_BYTES = 72;
 
-interface StoredPassword {
-  id: string;
-  passwordHash: string | null;
-}
-
 @Injectable()
 export class PasswordCheck {
   private readonly limit = pLimit(AT_ONCE);
 
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly users: UsersRepository,
+  ) {}
 
   requireRoom(): void {
     if (this.limit.pendingCount >= MAX_WAITING)
@@ -30,11 +29,8 @@ export class PasswordCheck {
    * Every refusal costs one check of each kind of hash in the database, so its
    * time tells nothing of whether the email is known, or how it was imported.
    */
-  async passes(
-    password: string,
-    user: StoredPassword | null,
-  ): Promise<boolean> {
-    const decoys = await this.oneHashOfEachKind(user?.id ?? '');
+  async passes(password: string, user: UserEntity | null): Promise<boolean> {
+    const decoys = await this.users.oneHashOfEachKind(user?.id ?? '');
     return this.limit(async () => {
       if (
         user?.passwordHash &&
@@ -48,23 +44,6 @@ export class PasswordCheck {
     });
   }
 
-  /** Hops along the index, so it reads one row per kind. */
-  private async oneHashOfEachKind(exceptKindOf: string): Promise<string[]> {
-    const rows = await this.db.rows<{ hash: string }>(sql`
-      with recursive kinds (kind, hash) as (
-        (select password_kind, password_hash from users
-         where password_kind is not null order by password_kind limit 1)
-        union all
-        select later.* from kinds, lateral (
-          select password_kind, password_hash from users
-          where password_kind > kind order by password_kind limit 1
-        ) later
-      )
-      select hash from kinds
-      where kind is distinct from (select password_kind from users where id = ${exceptKindOf})`);
-    return rows.map(({ hash }) => hash);
-  }
-
   private async moveToArgon2(
     password: string,
     id: string,
@@ -72,8 +51,10 @@ export class PasswordCheck {
   ): Promise<void> {
     // bcrypt has not checked the end of a longer password, which may be mistyped.
     if (isArgon2(hash) || Buffer.byteLength(password) >= BCRYPT_BYTES) return;
-    await this.db.run(sql`
-      update users set password_hash = ${await hashPassword(password)}
-      where id = ${id} and password_hash = ${hash}`);
+    await this.db.em.nativeUpdate(
+      UserEntity,
+      { id, passwordHash: hash },
+      { passwordHash: await hashPassword(password) },
+    );
   }
 }

@@ -1,18 +1,15 @@
 import type { User } from '@event-photo-sales/contract';
+import { raw, UniqueConstraintViolationException } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
-import sql, { empty } from 'sql-template-tag';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { PutUserDto } from './dto/put-user.dto';
 import { hashPassword, verifyPassword } from './passwords';
+import { UserEntity } from './user.entity';
 
-interface Password {
-  hash: string;
-  /** Recognises the website's hash after a sign-in has replaced it with argon2. */
-  importedDigest: string | null;
-}
+type Password = Pick<UserEntity, 'passwordHash' | 'importedDigest'>;
 
 @Injectable()
 export class UsersService {
@@ -23,45 +20,38 @@ export class UsersService {
 
   async put(id: string, dto: PutUserDto): Promise<User> {
     const { email, displayName, locale } = dto;
-    const stored = await this.db.row<Password>(sql`
-      select password_hash as hash, imported_digest as "importedDigest" from users where id = ${id}`);
-    const password = await this.passwordToKeep(dto, stored);
-    const change = sql`,
-      password_hash = excluded.password_hash, imported_digest = excluded.imported_digest,
-      token_epoch = users.token_epoch + 1`;
+    const profile = { email, displayName, locale };
+    const { em } = this.db;
+    const stored = await em.findOne(UserEntity, id, { refresh: true });
+    const password = await this.newPassword(dto, stored);
     try {
-      await this.db.run(sql`
-        insert into users (id, email, display_name, locale, password_hash, imported_digest)
-        values (${id}, ${email}, ${displayName}, ${locale}, ${password.hash}, ${password.importedDigest})
-        on conflict (id) do update set
-          email = excluded.email, display_name = excluded.display_name, locale = excluded.locale
-          ${password === stored ? empty : change}`);
+      if (stored)
+        await em.nativeUpdate(UserEntity, id, {
+          ...profile,
+          ...(password && { ...password, tokenEpoch: raw('token_epoch + 1') }),
+        });
+      else await em.insert(UserEntity, { id, ...profile, ...password });
     } catch (error) {
-      if ((error as { constraint?: string }).constraint !== 'users_email')
-        throw error;
-      // On a server, the same new user sent twice at once can trip this index first.
-      if (
-        !stored &&
-        (await this.db.row(sql`select from users where id = ${id}`))
-      )
-        return this.put(id, dto);
+      if (!(error instanceof UniqueConstraintViolationException)) throw error;
+      // The same new user was sent twice at once.
+      if (!stored && (await em.count(UserEntity, id))) return this.put(id, dto);
       throw new ApiError('email_taken', 'email belongs to another user');
     }
-    return { id, email, displayName, locale, isDemo: false };
+    return { id, ...profile, isDemo: false };
   }
 
-  /** The same password sent again keeps what is stored, and so its sessions. */
-  private async passwordToKeep(
+  /** None if the same password is sent again, so that its sessions go on. */
+  private async newPassword(
     { password, passwordHash }: PutUserDto,
-    stored?: Password,
-  ): Promise<Password> {
+    stored: Password | null,
+  ): Promise<Password | undefined> {
     if (passwordHash && !password) {
       const importedDigest = createHash('sha256')
         .update(passwordHash)
         .digest('hex');
       return stored?.importedDigest === importedDigest
-        ? stored
-        : { hash: passwordHash, importedDigest };
+        ? undefined
+        : { passwordHash, importedDigest };
     }
     if (passwordHash || !password)
       throw new ApiError(
@@ -69,9 +59,10 @@ export class UsersService {
         'password or passwordHash is needed, and not both',
       );
     return this.inTurn(async () =>
-      stored && (await verifyPassword(password, stored.hash))
-        ? stored
-        : { hash: await hashPassword(password), importedDigest: null },
+      stored?.passwordHash &&
+      (await verifyPassword(password, stored.passwordHash))
+        ? undefined
+        : { passwordHash: await hashPassword(password), importedDigest: null },
     );
   }
 }

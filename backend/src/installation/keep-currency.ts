@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { DEMO_PREFIX } from '../common/demo-ids';
 import { OperatorError } from '../common/operator-error';
-import type { Database } from './database';
+import type { Database } from '../database/database';
 
 /** Amounts are stored without a currency, so another one would relabel them all. */
 export async function keepCurrency(

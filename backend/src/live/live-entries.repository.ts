@@ -26,7 +26,7 @@ const COLUMNS = sql`seq, type, topic, event_id as "eventId", subject_id as id, l
 
 /** Reads the log, and purges its old rows. */
 @Injectable()
-export class LiveEntries {
+export class LiveEntriesRepository {
   constructor(
     private readonly db: Database,
     jobs: Jobs,

@@ -2,6 +2,7 @@ import {
   HOUR_MS,
   type LiveBravo,
   QUARTER_MS,
+  type Role,
   toInstant,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
@@ -13,13 +14,21 @@ import {
   FeedReader,
   type MoneyRow,
 } from '../ledger/feed-reader';
-import type { LiveEntry } from './live-entries';
+import type { LiveEntry } from './live-entries.repository';
 
 /** Anything older is an earlier day's in every zone. */
 export const RECENT_MS = 26 * HOUR_MS;
 
+interface Member {
+  eventId: string;
+  userId: string;
+  role: Role;
+}
+
 /** What a batch of entries is about. A thing deleted since is missing. */
 export interface Subjects {
+  /** By event. */
+  teams: Map<string, Member[]>;
   /** By `kind/id`: a line for each owner. */
   money: Map<string, MoneyRow[]>;
   bravos: Map<string, BravoRow>;
@@ -29,7 +38,7 @@ export interface Subjects {
   photographers: Map<string, string>;
 }
 
-export function groupBy<Row>(
+function groupBy<Row>(
   rows: readonly Row[],
   keyOf: (row: Row) => string,
 ): Map<string, Row[]> {
@@ -44,7 +53,7 @@ export function groupBy<Row>(
 
 /** Loads a batch's subjects once, with one query for each kind, however many streams wait. */
 @Injectable()
-export class LiveSubjects {
+export class LiveSubjectsRepository {
   constructor(
     private readonly db: Database,
     private readonly feed: FeedReader,
@@ -56,6 +65,7 @@ export class LiveSubjects {
       entries.filter((entry) => entry.type === type).map(({ id }) => id);
     const bravos = await this.bravos(idsOf('bravo'));
     return {
+      teams: await this.teams(entries),
       money: groupBy(
         await this.money(idsOf('sale'), idsOf('refund')),
         ({ kind, id }) => `${kind}/${id}`,
@@ -64,6 +74,13 @@ export class LiveSubjects {
       applause: await this.applause(bravos.map((bravo) => bravo.photoId)),
       photographers: await this.photographers(idsOf('online')),
     };
+  }
+
+  private async teams(entries: readonly LiveEntry[]) {
+    const eventIds = [...new Set(entries.map((entry) => entry.eventId))];
+    const members = await this.db.rows<Member>(sql`
+      select event_id as "eventId", user_id as "userId", role from members where event_id = any(${eventIds})`);
+    return groupBy(members, (member) => member.eventId);
   }
 
   private async money(sales: string[], refunds: string[]): Promise<MoneyRow[]> {
