@@ -1,22 +1,18 @@
 import {
-  type Bounds,
   type EventMap,
   isTileNear,
   TILE_LAYERS,
   type TileId,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import type { Membership } from '../access/access.decorator';
 import { LinkSigner } from '../access/link-signer';
 import { ApiError, notFound } from '../common/api-error';
-import { Database } from '../database/database';
 import type { TileGrant } from './dto/tile-request.dto';
+import { MapsRepository } from './maps.repository';
 import { TileCache } from './tile-cache';
 import { TileSources } from './tile-sources';
 import { TileUpstream } from './tile-upstream';
-
-const PLACES_PER_COURSE = 200;
 
 export const grantPath = ({ eventId, userId, sourceId }: TileGrant) =>
   `/tiles/${eventId}/${userId}/${sourceId}` as const;
@@ -24,7 +20,7 @@ export const grantPath = ({ eventId, userId, sourceId }: TileGrant) =>
 @Injectable()
 export class MapsService {
   constructor(
-    private readonly db: Database,
+    private readonly maps: MapsRepository,
     private readonly sources: TileSources,
     private readonly cache: TileCache,
     private readonly upstream: TileUpstream,
@@ -32,11 +28,7 @@ export class MapsService {
   ) {}
 
   async mapOf({ eventId, userId }: Membership): Promise<EventMap> {
-    const samples = await this.db.rows<{ place: [number, number] }>(sql`
-      select place from courses,
-        jsonb_array_length(polyline) as points,
-        jsonb_array_elements(polyline) with ordinality as line (place, position)
-      where event_id = ${eventId} and position % (points / ${PLACES_PER_COURSE}::int + 1) = 0`);
+    const samples = await this.maps.placesAlongCourses(eventId);
     const best = this.sources.covering(samples.map(({ place }) => place));
     if (!best) return { tiles: null };
     const { source, share } = best;
@@ -75,9 +67,7 @@ export class MapsService {
         'invalid',
         `x and y must be under ${2 ** z} at this zoom`,
       );
-    const areas = await this.db.rows<Bounds>(sql`
-      select south, west, north, east from courses join members using (event_id)
-      where event_id = ${eventId} and user_id = ${userId}`);
+    const areas = await this.maps.courseBounds(eventId, userId);
     if (!areas.some((area) => isTileNear(tile, area)))
       throw notFound('tile near your courses');
     return this.cache.get(`${layer.url} ${z} ${x} ${y}`, () =>

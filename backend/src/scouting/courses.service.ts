@@ -1,12 +1,11 @@
 import { type LatLng, measureLine } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { ApiError } from '../common/api-error';
-import { Database } from '../database/database';
 import type { PutCourseDto } from './dto/course.dto';
 import { hasFix } from './gpx/points';
 import { readGpx } from './gpx/read-gpx';
 import { PlanChanges } from './plan-changes';
+import { PlanRepository } from './plan.repository';
 import { thinLine } from './thin-line';
 
 const MAX_COURSES = 30;
@@ -41,7 +40,7 @@ function refuseDateLine(points: LatLng[]): void {
 @Injectable()
 export class CoursesService {
   constructor(
-    private readonly db: Database,
+    private readonly plans: PlanRepository,
     private readonly changes: PlanChanges,
   ) {}
 
@@ -68,18 +67,22 @@ export class CoursesService {
     const lats = polyline.map(([lat]) => lat);
     const lngs = polyline.map(([, lng]) => lng);
     await this.changes.make(eventId, async () => {
-      await this.changes.requireRoom('courses', eventId, id, MAX_COURSES);
-      return this.db.run(sql`
-        insert into courses values (
-          ${eventId}, ${id}, ${dto.name}, ${JSON.stringify(polyline)}, ${JSON.stringify(kms)},
-          ${Math.min(...lats)}, ${Math.min(...lngs)}, ${Math.max(...lats)}, ${Math.max(...lngs)},
-          ${new Date(dto.startTime)}, ${pace}, ${fastest}, ${slowest})
-        on conflict (event_id, id) do update set
-          name = excluded.name, polyline = excluded.polyline, kms = excluded.kms,
-          south = excluded.south, west = excluded.west, north = excluded.north, east = excluded.east,
-          start_time = excluded.start_time, pace = excluded.pace,
-          fastest_pace = excluded.fastest_pace, slowest_pace = excluded.slowest_pace
-        where courses is distinct from excluded`);
+      await this.changes.requireRoom('courses', eventId, [id], MAX_COURSES);
+      return this.plans.saveCourse({
+        eventId,
+        id,
+        name: dto.name ?? null,
+        polyline,
+        kms,
+        south: Math.min(...lats),
+        west: Math.min(...lngs),
+        north: Math.max(...lats),
+        east: Math.max(...lngs),
+        startTime: new Date(dto.startTime),
+        pace,
+        fastestPace: fastest,
+        slowestPace: slowest,
+      });
     });
     return { id, lengthKm };
   }

@@ -1,51 +1,56 @@
+import type { EntityClass } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
-import sql, { raw } from 'sql-template-tag';
 import { ApiError, unknownReference } from '../common/api-error';
 import { Database } from '../database/database';
 import { LiveLog } from '../live/live-log';
+import { CourseEntity } from './course.entity';
+import { PlanRepository } from './plan.repository';
+import { SpotEntity } from './spot.entity';
+import { StreetPhotoEntity } from './street-photo.entity';
 
-type PlanTable = 'courses' | 'spots' | 'street_photos';
+type PlanPart = 'courses' | 'spots' | 'street photos';
+
+const PARTS: Record<PlanPart, EntityClass<{ eventId: string; id: string }>> = {
+  courses: CourseEntity,
+  spots: SpotEntity,
+  'street photos': StreetPhotoEntity,
+};
 
 /** Writes to one event's plan, one at a time. */
 @Injectable()
 export class PlanChanges {
   constructor(
     private readonly db: Database,
+    private readonly plans: PlanRepository,
     private readonly live: LiveLog,
   ) {}
 
   /** `work` says whether it changed anything; if so, the team's apps are told. */
   make(eventId: string, work: () => Promise<unknown>): Promise<void> {
     return this.db.transaction(async () => {
-      const event = await this.db.row(
-        sql`select from events where id = ${eventId} for no key update`,
-      );
-      if (!event) throw unknownReference('event', eventId);
+      if (!(await this.plans.lockEvent(eventId)))
+        throw unknownReference('event', eventId);
       if (await work()) this.live.changed('plan', eventId);
     });
   }
 
-  remove(table: PlanTable, eventId: string, id: string): Promise<void> {
+  remove(part: PlanPart, eventId: string, id: string): Promise<void> {
     return this.make(eventId, () =>
-      this.db.run(
-        sql`delete from ${raw(table)} where event_id = ${eventId} and id = ${id}`,
-      ),
+      this.db.em.nativeDelete(PARTS[part], { eventId, id }),
     );
   }
 
   async requireRoom(
-    table: PlanTable,
+    part: PlanPart,
     eventId: string,
-    id: string,
+    ids: string[],
     limit: number,
   ): Promise<void> {
-    const others = await this.db.row<{ count: number }>(
-      sql`select count(*) from ${raw(table)} where event_id = ${eventId} and id <> ${id}`,
-    );
-    if (others!.count >= limit)
-      throw new ApiError(
-        'too_large',
-        `An event has at most ${limit} ${table.replace('_', ' ')}`,
-      );
+    const others = await this.db.em.count(PARTS[part], {
+      eventId,
+      id: { $nin: ids },
+    });
+    if (others + ids.length > limit)
+      throw new ApiError('too_large', `An event has at most ${limit} ${part}`);
   }
 }

@@ -4,15 +4,18 @@ import {
   toInstant,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { EventEntity } from '../events/event.entity';
+import { RunnerPositionEntity } from './runner-position.entity';
+import { RunnerPositionsRepository } from './runner-positions.repository';
 
 @Injectable()
 export class RunnerPositionsService {
   constructor(
     private readonly db: Database,
+    private readonly positions: RunnerPositionsRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -25,34 +28,16 @@ export class RunnerPositionsService {
       }),
     );
     await this.requireEvent(eventId);
-    const stranger = await this.db.row<{ bib: number }>(sql`
-      select unnest(${sent.map((report) => report.bib)}::integer[]) as bib
-      except select bib from runners where event_id = ${eventId} limit 1`);
+    const bibs = sent.map((report) => report.bib);
+    const stranger = await this.positions.stranger(eventId, bibs);
     if (stranger) throw unknownReference('positions.bib', `${stranger.bib}`);
-    await this.db.run(sql`
-      insert into runner_positions
-      select ${eventId}, * from json_to_recordset(${JSON.stringify([...reports.values()])}::json)
-        as sent (bib integer, at timestamptz, lat float8, lng float8)
-      order by bib, at
-      on conflict (event_id, bib, at) do update set lat = excluded.lat, lng = excluded.lng`);
+    await this.positions.save(eventId, [...reports.values()]);
   }
 
   async nearest(eventId: string, instant?: string): Promise<RunnerPositions> {
     await this.requireEvent(eventId);
     const at = new Date(instant ?? this.clock.now());
-    const reports = sql`select at, lat, lng from runner_positions where event_id = r.event_id and bib = r.bib`;
-    const rows = await this.db.rows<
-      Omit<RunnerPosition, 'at'> & { at: number }
-    >(sql`
-      select r.bib, p.lat, p.lng, date_part('epoch', p.at) * 1000 as at
-      from runners r, lateral (
-        select * from (
-          (${reports} and at <= ${at} order by at desc limit 1)
-          union all (${reports} and at > ${at} order by at limit 1)
-        ) sides order by greatest(at - ${at}, ${at} - at) limit 1
-      ) p
-      where r.event_id = ${eventId} and exists (select from runner_positions where event_id = ${eventId})
-      order by r.bib`);
+    const rows = await this.positions.nearest(eventId, at);
     return {
       positions: rows.map((row) => ({
         ...row,
@@ -63,13 +48,11 @@ export class RunnerPositionsService {
 
   async clear(eventId: string): Promise<void> {
     await this.requireEvent(eventId);
-    await this.db.run(
-      sql`delete from runner_positions where event_id = ${eventId}`,
-    );
+    await this.db.em.nativeDelete(RunnerPositionEntity, { eventId });
   }
 
   private async requireEvent(eventId: string): Promise<void> {
-    if (!(await this.db.row(sql`select from events where id = ${eventId}`)))
+    if (!(await this.db.em.count(EventEntity, eventId)))
       throw unknownReference('event', eventId);
   }
 }

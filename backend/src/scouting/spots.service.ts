@@ -7,31 +7,40 @@ import {
   type PlanEdit,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import type { Membership } from '../access/access.decorator';
 import { ApiError, requireAll, unknownReference } from '../common/api-error';
 import { requireDistinct } from '../common/require-distinct';
 import { Database } from '../database/database';
+import { EventEntity } from '../events/event.entity';
 import { Webhooks } from '../webhooks/webhooks';
 import type { PutSpotDto } from './dto/spot.dto';
 import { PlanChanges } from './plan-changes';
-import { SpotStore } from './spot-store';
+import { PlanEditEntity } from './plan-edit.entity';
+import { PlanRepository } from './plan.repository';
+import { SpotEntity } from './spot.entity';
 
 @Injectable()
 export class SpotsService {
   constructor(
     private readonly db: Database,
-    private readonly store: SpotStore,
+    private readonly plans: PlanRepository,
     private readonly changes: PlanChanges,
     private readonly webhooks: Webhooks,
   ) {}
 
-  putFromWebsite(eventId: string, id: string, dto: PutSpotDto): Promise<void> {
+  put(eventId: string, sent: (PutSpotDto & { id: string })[]): Promise<void> {
     return this.changes.make(eventId, async () => {
-      await this.requireInEvent(eventId, [dto]);
-      await this.changes.requireRoom('spots', eventId, id, MAX_SPOTS);
-      const { assigneeId = null, order = 1 } = dto;
-      return this.store.save([{ ...dto, id, eventId, assigneeId, order }]);
+      await this.requireInEvent(eventId, sent);
+      const ids = sent.map(({ id }) => id);
+      await this.changes.requireRoom('spots', eventId, ids, MAX_SPOTS);
+      return this.plans.saveSpots(
+        sent.map(({ assigneeId = null, order = 1, ...spot }) => ({
+          ...spot,
+          eventId,
+          assigneeId,
+          order,
+        })),
+      );
     });
   }
 
@@ -44,12 +53,12 @@ export class SpotsService {
     const { eventId } = editor;
     let conflicts: string[] = [];
     await this.changes.make(eventId, async () => {
-      const earlier = await this.db.row<{ conflicts: string[] }>(
-        sql`select conflicts from plan_edits where event_id = ${eventId} and id = ${editId}`,
-      );
+      const key = { eventId, id: editId };
+      const earlier = await this.db.em.findOne(PlanEditEntity, key);
       conflicts = earlier?.conflicts ?? (await this.apply(editor, edit));
-      return this.db.run(sql`
-        insert into plan_edits values (${eventId}, ${editId}, ${conflicts}) on conflict do nothing`);
+      if (!earlier)
+        await this.db.em.insert(PlanEditEntity, { ...key, conflicts });
+      return !earlier;
     });
     return conflicts;
   }
@@ -66,7 +75,10 @@ export class SpotsService {
     requireDistinct('The edit', named);
     await this.requireInEvent(eventId, add ? [add, ...moves] : moves);
     const stored = new Map(
-      (await this.store.list(eventId)).map((spot) => [spot.id, spot]),
+      (await this.db.em.find(SpotEntity, { eventId })).map((spot) => [
+        spot.id,
+        spot,
+      ]),
     );
     const conflicts: string[] = [];
     const spots: PlacedSpot[] = moves.map((move) => {
@@ -78,10 +90,10 @@ export class SpotsService {
     if (add) {
       if (stored.has(add.id))
         throw new ApiError('conflict', `add.id: "${add.id}" is taken`);
-      await this.changes.requireRoom('spots', eventId, add.id, MAX_SPOTS);
+      await this.changes.requireRoom('spots', eventId, [add.id], MAX_SPOTS);
       spots.push({ ...add, eventId });
     }
-    await this.store.save(spots);
+    await this.plans.saveSpots(spots);
     if (removeId) await this.changes.remove('spots', eventId, removeId);
     await this.webhooks.send('plan.edited', {
       eventId,
@@ -99,13 +111,12 @@ export class SpotsService {
     requireAll(
       'assigneeId',
       wanted.flatMap(({ assigneeId }) => assigneeId ?? []),
-      await this.db.rows(
-        sql`select user_id as id from members where event_id = ${eventId} for key share`,
-      ),
+      await this.plans.holdMembers(eventId),
     );
-    const { first, last } = (await this.db.row<{ first: Day; last: Day }>(
-      sql`select start_date as first, end_date as last from events where id = ${eventId}`,
-    ))!;
+    const { startDate: first, endDate: last } = await this.db.em.findOneOrFail(
+      EventEntity,
+      eventId,
+    );
     if (wanted.some(({ day = first }) => day < first || day > last))
       throw new ApiError('invalid', `day must be from ${first} to ${last}`);
   }

@@ -3,12 +3,12 @@ import { Injectable } from '@nestjs/common';
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import sql from 'sql-template-tag';
 import { LinkSigner } from '../access/link-signer';
 import { Database } from '../database/database';
 import { PhotoFiles } from '../photos/photo-files';
 import type { PointDto } from './dto/position.dto';
 import { PlanChanges } from './plan-changes';
+import { StreetPhotoEntity } from './street-photo.entity';
 
 const MAX_STREET_PHOTOS = 1_000;
 
@@ -22,21 +22,24 @@ export class StreetPhotosService {
   ) {}
 
   async list(eventId: string): Promise<StreetPhoto[]> {
-    const rows = await this.db.rows<
-      PointDto & { id: string; fileKey: string }
-    >(sql`
-      select id, lat, lng, file_key as "fileKey" from street_photos where event_id = ${eventId} order by id`);
+    const photos = await this.db.em.find(
+      StreetPhotoEntity,
+      { eventId },
+      { orderBy: { id: 'asc' } },
+    );
     // Links name the file, so a replaced photo is never shown from a cache.
-    return rows.map(({ fileKey, ...photo }) => ({
-      ...photo,
+    return photos.map(({ id, lat, lng, fileKey }) => ({
+      id,
+      lat,
+      lng,
       url: this.signer.sign(`/street-photos/${fileKey}/full`),
       thumbnailUrl: this.signer.sign(`/street-photos/${fileKey}/thumbnail`),
     }));
   }
 
-  findFile(fileKey: string): Promise<{ fileKey: string } | undefined> {
-    return this.db.row(
-      sql`select file_key as "fileKey" from street_photos where file_key = ${fileKey} limit 1`,
+  async findFile(fileKey: string): Promise<StreetPhotoEntity | undefined> {
+    return (
+      (await this.db.em.findOne(StreetPhotoEntity, { fileKey })) ?? undefined
     );
   }
 
@@ -51,24 +54,26 @@ export class StreetPhotosService {
       const sha256 = createHash('sha256')
         .update(await readFile(await this.files.path(fileKey, 'full')))
         .digest('hex');
-      const repeated = await this.db.row(sql`
-        select from street_photos
-        where event_id = ${eventId} and id = ${id} and lat = ${lat} and lng = ${lng} and sha256 = ${sha256}`);
-      if (repeated) return;
-      await this.replace(eventId, id, async () => {
-        await this.changes.requireRoom(
-          'street_photos',
-          eventId,
-          id,
-          MAX_STREET_PHOTOS,
-        );
-        return this.db.run(
-          sql`insert into street_photos values (${eventId}, ${id}, ${lat}, ${lng}, ${fileKey}, ${sha256})`,
-        );
-      });
+      const photo = { eventId, id, lat, lng, sha256 };
+      const repeated = await this.db.em.count(StreetPhotoEntity, photo);
+      if (!repeated) await this.place({ ...photo, fileKey });
     } finally {
       if (!(await this.findFile(fileKey))) await this.files.remove(fileKey);
     }
+  }
+
+  /** For a photo whose files can be served already. */
+  place(photo: StreetPhotoEntity): Promise<void> {
+    const { eventId, id } = photo;
+    return this.replace(eventId, id, async () => {
+      await this.changes.requireRoom(
+        'street photos',
+        eventId,
+        [id],
+        MAX_STREET_PHOTOS,
+      );
+      await this.db.em.insert(StreetPhotoEntity, photo);
+    });
   }
 
   remove(eventId: string, id: string): Promise<void> {
@@ -79,14 +84,16 @@ export class StreetPhotosService {
   private async replace(
     eventId: string,
     id: string,
-    insert?: () => Promise<number>,
+    insert?: () => Promise<void>,
   ): Promise<void> {
-    let old: { fileKey: string } | undefined;
+    let oldFile: string | undefined;
     await this.changes.make(eventId, async () => {
-      old = await this.db.row(sql`
-        delete from street_photos where event_id = ${eventId} and id = ${id} returning file_key as "fileKey"`);
-      return (await insert?.()) ?? old;
+      const { em } = this.db;
+      oldFile = (await em.findOne(StreetPhotoEntity, { eventId, id }))?.fileKey;
+      if (oldFile) await em.nativeDelete(StreetPhotoEntity, { eventId, id });
+      await insert?.();
+      return insert ?? oldFile;
     });
-    if (old) await this.files.retire(old.fileKey);
+    if (oldFile) await this.files.retire(oldFile);
   }
 }

@@ -64,7 +64,7 @@ export class WebsiteScoutingController {
   @Put('spots/:spotId')
   @Access('website')
   async putSpot(@Param() { id, spotId }: SpotParams, @Body() dto: PutSpotDto) {
-    await this.spots.putFromWebsite(id, spotId, dto);
+    await this.spots.put(id, [{ ...dto, id: spotId }]);
     return { id: spotId };
   }
 

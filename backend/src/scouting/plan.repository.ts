@@ -1,0 +1,57 @@
+import type { PlacedSpot, Plan } from '@event-photo-sales/contract';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../database/database';
+import type { CourseEntity } from './course.entity';
+
+@Injectable()
+export class PlanRepository {
+  constructor(private readonly db: Database) {}
+
+  /** False if there is no such event. */
+  async lockEvent(eventId: string): Promise<boolean> {
+    return !!(await this.db.row(
+      sql`select from events where id = ${eventId} for no key update`,
+    ));
+  }
+
+  /** None of them can leave the event until the transaction ends. */
+  holdMembers(eventId: string): Promise<{ id: string }[]> {
+    return this.db.rows(
+      sql`select user_id as id from members where event_id = ${eventId} for key share`,
+    );
+  }
+
+  team(eventId: string): Promise<Plan['team']> {
+    return this.db.rows(sql`
+      select u.id as "userId", u.display_name as name from members m join users u on u.id = m.user_id
+      where m.event_id = ${eventId} order by u.display_name, u.id`);
+  }
+
+  /** Returns 0 if it was stored just so already. */
+  saveCourse(course: CourseEntity): Promise<number> {
+    return this.db.run(sql`
+      insert into courses values (
+        ${course.eventId}, ${course.id}, ${course.name}, ${JSON.stringify(course.polyline)}, ${JSON.stringify(course.kms)},
+        ${course.south}, ${course.west}, ${course.north}, ${course.east},
+        ${course.startTime}, ${course.pace}, ${course.fastestPace}, ${course.slowestPace})
+      on conflict (event_id, id) do update set
+        name = excluded.name, polyline = excluded.polyline, kms = excluded.kms,
+        south = excluded.south, west = excluded.west, north = excluded.north, east = excluded.east,
+        start_time = excluded.start_time, pace = excluded.pace,
+        fastest_pace = excluded.fastest_pace, slowest_pace = excluded.slowest_pace
+      where courses is distinct from excluded`);
+  }
+
+  /** Returns how many are new or different. */
+  saveSpots(spots: PlacedSpot[]): Promise<number> {
+    return this.db.run(sql`
+      insert into spots
+      select * from jsonb_to_recordset(${JSON.stringify(spots)}::jsonb) as sent (
+        "eventId" text, id text, name text, day date, lat float8, lng float8, "assigneeId" text, "order" integer)
+      on conflict (event_id, id) do update set
+        name = excluded.name, day = excluded.day, lat = excluded.lat, lng = excluded.lng,
+        assignee_id = excluded.assignee_id, position = excluded.position
+      where spots is distinct from excluded`);
+  }
+}
