@@ -1,4 +1,14 @@
+import type { OrderType } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
+
+export interface OrderFacts {
+  id: string;
+  eventId: string;
+  type: OrderType;
+  bib: number | null;
+  photoIds: string[];
+  requestIds: string[];
+}
 
 /** What one domain tells the others. The sender knows none of its listeners. */
 export interface DomainEventMap {
@@ -11,6 +21,11 @@ export interface DomainEventMap {
   /** An order brought a deleted photo back. */
   'photo.restored': { photoId: string };
   'photos.deleted': { photoIds: string[] };
+
+  /** Its photos are not locked yet, so a listener can take the locks that come before theirs. */
+  'order.placed': OrderFacts;
+  /** In part or in whole. The sender holds the order's row. */
+  'order.refunded': OrderFacts;
 }
 
 type Name = keyof DomainEventMap;

@@ -1,11 +1,11 @@
 import { paymentMethodKey, splitOrder, sum } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { ApiError, requireAll, unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
-import { prepared } from '../database/prepared';
+import { DomainEvents } from '../domain-events/domain-events';
+import { MemberEntity } from '../events/member.entity';
 import { readAmount, readCreatedAt, requireCurrency } from '../ledger/amounts';
 import { TEAM } from '../ledger/books';
 import { BuyerCount } from '../ledger/buyer-count';
@@ -15,19 +15,20 @@ import {
   type HeldPhoto,
   PhotoSalesService,
 } from '../photos/photo-sales.service';
-import { RequestPayments } from '../requests/request-payments';
 import { Settings } from '../settings/settings';
 import type { PutOrderDto } from './dto/put-order.dto';
 import { OrderEntity } from './order.entity';
+import { OrdersRepository } from './orders.repository';
 
 @Injectable()
 export class OrderIntakeService {
   constructor(
     private readonly db: Database,
+    private readonly orders: OrdersRepository,
     private readonly ledger: LedgerService,
     private readonly buyers: BuyerCount,
     private readonly photoSales: PhotoSalesService,
-    private readonly requests: RequestPayments,
+    private readonly events: DomainEvents,
     private readonly live: LiveLog,
     private readonly settings: Settings,
     private readonly clock: Clock,
@@ -36,12 +37,12 @@ export class OrderIntakeService {
   async put(id: string, dto: PutOrderDto): Promise<void> {
     const order = this.read(id, dto);
     await this.db.transaction(async () => {
-      if (!(await this.insert(order))) {
+      if (!(await this.orders.insert(order))) {
         const stored = await this.db.em.findOne(OrderEntity, id);
         if (!stored) throw unknownReference('eventId', order.eventId);
         return requireSame('Order', comparable(stored), comparable(order));
       }
-      await this.requests.ordered(order);
+      await this.events.emit('order.placed', order);
       const photos = await this.photoSales.hold(order.eventId, order.photoIds);
       requireAll('photoIds', order.photoIds, photos);
       const lines = toLines(order, await this.earners(order, photos));
@@ -80,31 +81,14 @@ export class OrderIntakeService {
     };
   }
 
-  /** Inserts nothing for a known id or an unknown event. A simultaneous copy waits here. */
-  private insert(order: OrderEntity): Promise<number> {
-    return this.db.run(prepared`
-      insert into orders
-        (id, event_id, created_at, type, gross, commission, fees, payment_method, source, photo_ids, request_ids, bib, buyer_id)
-      select ${order.id}, id, ${order.createdAt}, ${order.type}, ${order.gross}, ${order.commission}, ${order.fees},
-        ${order.paymentMethod}, ${order.source}, ${order.photoIds}, ${order.requestIds}, ${order.bib}, ${order.buyerId}
-      from events where id = ${order.eventId}
-      on conflict do nothing`);
-  }
-
   /** Who is paid, named once for each part that they get. */
   private async earners(
-    { eventId, requestIds }: OrderEntity,
+    order: OrderEntity,
     photos: HeldPhoto[],
   ): Promise<string[]> {
+    const { eventId, requestIds } = order;
     const requests = requestIds.length
-      ? await this.db.rows<{
-          id: string;
-          photoId: string;
-          photographerId: string;
-        }>(sql`
-          select r.id, p.id as "photoId", p.photographer_id as "photographerId"
-          from requests r join photos p on p.id = r.photo_id
-          where r.id = any(${requestIds}) and r.event_id = ${eventId}`)
+      ? await this.orders.requestsOf(order)
       : [];
     requireAll('requestIds', requestIds, requests);
     if (photos.length) return photos.map((photo) => photo.photographerId);
@@ -114,14 +98,13 @@ export class OrderIntakeService {
           requests.map((row) => [row.photoId, row.photographerId]),
         ).values(),
       ];
-    const members = await this.db.rows<{ id: string; role: string }>(sql`
-      select user_id as id, role from members where event_id = ${eventId}`);
+    const members = await this.db.em.find(MemberEntity, { eventId });
     const photographers = members.filter(
       (member) => member.role === 'photographer',
     );
     // An organizer who works alone is the event's photographer.
     return (photographers.length ? photographers : members).map(
-      (member) => member.id,
+      (member) => member.userId,
     );
   }
 }

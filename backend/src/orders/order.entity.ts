@@ -3,9 +3,8 @@ import type {
   OrderSource,
   OrderType,
 } from '@event-photo-sales/contract';
-import { BigIntType, Entity, PrimaryKey, Property } from '@mikro-orm/core';
-
-const minor = () => ({ type: new BigIntType('number') });
+import { Entity, PrimaryKey, Property } from '@mikro-orm/core';
+import { minor } from '../ledger/minor-column';
 
 @Entity({ tableName: 'orders' })
 export class OrderEntity {
@@ -18,17 +17,10 @@ export class OrderEntity {
   @Property(minor()) fees!: Minor;
   @Property({ type: 'text' }) paymentMethod!: string;
   @Property({ type: 'text' }) source!: OrderSource;
+  /** As the website sent them: a photo added to a pack later is on its request. */
   @Property({ type: 'string[]' }) photoIds!: string[];
+  /** The requests that a top-up pays for. */
   @Property({ type: 'string[]' }) requestIds!: string[];
   @Property({ type: 'integer', nullable: true }) bib!: number | null;
   @Property({ type: 'text', nullable: true }) buyerId!: string | null;
-}
-
-@Entity({ tableName: 'refunds' })
-export class RefundEntity {
-  @PrimaryKey({ type: 'text' }) id!: string;
-  @Property({ type: 'text' }) orderId!: string;
-  @Property({ type: 'datetime' }) createdAt!: Date;
-  /** The positive amount taken back. */
-  @Property(minor()) net!: Minor;
 }

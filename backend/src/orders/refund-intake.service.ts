@@ -1,32 +1,28 @@
-import {
-  type RefundableShare,
-  splitRefund,
-  toMoney,
-} from '@event-photo-sales/contract';
+import { splitRefund, toMoney } from '@event-photo-sales/contract';
 import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { ApiError, unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
+import { DomainEvents } from '../domain-events/domain-events';
 import { readAmount, readCreatedAt, requireCurrency } from '../ledger/amounts';
 import { TEAM } from '../ledger/books';
 import { LedgerService } from '../ledger/ledger.service';
 import { LiveLog } from '../live/live-log';
-import { RequestPayments } from '../requests/request-payments';
 import { Settings } from '../settings/settings';
 import type { PutRefundDto } from './dto/put-order.dto';
-import { OrderEntity, RefundEntity } from './order.entity';
-
-type Balance = RefundableShare & { owner: string };
+import { OrderEntity } from './order.entity';
+import { OrdersRepository } from './orders.repository';
+import { RefundEntity } from './refund.entity';
 
 @Injectable()
 export class RefundIntakeService {
   constructor(
     private readonly db: Database,
+    private readonly orders: OrdersRepository,
     private readonly ledger: LedgerService,
-    private readonly requests: RequestPayments,
+    private readonly events: DomainEvents,
     private readonly live: LiveLog,
     private readonly settings: Settings,
     private readonly clock: Clock,
@@ -44,17 +40,14 @@ export class RefundIntakeService {
       const order = await this.db.em.findOne(OrderEntity, orderId, {
         lockMode: LockMode.PESSIMISTIC_WRITE,
       });
-      const inserted = await this.db.run(sql`
-        insert into refunds (id, order_id, created_at, net)
-        select ${id}, id, ${createdAt}, ${net} from orders where id = ${order?.id}
-        on conflict do nothing`);
-      if (!order || !inserted) {
+      const refund = { id, orderId, createdAt, net };
+      if (!order || !(await this.orders.insertRefund(refund))) {
         const stored = await this.db.em.findOne(RefundEntity, id);
         if (!stored) throw unknownReference('orderId', orderId);
-        return requireSame('Refund', stored, { id, orderId, createdAt, net });
+        return requireSame('Refund', stored, refund);
       }
 
-      const balances = await this.balances(orderId);
+      const balances = await this.orders.balances(orderId);
       const team = balances.find((balance) => balance.owner === TEAM)!;
       if (team.refunded + net > order.gross) {
         const left = toMoney(order.gross - team.refunded, CURRENCY);
@@ -84,14 +77,7 @@ export class RefundIntakeService {
         lines,
       });
       this.live.publish('refund', order.eventId, id);
-      await this.requests.refunded(order);
+      await this.events.emit('order.refunded', order);
     });
-  }
-
-  private balances(orderId: string): Promise<Balance[]> {
-    return this.db.rows(sql`
-      select owner, weight, sum(net) filter (where kind = 'sale') as net,
-        coalesce(-sum(net) filter (where kind = 'refund'), 0) as refunded
-      from ledger where order_id = ${orderId} group by owner, weight order by owner`);
   }
 }

@@ -1,58 +1,53 @@
 import type { RequestState } from '@event-photo-sales/contract';
+import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
+import { EventEntity } from '../events/event.entity';
 import { LiveLog } from '../live/live-log';
 import type { PutRequestDto } from './dto/put-request.dto';
+import { RequestEntity } from './request.entity';
+import { RequestsRepository } from './requests.repository';
 
 @Injectable()
 export class RequestIntakeService {
   constructor(
     private readonly db: Database,
+    private readonly requests: RequestsRepository,
     private readonly live: LiveLog,
     private readonly clock: Clock,
   ) {}
 
   /** Returns the request's state: the first decision stands, and no call reopens it. */
-  put(
-    id: string,
-    {
-      eventId,
-      photoId,
-      bib,
-      kind,
-      email,
-      locale,
-      state = 'pending',
-    }: PutRequestDto,
-  ): Promise<RequestState> {
+  put(id: string, dto: PutRequestDto): Promise<RequestState> {
+    const { eventId, photoId, bib, kind, email, state = 'pending' } = dto;
     const claim = { id, eventId, photoId, bib, kind };
     return this.db.transaction(async () => {
-      if (!(await this.db.row(sql`select from events where id = ${eventId}`)))
+      if (!(await this.db.em.count(EventEntity, eventId)))
         throw unknownReference('eventId', eventId);
-      const inserted = await this.db.run(sql`
-        insert into requests (id, event_id, photo_id, bib, kind, email, locale, state, created_at)
-        select ${id}, event_id, id, ${bib}, ${kind}, ${email}, ${locale}, ${state}, ${new Date(this.clock.now())}
-        from photos where id = ${photoId} and event_id = ${eventId}
-        on conflict do nothing`);
-      if (inserted) {
+      const createdAt = new Date(this.clock.now());
+      const request = {
+        ...claim,
+        email,
+        locale: dto.locale ?? null,
+        state,
+        createdAt,
+      };
+      if (await this.requests.insert(request)) {
         if (state === 'pending') this.live.publish('request', eventId, id);
         return state;
       }
-      const stored = await this.db.row<
-        typeof claim & { state: RequestState }
-      >(sql`
-        select id, event_id as "eventId", photo_id as "photoId", bib, kind, state from requests where id = ${id} for update`);
+      const stored = await this.db.em.findOne(RequestEntity, id, {
+        lockMode: LockMode.PESSIMISTIC_WRITE,
+        refresh: true,
+      });
       if (!stored) throw unknownReference('photoId', photoId);
       requireSame('Request', stored, claim);
       if (stored.state !== 'pending' || state === 'pending')
         return stored.state;
-      await this.db.run(
-        sql`update requests set state = ${state} where id = ${id}`,
-      );
+      await this.db.em.nativeUpdate(RequestEntity, id, { state });
       this.live.changed('request', eventId, id);
       return state;
     });

@@ -8,12 +8,12 @@ import { Access, CurrentViewer, type Viewer } from '../access/access.decorator';
 import { IdParams } from '../common/id-params.dto';
 import { RequestPageQueryDto } from './dto/request-page-query.dto';
 import { RequestDecisionService } from './request-decision.service';
-import { RequestReader } from './request-reader';
+import { RequestViewsRepository } from './request-views.repository';
 
 @Controller('requests')
 export class RequestsController {
   constructor(
-    private readonly reader: RequestReader,
+    private readonly views: RequestViewsRepository,
     private readonly decisions: RequestDecisionService,
   ) {}
 
@@ -23,7 +23,7 @@ export class RequestsController {
     @Query() { cursor }: RequestPageQueryDto,
     @CurrentViewer() viewer: Viewer,
   ): Promise<RequestPage> {
-    return this.reader.pending(viewer, cursor);
+    return this.views.pending(viewer, cursor);
   }
 
   @Get(':id')
@@ -32,7 +32,7 @@ export class RequestsController {
     @Param() { id }: IdParams,
     @CurrentViewer() viewer: Viewer,
   ): Promise<RequestDetail> {
-    return this.reader.detail(id, viewer);
+    return this.views.detail(id, viewer);
   }
 
   @Post(':id/approve')

@@ -1,17 +1,28 @@
+import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Module } from '@nestjs/common';
+import { LiveModule } from '../live/live.module';
 import { MailModule } from '../mail/mail.module';
 import { PhotosModule } from '../photos/photos.module';
+import { WebhooksModule } from '../webhooks/webhooks.module';
 import { RequestDecisionService } from './request-decision.service';
 import { RequestGrants } from './request-grants';
 import { RequestIntakeService } from './request-intake.service';
 import { RequestNotices } from './request-notices';
 import { RequestPayments } from './request-payments';
-import { RequestReader } from './request-reader';
+import { RequestViewsRepository } from './request-views.repository';
+import { RequestEntity } from './request.entity';
 import { RequestsController } from './requests.controller';
+import { RequestsRepository } from './requests.repository';
 import { WebsiteRequestsController } from './website-requests.controller';
 
 @Module({
-  imports: [MailModule, PhotosModule],
+  imports: [
+    MikroOrmModule.forFeature([RequestEntity]),
+    LiveModule,
+    MailModule,
+    PhotosModule,
+    WebhooksModule,
+  ],
   controllers: [RequestsController, WebsiteRequestsController],
   providers: [
     RequestDecisionService,
@@ -19,8 +30,9 @@ import { WebsiteRequestsController } from './website-requests.controller';
     RequestIntakeService,
     RequestNotices,
     RequestPayments,
-    RequestReader,
+    RequestViewsRepository,
+    RequestsRepository,
   ],
-  exports: [RequestPayments],
+  exports: [RequestIntakeService],
 })
 export class RequestsModule {}

@@ -18,7 +18,7 @@ import {
   CLAIM,
   PACK_ORDER_ID,
   TOPUP_IS_PAID,
-} from './request-rules';
+} from './requests.repository';
 
 const PAGE_SIZE = 30;
 const BIB_PHOTOS = 30;
@@ -48,7 +48,7 @@ const DOUBTS = signsThatHold({
 
 /** Requests in their wire form. Emails are compared in the database, and never read. */
 @Injectable()
-export class RequestReader {
+export class RequestViewsRepository {
   constructor(
     private readonly db: Database,
     private readonly photos: PhotoRepository,
