@@ -11,17 +11,11 @@ import {
   SalesQueryDto,
   SalesWeekQueryDto,
 } from './dto/sales-queries.dto';
-import { SalesDays } from './sales-days';
-import { SalesScope } from './sales-scope';
-import { SalesTotals } from './sales-totals';
+import { SalesService } from './sales.service';
 
 @Controller('sales')
 export class SalesController {
-  constructor(
-    private readonly scope: SalesScope,
-    private readonly totals: SalesTotals,
-    private readonly days: SalesDays,
-  ) {}
+  constructor(private readonly sales: SalesService) {}
 
   @Get()
   @Access('account')
@@ -29,9 +23,7 @@ export class SalesController {
     @CurrentViewer() viewer: Viewer,
     @Query() { eventId }: SalesQueryDto,
   ): Promise<SalesSummary> {
-    return this.scope.read(viewer.id, eventId, (scope) =>
-      this.totals.of(scope, eventId),
-    );
+    return this.sales.summary(viewer.id, eventId);
   }
 
   @Get('days')
@@ -40,9 +32,7 @@ export class SalesController {
     @CurrentViewer() viewer: Viewer,
     @Query() query: SalesWeekQueryDto,
   ): Promise<SalesWeek> {
-    return this.scope.read(viewer.id, query.eventId, (scope) =>
-      this.days.week(scope, query),
-    );
+    return this.sales.week(viewer.id, query);
   }
 
   @Get('orders')
@@ -51,8 +41,6 @@ export class SalesController {
     @CurrentViewer() viewer: Viewer,
     @Query() query: SalesOrdersQueryDto,
   ): Promise<FeedPage<MoneyItem>> {
-    return this.scope.read(viewer.id, query.eventId, (scope) =>
-      this.days.orders(scope, query),
-    );
+    return this.sales.orders(viewer.id, query);
   }
 }

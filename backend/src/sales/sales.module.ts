@@ -1,13 +1,13 @@
 import { Module } from '@nestjs/common';
 import { EventsModule } from '../events/events.module';
-import { SalesDays } from './sales-days';
-import { SalesScope } from './sales-scope';
-import { SalesTotals } from './sales-totals';
+import { LedgerModule } from '../ledger/ledger.module';
 import { SalesController } from './sales.controller';
+import { SalesRepository } from './sales.repository';
+import { SalesService } from './sales.service';
 
 @Module({
-  imports: [EventsModule],
+  imports: [EventsModule, LedgerModule],
   controllers: [SalesController],
-  providers: [SalesDays, SalesScope, SalesTotals],
+  providers: [SalesRepository, SalesService],
 })
 export class SalesModule {}

@@ -6,17 +6,13 @@ import {
   type FeedQuery,
   foldBravos,
   newestFirst,
-  TOP_PHOTOS,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { LinkSigner } from '../access/link-signer';
-import { Database } from '../database/database';
 import type { Books } from '../ledger/books';
-import { IN_BOOK } from '../ledger/bravo-audience';
 import { readCursor } from '../ledger/feed-cursor';
 import { FeedReader } from '../ledger/feed-reader';
-import type { RaceFigures } from './day-figures';
+import { type RaceFigures, TodayRepository } from './today.repository';
 
 const PAGE_ROWS = 30;
 /** How far a page that folds looks into a run of applause. */
@@ -29,7 +25,7 @@ const applauded = (races: RaceFigures[]) =>
 @Injectable()
 export class DayFeed {
   constructor(
-    private readonly db: Database,
+    private readonly figures: TodayRepository,
     private readonly reader: FeedReader,
     private readonly signer: LinkSigner,
   ) {}
@@ -80,21 +76,7 @@ export class DayFeed {
   ): Promise<ApplaudedPhoto[]> {
     const eventIds = applauded(races);
     if (!eventIds.length) return [];
-    const rows = await this.db.rows<{
-      id: string;
-      number: number;
-      count: number;
-    }>(sql`
-      select p.id, p.number, top.count
-      from (
-        select b.* from ${books.table(eventIds)}, lateral (
-          select photo_id, count(*) from bravos
-          where ${IN_BOOK}
-            and created_at >= ${new Date(day.start)} and created_at < ${new Date(day.end)}
-          group by photo_id) b
-        order by count desc, photo_id
-      ) top, lateral (select id, number from photos where id = top.photo_id and status <> 'deleted' limit 1) p
-      order by top.count desc, top.photo_id limit ${TOP_PHOTOS}`);
+    const rows = await this.figures.mostApplauded(books, day, eventIds);
     return rows.map((row) => ({ ...row, ...this.signer.photoLinks(row.id) }));
   }
 }

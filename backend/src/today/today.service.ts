@@ -5,7 +5,6 @@ import {
   type FeedQuery,
   QUARTER_MS,
   sameTimeYesterday,
-  sum,
   type TodayFeedPage,
   type TodayView,
   toInstant,
@@ -14,24 +13,19 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { toWireAmounts } from '../ledger/amounts';
 import { BooksService } from '../ledger/books.service';
 import { LiveLog } from '../live/live-log';
 import { Settings } from '../settings/settings';
 import { DayFeed } from './day-feed';
-import {
-  DayFigures,
-  netBetween,
-  type RaceFigures,
-  toCurve,
-} from './day-figures';
+import { netBetween, toCurve, toTotals } from './day-figures';
+import { TodayRepository } from './today.repository';
 
 @Injectable()
 export class TodayService {
   constructor(
     private readonly db: Database,
     private readonly books: BooksService,
-    private readonly figures: DayFigures,
+    private readonly figures: TodayRepository,
     private readonly feed: DayFeed,
     private readonly live: LiveLog,
     private readonly settings: Settings,
@@ -107,37 +101,4 @@ export class TodayService {
     const date = query.date ?? dayOf(now, query.timeZone);
     return { now, date, day: dayBounds(date, query.timeZone) };
   }
-}
-
-function toTotals(races: RaceFigures[], currency: string) {
-  const total = (
-    key: Exclude<keyof RaceFigures, 'eventId' | 'name' | 'team'>,
-  ) => sum(races.map((race) => race[key]));
-  const amounts = {
-    gross: total('gross'),
-    commission: total('commission'),
-    fees: total('fees'),
-    net: total('net'),
-  };
-  return {
-    ...toWireAmounts(amounts, currency),
-    refunds: toMoney(
-      amounts.gross - amounts.commission - amounts.fees - amounts.net,
-      currency,
-    ),
-    ownNet: toMoney(total('ownNet'), currency),
-    team: races.some((race) => race.team),
-    salesCount: total('sales'),
-    refundCount: total('refundCount'),
-    photosSold: total('photos'),
-    bravoCount: total('bravos'),
-    races: races
-      .filter((race) => race.sales || race.refundCount)
-      .map(({ eventId, name, net, sales }) => ({
-        eventId,
-        name,
-        net: toMoney(net, currency),
-        salesCount: sales,
-      })),
-  };
 }
