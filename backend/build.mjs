@@ -4,8 +4,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { Worker } from 'node:worker_threads';
 import 'tsx/cjs';
 import { tensorflowModels } from './models/tensorflow-plugin.mjs';
+
+// On a thread of its own, beside the rest. If it throws, the build fails.
+new Worker(new URL('schemas/write-schemas.mjs', import.meta.url));
 
 const here = fileURLToPath(new URL('.', import.meta.url));
 const workers = readdirSync(join(here, 'src'), { recursive: true }).filter(

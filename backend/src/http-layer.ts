@@ -5,7 +5,7 @@ import {
   FastifyAdapter,
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { SwaggerModule } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { existsSync } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
@@ -13,6 +13,7 @@ import { ErrorFilter } from './common/error.filter';
 import { JsonBodyInterceptor } from './common/json-body.interceptor';
 import { log } from './common/log';
 import { validationPipe } from './common/validation';
+import { createOpenApi } from './openapi';
 import { WEB_BUILD_DIR } from './paths';
 import type { Settings } from './settings/settings';
 
@@ -101,18 +102,5 @@ export async function configureHttp(
         ),
     });
   }
-  const document = new DocumentBuilder()
-    .setTitle('Event Photo Sales')
-    .addBearerAuth(
-      { type: 'http', description: 'The token from /auth/login or /auth/demo' },
-      'app',
-    )
-    .addBearerAuth(
-      { type: 'http', description: 'WEBSITE_KEY', bearerFormat: 'key' },
-      'website',
-    )
-    .build();
-  SwaggerModule.setup('api', app, () =>
-    SwaggerModule.createDocument(app, document),
-  );
+  SwaggerModule.setup('api', app, () => createOpenApi(app));
 }

@@ -18,3 +18,5 @@ export * from './split';
 export * from './today';
 export * from './upload';
 export * from './vision';
+export type * from './webhook';
+export type * from './website';

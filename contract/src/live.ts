@@ -45,5 +45,12 @@ export interface LiveSignal {
   type: 'ready' | 'reload' | 'history';
 }
 
+/** One server-sent event of `GET /live`, with its `data` parsed as JSON. */
+export type LiveMessage =
+  | {
+      [Type in LiveType]: { id: string; event: Type; data: LiveData[Type] };
+    }[LiveType]
+  | { id?: string; event: LiveSignal['type']; data: Pick<LiveSignal, 'seq'> };
+
 /** An open stream is never silent for longer. */
 export const HEARTBEAT_MS = 10_000;

@@ -1,5 +1,6 @@
 import type { Day } from './days';
 import type { Earnings } from './event';
+import type { FeedPage, MoneyItem } from './feed';
 import type { Money } from './money';
 import type { OrderSource, OrderType } from './order';
 import type { Amounts } from './split';
@@ -52,10 +53,12 @@ export interface SalesWeek {
   earlier: Day | null;
 }
 
-/** `GET /sales/orders`, which answers a `FeedPage` of sales and refunds. */
 export interface SalesOrdersQuery extends SalesQuery {
   timeZone: string;
   /** Only that day's. */
   date?: Day;
   cursor?: string;
 }
+
+/** `GET /sales/orders`. */
+export type SalesOrdersPage = FeedPage<MoneyItem>;

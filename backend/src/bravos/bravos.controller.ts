@@ -1,3 +1,4 @@
+import type { Receipt } from '@event-photo-sales/contract';
 import { Body, Controller, Param, Put } from '@nestjs/common';
 import { Access } from '../access/access.decorator';
 import { WebsiteIdParams } from '../common/id-params.dto';
@@ -10,7 +11,10 @@ export class BravosController {
 
   @Put(':id')
   @Access('website')
-  async put(@Param() { id }: WebsiteIdParams, @Body() dto: PutBravoDto) {
+  async put(
+    @Param() { id }: WebsiteIdParams,
+    @Body() dto: PutBravoDto,
+  ): Promise<Receipt> {
     await this.bravos.put(id, dto);
     return { id };
   }

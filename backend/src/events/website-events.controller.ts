@@ -1,4 +1,7 @@
 import type {
+  EventRunners,
+  Receipt,
+  StartListReceipt,
   WebsiteEvent,
   WebsiteEventPage,
 } from '@event-photo-sales/contract';
@@ -34,14 +37,17 @@ export class WebsiteEventsController {
 
   @Put(':id')
   @Access('website')
-  async put(@Param() { id }: WebsiteIdParams, @Body() dto: PutEventDto) {
+  async put(
+    @Param() { id }: WebsiteIdParams,
+    @Body() dto: PutEventDto,
+  ): Promise<Receipt> {
     await this.intake.put(id, dto);
     return { id };
   }
 
   @Get(':id/runners')
   @Access('website')
-  async getRunners(@Param() { id }: WebsiteIdParams): Promise<PutRunnersDto> {
+  async getRunners(@Param() { id }: WebsiteIdParams): Promise<EventRunners> {
     return { runners: await this.events.runners(id) };
   }
 
@@ -50,7 +56,7 @@ export class WebsiteEventsController {
   async putRunners(
     @Param() { id }: WebsiteIdParams,
     @Body() { runners }: PutRunnersDto,
-  ) {
+  ): Promise<StartListReceipt> {
     return { id, runnerCount: await this.intake.putRunners(id, runners) };
   }
 }

@@ -1,4 +1,4 @@
-import type { GalleryPage } from '@event-photo-sales/contract';
+import type { GalleryPage, Receipt } from '@event-photo-sales/contract';
 import {
   Body,
   Controller,
@@ -38,14 +38,14 @@ export class WebsiteGalleryController {
   async like(
     @Param() { id }: WebsiteIdParams,
     @Body() { photoId }: PutLikeDto,
-  ) {
+  ): Promise<Receipt> {
     await this.likes.put({ id, photoId });
     return { id };
   }
 
   @Delete('likes/:id')
   @Access('website')
-  async unlike(@Param() { id }: WebsiteIdParams) {
+  async unlike(@Param() { id }: WebsiteIdParams): Promise<Receipt> {
     await this.likes.withdraw(id);
     return { id };
   }

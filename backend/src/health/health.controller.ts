@@ -1,3 +1,4 @@
+import type { Health } from '@event-photo-sales/contract';
 import { Controller, Get } from '@nestjs/common';
 import { Access } from '../access/access.decorator';
 import { Database } from '../database/database';
@@ -8,7 +9,7 @@ export class HealthController {
 
   @Get()
   @Access('public')
-  async check(): Promise<{ status: 'ok' }> {
+  async check(): Promise<Health> {
     await this.db.execute('select 1');
     return { status: 'ok' };
   }

@@ -1,8 +1,9 @@
 import { Controller, Get, Headers, Res } from '@nestjs/common';
-import { ApiHeader, ApiProduces } from '@nestjs/swagger';
+import { ApiHeader, getSchemaPath } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { Access, CurrentViewer, type Viewer } from '../access/access.decorator';
 import { ApiError } from '../common/api-error';
+import { RepliesWith } from '../common/replies-with.decorator';
 import { LiveHub } from './live-hub';
 
 @Controller('live')
@@ -11,7 +12,10 @@ export class LiveController {
 
   @Get()
   @Access('account')
-  @ApiProduces('text/event-stream')
+  @RepliesWith(['text/event-stream'], {
+    type: 'array',
+    items: { $ref: getSchemaPath('LiveMessage') },
+  })
   @ApiHeader({
     name: 'Last-Event-ID',
     required: false,

@@ -1,5 +1,6 @@
 import type { EventMap } from '@event-photo-sales/contract';
 import { Controller, Get, Param, Query, Res } from '@nestjs/common';
+import { ApiNoContentResponse } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import {
   Access,
@@ -8,6 +9,7 @@ import {
 } from '../access/access.decorator';
 import { LinkSigner } from '../access/link-signer';
 import { IdParams } from '../common/id-params.dto';
+import { RepliesWith } from '../common/replies-with.decorator';
 import { TileGrant, TileQuery } from './dto/tile-request.dto';
 import { grantPath, MapsService } from './maps.service';
 import { imageTypeOf } from './tile-upstream';
@@ -31,6 +33,8 @@ export class MapsController {
   /** The signature is the access check: a map view sends no token. */
   @Get('files/tiles/:eventId/:userId/:sourceId')
   @Access('public')
+  @RepliesWith(['image/png', 'image/jpeg', 'image/webp'])
+  @ApiNoContentResponse({ description: 'The source has no such tile' })
   async tile(
     @Param() grant: TileGrant,
     @Query() { expires = 0, signature = '', ...tile }: TileQuery,

@@ -1,4 +1,4 @@
-import type { OrderDetail } from '@event-photo-sales/contract';
+import type { OrderDetail, Receipt } from '@event-photo-sales/contract';
 import { Body, Controller, Get, Param, Put } from '@nestjs/common';
 import { Access, CurrentViewer, type Viewer } from '../access/access.decorator';
 import { IdParams, WebsiteIdParams } from '../common/id-params.dto';
@@ -26,14 +26,20 @@ export class OrdersController {
 
   @Put('website/orders/:id')
   @Access('website')
-  async putOrder(@Param() { id }: WebsiteIdParams, @Body() dto: PutOrderDto) {
+  async putOrder(
+    @Param() { id }: WebsiteIdParams,
+    @Body() dto: PutOrderDto,
+  ): Promise<Receipt> {
     await this.orders.put(id, dto);
     return { id };
   }
 
   @Put('website/refunds/:id')
   @Access('website')
-  async putRefund(@Param() { id }: WebsiteIdParams, @Body() dto: PutRefundDto) {
+  async putRefund(
+    @Param() { id }: WebsiteIdParams,
+    @Body() dto: PutRefundDto,
+  ): Promise<Receipt> {
     await this.refunds.put(id, dto);
     return { id };
   }

@@ -9,6 +9,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import sql from 'sql-template-tag';
 import { Access } from '../access/access.decorator';
+import { RepliesWith } from '../common/replies-with.decorator';
 import { Database } from '../database/database';
 import { PhotoFileParams, SignedLinkQuery } from './dto/photo-queries.dto';
 import { SignedPhotoSender } from './signed-photo-sender';
@@ -22,6 +23,7 @@ export class PhotoFileController {
 
   @Get(':id/:size')
   @Access('public')
+  @RepliesWith(['image/jpeg'])
   read(
     @Param() { id, size }: PhotoFileParams,
     @Query() link: SignedLinkQuery,

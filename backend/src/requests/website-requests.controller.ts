@@ -1,3 +1,4 @@
+import type { RequestReceipt } from '@event-photo-sales/contract';
 import { Body, Controller, Param, Put } from '@nestjs/common';
 import { Access } from '../access/access.decorator';
 import { WebsiteIdParams } from '../common/id-params.dto';
@@ -10,7 +11,10 @@ export class WebsiteRequestsController {
 
   @Put(':id')
   @Access('website')
-  async put(@Param() { id }: WebsiteIdParams, @Body() dto: PutRequestDto) {
+  async put(
+    @Param() { id }: WebsiteIdParams,
+    @Body() dto: PutRequestDto,
+  ): Promise<RequestReceipt> {
     return { id, state: await this.intake.put(id, dto) };
   }
 }

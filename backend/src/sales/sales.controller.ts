@@ -1,6 +1,5 @@
 import type {
-  FeedPage,
-  MoneyItem,
+  SalesOrdersPage,
   SalesSummary,
   SalesWeek,
 } from '@event-photo-sales/contract';
@@ -40,7 +39,7 @@ export class SalesController {
   orders(
     @CurrentViewer() viewer: Viewer,
     @Query() query: SalesOrdersQueryDto,
-  ): Promise<FeedPage<MoneyItem>> {
+  ): Promise<SalesOrdersPage> {
     return this.sales.orders(viewer.id, query);
   }
 }

@@ -8,6 +8,7 @@ import {
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Access } from '../access/access.decorator';
+import { RepliesWith } from '../common/replies-with.decorator';
 import {
   PhotoFileParams,
   SignedLinkQuery,
@@ -24,6 +25,7 @@ export class StreetPhotoFileController {
 
   @Get(':id/:size')
   @Access('public')
+  @RepliesWith(['image/jpeg'])
   read(
     @Param() { id, size }: PhotoFileParams,
     @Query() link: SignedLinkQuery,

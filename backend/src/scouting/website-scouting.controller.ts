@@ -1,4 +1,9 @@
-import type { Plan, RunnerPositions } from '@event-photo-sales/contract';
+import type {
+  CourseReceipt,
+  Plan,
+  Receipt,
+  RunnerPositions,
+} from '@event-photo-sales/contract';
 import {
   Body,
   Controller,
@@ -50,7 +55,7 @@ export class WebsiteScoutingController {
   putCourse(
     @Param() { id, courseId }: CourseParams,
     @Body() dto: PutCourseDto,
-  ) {
+  ): Promise<CourseReceipt> {
     return this.courses.put(id, courseId, dto);
   }
 
@@ -63,7 +68,10 @@ export class WebsiteScoutingController {
 
   @Put('spots/:spotId')
   @Access('website')
-  async putSpot(@Param() { id, spotId }: SpotParams, @Body() dto: PutSpotDto) {
+  async putSpot(
+    @Param() { id, spotId }: SpotParams,
+    @Body() dto: PutSpotDto,
+  ): Promise<Receipt> {
     await this.spots.put(id, [{ ...dto, id: spotId }]);
     return { id: spotId };
   }
@@ -81,7 +89,7 @@ export class WebsiteScoutingController {
     @Param() { id, photoId }: StreetPhotoParams,
     @Query() point: PointDto,
     @JpegBody() body: IncomingMessage,
-  ) {
+  ): Promise<Receipt> {
     await this.streetPhotos.put(id, photoId, point, body);
     return { id: photoId };
   }
@@ -100,7 +108,7 @@ export class WebsiteScoutingController {
   async putRunnerPositions(
     @Param() { id }: WebsiteIdParams,
     @Body() { positions }: PutRunnerPositionsDto,
-  ) {
+  ): Promise<Receipt> {
     await this.runners.add(id, positions);
     return { id };
   }

@@ -94,7 +94,11 @@ export class BibReadingService implements OnApplicationBootstrap {
       if (status === 'online') return this.tags.announce(tagged);
       const stored = await this.db.row<{ bibs: number[] }>(sql`
         update photos set status = 'online' where id = ${photoId} returning bibs`);
-      await this.webhooks.send('photo.online', { eventId, photoId, ...stored });
+      await this.webhooks.send('photo.online', {
+        eventId,
+        photoId,
+        ...stored!,
+      });
       this.live.publish('online', eventId, photoId);
     });
   }

@@ -1,4 +1,9 @@
-import { toInstant } from '@event-photo-sales/contract';
+import {
+  toInstant,
+  type WebhookData,
+  type WebhookMessage,
+  type WebhookType,
+} from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
@@ -54,22 +59,29 @@ export class Webhooks {
   }
 
   /** Queued with the open transaction, which it needs. The demo's events tell nobody. */
-  send<Data extends { eventId: string }>(
-    type: string,
-    data: Data,
+  send<Type extends WebhookType>(
+    type: Type,
+    data: WebhookData[Type],
   ): Promise<void> {
     return this.sendAll(type, [data]);
   }
 
   /** One webhook for each. */
-  async sendAll(type: string, all: { eventId: string }[]): Promise<void> {
+  async sendAll<Type extends WebhookType>(
+    type: Type,
+    all: WebhookData[Type][],
+  ): Promise<void> {
     const timestamp = toInstant(this.clock.now());
     await this.queue?.sendAll(
       all
         .filter(({ eventId }) => !isDemoId(eventId))
         .map((data) => ({
           id: `msg_${randomUUID()}`,
-          body: JSON.stringify({ type, timestamp, data }),
+          body: JSON.stringify({
+            type,
+            timestamp,
+            data,
+          } satisfies WebhookMessage),
         })),
     );
   }
