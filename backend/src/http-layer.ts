@@ -34,7 +34,7 @@ export function createAdapter(settings: Settings): FastifyAdapter {
     // An overlong id is then refused by name, like any other bad field.
     routerOptions: { maxParamLength: 16_384 },
     frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
-      reply.status(400).send({ code: 'invalid', message: error.message }),
+      void reply.status(400).send({ code: 'invalid', message: error.message }),
     // An upload on one bar of signal is slow, but not silent.
     connectionTimeout: 2 * MINUTE_MS,
     requestTimeout: 30 * MINUTE_MS,
@@ -94,7 +94,7 @@ export async function configureHttp(
       cacheControl: false,
       preCompressed: true,
       setHeaders: (reply, path) =>
-        reply.header(
+        void reply.header(
           'cache-control',
           /[.-][0-9a-f]{32}\./.test(path)
             ? 'max-age=31536000, immutable'

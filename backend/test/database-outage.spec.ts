@@ -1,6 +1,6 @@
 import { Client } from 'pg';
 import sql from 'sql-template-tag';
-import { isOutage } from '../src/database/outage';
+import { isOutage } from '../src/common/outage';
 import { spawnApi } from './support/api-process';
 import { bibPhoto } from './support/bib-photo';
 import { ok, PASSWORD, plainJpeg, sha256 } from './support/clients';

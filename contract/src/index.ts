@@ -11,6 +11,7 @@ export * from './money';
 export * from './order';
 export * from './payment-method';
 export * from './photo';
+export * from './photo-edit';
 export * from './request';
 export * from './sales';
 export * from './scouting';

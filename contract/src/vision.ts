@@ -1,7 +1,5 @@
 import type { Photo } from './photo';
 
-export * from './photo-edit';
-
 /** The long edge, in pixels, of the copy to send for analysis. */
 export const ANALYSIS_LONG_EDGE = 1024;
 export const MAX_FACE_MATCHES = 200;

@@ -61,7 +61,7 @@ export class AccessGuard extends AuthGuard('jwt') {
   }
 
   override handleRequest<Viewer>(
-    error: unknown,
+    error: Error | null,
     viewer: Viewer | false,
   ): Viewer {
     // A database fault must not look like a 401, which ends the app's session.

@@ -51,7 +51,7 @@ async function unpack(
     });
     return JSON.parse(
       await readFile(join(folder, TABLES_FOLDER, 'manifest.json'), 'utf8'),
-    );
+    ) as Manifest;
   } catch (error) {
     throw new OperatorError(
       `${file} cannot be unpacked as a backup: ${(error as Error).message}`,

@@ -2,6 +2,11 @@ import { LOCALES, VISIBILITIES } from '@event-photo-sales/contract';
 import { Command, Option } from 'commander';
 import { version } from '../../../package.json';
 import { declareCourseImport } from './course-command';
+import type {
+  EventOptions,
+  RunnersOptions,
+  UserOptions,
+} from './website-commands';
 
 // Each command's code loads when it runs, so that --help is instant.
 const website = () => import('./website-commands');
@@ -38,7 +43,9 @@ callingApi(
       .choices(LOCALES)
       .default('en'),
   )
-  .action(async (id, options) => (await website()).addUser(id, options));
+  .action(async (id: string, options: UserOptions) =>
+    (await website()).addUser(id, options),
+  );
 
 callingApi('add-event <id>', 'add or update an event and its whole team')
   .requiredOption('--name <text>', "the race's name")
@@ -57,7 +64,9 @@ callingApi('add-event <id>', 'add or update an event and its whole team')
     "members who see the whole event's figures",
   )
   .option('--face-matching', "match faces; needs the runners' consent")
-  .action(async (id, options) => (await website()).addEvent(id, options));
+  .action(async (id: string, options: EventOptions) =>
+    (await website()).addEvent(id, options),
+  );
 
 callingApi(
   'import-runners <event-id> <file.csv>',
@@ -72,7 +81,7 @@ callingApi(
     'the column of emails, likewise; repeat it for several',
     (name, earlier: string[] = []) => [...earlier, name],
   )
-  .action(async (eventId, file, options) =>
+  .action(async (eventId: string, file: string, options: RunnersOptions) =>
     (await website()).importRunners(eventId, file, options),
   );
 
@@ -83,12 +92,16 @@ declareCourseImport(
 program
   .command('backup <file.tar>')
   .description('save the database, photos and secrets; the API may be running')
-  .action(async (file) => (await import('./backup-commands')).backup(file));
+  .action(async (file: string) =>
+    (await import('./backup-commands')).backup(file),
+  );
 
 program
   .command('restore <file.tar>')
   .description('fill a new DATA_DIR and database from a backup')
-  .action(async (file) => (await import('./backup-commands')).restore(file));
+  .action(async (file: string) =>
+    (await import('./backup-commands')).restore(file),
+  );
 
 program
   .command('pair')

@@ -7,10 +7,10 @@ export async function readPassword(): Promise<string> {
   if (terminal) process.stderr.write('Password: ');
   // With no output stream, a terminal shows nothing of what is typed.
   const lines = createInterface({ input: process.stdin, terminal });
-  const { value } = await lines[Symbol.asyncIterator]().next();
+  const line = await lines[Symbol.asyncIterator]().next();
   lines.close();
   if (terminal) process.stderr.write('\n');
-  if (!value)
+  if (line.done || !line.value)
     throw new OperatorError('No password was given on standard input');
-  return value;
+  return line.value;
 }

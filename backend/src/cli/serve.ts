@@ -37,7 +37,7 @@ export async function serve(): Promise<void> {
     process.exit();
   };
   for (const signal of ['SIGINT', 'SIGTERM'])
-    process.on(signal, () => (stopping ??= stop()));
+    process.on(signal, () => void (stopping ??= stop()));
   log.info({ port: server.port }, 'Ready');
   // Standard output holds the JSON log alone.
   console.error(directions(server));

@@ -7,7 +7,7 @@ import { readPassword } from './read-password';
 import type { ColumnChoices } from './start-list';
 import { type ApiOptions, putAsWebsite } from './website-client';
 
-interface UserOptions extends ApiOptions {
+export interface UserOptions extends ApiOptions {
   email: string;
   name: string;
   locale: Locale;
@@ -27,7 +27,7 @@ export async function addUser(
   console.log(`User ${id} can sign in as ${email}`);
 }
 
-interface EventOptions extends ApiOptions {
+export interface EventOptions extends ApiOptions {
   name: string;
   start: string;
   end?: string;
@@ -74,10 +74,12 @@ export async function addEvent(
 
 const MAX_LIST_MEGABYTES = 100;
 
+export type RunnersOptions = ApiOptions & ColumnChoices;
+
 export async function importRunners(
   eventId: string,
   file: string,
-  options: ApiOptions & ColumnChoices,
+  options: RunnersOptions,
 ): Promise<void> {
   // Its email check loads the API's validation, which the other commands do without.
   const { readStartList } = await import('./start-list');

@@ -10,7 +10,7 @@ import {
   HttpException,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { isOutage } from '../database/outage';
+import { isOutage } from './outage';
 import { ApiError, unavailable } from './api-error';
 import { logFailure } from './log';
 

@@ -1,6 +1,6 @@
 import { isTimeZone, normalizeEmail } from '@event-photo-sales/contract';
 import { applyDecorators, type Type as Class } from '@nestjs/common';
-import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
+import { ApiProperty } from '@nestjs/swagger';
 import { Transform, Type } from 'class-transformer';
 import {
   isEmail,
@@ -40,9 +40,9 @@ export function Field(
       ? { type: 'array', items: schema, maxItems: list }
       : schema;
   return applyDecorators(
-    ApiProperty({ ...shape, required: !optional } as ApiPropertyOptions),
+    ApiProperty({ ...shape, required: !optional }),
     ValidateBy({ name: 'field', validator: { validate } }, { message }),
-    Transform(({ value }) => {
+    Transform(({ value }: { value: unknown }) => {
       if (value === null) return undefined;
       if (!read) return value;
       return Array.isArray(value) ? value.map(read) : read(value);
@@ -195,10 +195,12 @@ export const BooleanField = (options?: FieldOptions) =>
 
 const NESTED_LISTS = Symbol('nested lists');
 
-export const nestedListsOf = (
-  owner: object,
-): { field: string; type: Class; maxLength: number }[] =>
-  Reflect.getMetadata(NESTED_LISTS, owner) ?? [];
+export const nestedListsOf = (owner: object) =>
+  (Reflect.getMetadata(NESTED_LISTS, owner) ?? []) as {
+    field: string;
+    type: Class;
+    maxLength: number;
+  }[];
 
 export const NestedField = (type: Class, options: FieldOptions = {}) =>
   applyDecorators(

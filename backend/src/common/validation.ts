@@ -41,7 +41,7 @@ async function readItems(
   for (const [index, item] of items.entries()) {
     if (!isObject(item))
       throw new ApiError('invalid', `${field}.${index} must be an object`);
-    const instance: object = plainToInstance(type, item);
+    const instance = plainToInstance<object, object>(type, item);
     const errors = validateSync(instance, CHECKS);
     if (errors.length) throw refusal(errors, `${field}.${index}.`);
     if (read.push(instance) % ITEMS_PER_TURN === 0) await setImmediate();
@@ -65,7 +65,10 @@ class PatientValidationPipe extends ValidationPipe {
     );
     if (!lists.length) return super.transform(value, metadata);
     const emptied = Object.fromEntries(lists.map(({ field }) => [field, []]));
-    const dto = await super.transform({ ...value, ...emptied }, metadata);
+    const dto = (await super.transform(
+      { ...value, ...emptied },
+      metadata,
+    )) as Record<string, unknown>;
     for (const { field, type, maxLength } of lists) {
       const items = value![field] as unknown[];
       if (items.length > maxLength)

@@ -88,8 +88,8 @@ export class Database {
     { prepare = false } = {},
   ): Promise<QueryResult> {
     const transaction = this.current?.getTransactionContext<Knex>();
-    const { client } = transaction ?? this.root.getKnex();
-    const connection: ClientBase = await client.acquireConnection();
+    const client = (transaction ?? this.root.getKnex()).client as Knex.Client;
+    const connection = (await client.acquireConnection()) as ClientBase;
     try {
       return await connection.query({
         name: prepare ? this.statementName(text) : undefined,

@@ -25,7 +25,8 @@ export class HousekeepingService
   onApplicationBootstrap(): void {
     if (this.settings.DATABASE_URL) return;
     this.timer = setInterval(
-      () => this.tidy().catch((error) => logFailure('Vacuum failed', error)),
+      () =>
+        void this.tidy().catch((error) => logFailure('Vacuum failed', error)),
       EVERY_MS,
     );
   }

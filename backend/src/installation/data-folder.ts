@@ -20,7 +20,7 @@ export async function readMark(dataDir: string): Promise<Mark | undefined> {
   const text = await unlessMissing(readFile(path, 'utf8'));
   if (text === undefined) return undefined;
   try {
-    return JSON.parse(text);
+    return JSON.parse(text) as Mark;
   } catch {
     throw new OperatorError(
       `${path} is damaged. Check DATA_DIR and DATABASE_URL, then run \`event-photo-sales pair\` to write it again.`,

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
 import { defer, firstValueFrom, fromEvent, takeUntil, timeout } from 'rxjs';
 import { logFailure } from '../common/log';
-import { isOutage } from '../database/outage';
+import { isOutage } from '../common/outage';
 import type { JobClaims } from './job-claims';
 
 const POLL_MS = 2_000;

@@ -12,7 +12,7 @@ import { type TileSource, TileSourcesFile } from './tile-source';
 function readSources(path: string): TileSource[] {
   try {
     const file = plainToInstance(TileSourcesFile, {
-      sources: JSON.parse(readFileSync(path, 'utf8')),
+      sources: JSON.parse(readFileSync(path, 'utf8')) as unknown,
     });
     const faults = describeFaults(validateSync(file));
     if (faults.length) throw new Error(faults.join('; '));

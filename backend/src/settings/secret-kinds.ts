@@ -3,7 +3,7 @@ import type { Environment } from './read-settings';
 interface SecretKind {
   /** What a new value in its place breaks. */
   loss: string;
-  isUsed?(environment: Environment): boolean;
+  isUsed?: (environment: Environment) => boolean;
 }
 
 const KINDS = {

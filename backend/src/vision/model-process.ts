@@ -53,7 +53,7 @@ export class ModelProcess {
       };
       const fail = (error: string) => settle({ error, undecodable: false });
       const ended = (cause: unknown, signal?: string | null) =>
-        fail(`The model process ended: ${signal ?? cause}`);
+        fail(`The model process ended: ${signal ?? String(cause)}`);
       const limit = setTimeout(
         () => fail('The model process ran out of time'),
         this.timeLimitMs,

@@ -68,7 +68,9 @@ async function answer({ task, path }: TaskRequest): Promise<TaskReply> {
   }
 }
 
-process.on('message', async (request: TaskRequest) =>
-  process.send!(await answer(request)),
+process.on(
+  'message',
+  (request: TaskRequest) =>
+    void answer(request).then((reply) => process.send!(reply)),
 );
 process.on('disconnect', () => process.exit());

@@ -6,8 +6,8 @@ export const isPoint = (value: unknown): value is LatLng =>
   Array.isArray(value) &&
   value.length === 2 &&
   value.every(Number.isFinite) &&
-  Math.abs(value[0]) <= 90 &&
-  Math.abs(value[1]) <= 180;
+  Math.abs(value[0] as number) <= 90 &&
+  Math.abs(value[1] as number) <= 180;
 
 /** Undefined where the receiver had no figure to write. */
 export const readDegrees = (text = ''): number | undefined =>

@@ -112,7 +112,7 @@ export class FaceReader {
     const { data } = cut(picture, chipFrame(mesh), CHIP_SIZE, CHIP_SIZE);
     const chip = tensor3d(data, [CHIP_SIZE, CHIP_SIZE, 3]);
     const descriptor = await this.describer
-      .computeFaceDescriptor(chip as never)
+      .computeFaceDescriptor(chip)
       .finally(() => chip.dispose());
     return { area: around(mesh), descriptor: descriptor as Float32Array };
   }

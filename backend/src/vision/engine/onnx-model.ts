@@ -6,7 +6,7 @@ import type { Picture } from './picture';
 
 /** The mean and spread of red, green and blue that a model was trained on. */
 export type Levels = [mean: number, spread: number][];
-export const CENTRED: Levels = Array(3).fill([127.5, 127.5]);
+export const CENTRED: Levels = Array<Levels[number]>(3).fill([127.5, 127.5]);
 
 export type Model = (picture: Picture) => Promise<Record<string, Float32Array>>;
 
