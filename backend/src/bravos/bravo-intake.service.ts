@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
@@ -7,12 +6,16 @@ import { Database } from '../database/database';
 import { readCreatedAt } from '../ledger/amounts';
 import { LedgerService } from '../ledger/ledger.service';
 import { LiveLog } from '../live/live-log';
+import { PhotoStateService } from '../photos/photo-state.service';
+import { PhotoEntity } from '../photos/photo.entity';
+import { BravoEntity } from './bravo.entity';
 import type { PutBravoDto } from './dto/put-bravo.dto';
 
 @Injectable()
 export class BravoIntakeService {
   constructor(
     private readonly db: Database,
+    private readonly state: PhotoStateService,
     private readonly ledger: LedgerService,
     private readonly live: LiveLog,
     private readonly clock: Clock,
@@ -25,29 +28,24 @@ export class BravoIntakeService {
       createdAt: readCreatedAt(dto.createdAt, this.clock.now()),
     };
     await this.db.transaction(async () => {
-      const photo = await this.db.row<{
-        eventId: string;
-        photographerId: string;
-      }>(sql`
-        with bravo as (
-          insert into bravos (id, photo_id, event_id, photographer_id, created_at)
-          select ${id}, id, event_id, photographer_id, ${bravo.createdAt} from photos where id = ${bravo.photoId}
-          on conflict do nothing returning photo_id
-        )
-        update photos set bravos = bravos + 1 where id = (select photo_id from bravo)
-        returning event_id as "eventId", photographer_id as "photographerId"`);
-      if (!photo) {
-        const stored = await this.db.row<typeof bravo>(sql`
-          select id, photo_id as "photoId", created_at as "createdAt" from bravos where id = ${id}`);
-        if (!stored) throw unknownReference('photoId', bravo.photoId);
-        return requireSame('Bravo', stored, bravo);
-      }
-      await this.ledger.countBravo(
-        photo.eventId,
-        photo.photographerId,
-        bravo.createdAt,
-      );
-      this.live.publish('bravo', photo.eventId, id);
+      const photo = await this.db.em.findOne(PhotoEntity, bravo.photoId);
+      if (photo && (await this.store(bravo, photo))) return;
+      const stored = await this.db.em.findOne(BravoEntity, id);
+      if (!stored) throw unknownReference('photoId', bravo.photoId);
+      requireSame('Bravo', stored, bravo);
     });
+  }
+
+  /** False if its id is taken. */
+  private async store(
+    { id, createdAt }: Pick<BravoEntity, 'id' | 'createdAt'>,
+    { id: photoId, eventId, photographerId }: PhotoEntity,
+  ): Promise<boolean> {
+    const bravo = { id, photoId, eventId, photographerId, createdAt };
+    if (!(await this.db.insertNew(BravoEntity, bravo))) return false;
+    await this.state.count(photoId, 'bravos', 1);
+    await this.ledger.countBravo(eventId, photographerId, createdAt);
+    this.live.publish('bravo', eventId, id);
+    return true;
   }
 }

@@ -17,9 +17,9 @@ export interface DomainEventMap {
   /** Its set of bibs is no longer the same. The sender holds the event's row. */
   'startList.changed': { eventId: string };
 
-  'photo.stored': { photoId: string };
+  'photo.stored': { eventId: string; photoId: string };
   /** An order brought a deleted photo back. */
-  'photo.restored': { photoId: string };
+  'photo.restored': { eventId: string; photoId: string };
   'photos.deleted': { photoIds: string[] };
 
   /** Its photos are not locked yet, so a listener can take the locks that come before theirs. */

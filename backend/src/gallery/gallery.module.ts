@@ -1,8 +1,8 @@
 import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Module } from '@nestjs/common';
 import { EventsModule } from '../events/events.module';
+import { LiveModule } from '../live/live.module';
 import { PhotosModule } from '../photos/photos.module';
-import { VisionModule } from '../vision/vision.module';
 import { GalleryController } from './gallery.controller';
 import { GalleryRepository } from './gallery.repository';
 import { LikeEntity } from './like.entity';
@@ -14,8 +14,8 @@ import { WebsiteGalleryController } from './website-gallery.controller';
   imports: [
     MikroOrmModule.forFeature([LikeEntity]),
     EventsModule,
+    LiveModule,
     PhotosModule,
-    VisionModule,
   ],
   controllers: [GalleryController, WebsiteGalleryController],
   providers: [GalleryRepository, LikesService, PhotoEditingService],

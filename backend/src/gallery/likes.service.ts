@@ -1,54 +1,52 @@
 import { Injectable } from '@nestjs/common';
-import sql, { type Sql } from 'sql-template-tag';
 import { unknownReference } from '../common/api-error';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
 import { LiveLog } from '../live/live-log';
+import { PhotoStateService } from '../photos/photo-state.service';
+import { PhotoEntity } from '../photos/photo.entity';
+import { LikeEntity } from './like.entity';
 
-interface Like {
-  id: string;
-  photoId: string;
-}
-
-/** Likes under the website's ids. A withdrawn one is kept, so that a late repeat cannot count again. */
 @Injectable()
 export class LikesService {
   constructor(
     private readonly db: Database,
+    private readonly state: PhotoStateService,
     private readonly live: LiveLog,
   ) {}
 
-  async put(like: Like): Promise<void> {
-    const insertion = sql`
-      insert into likes (id, photo_id) select ${like.id}, id from photos where id = ${like.photoId}
-      on conflict do nothing`;
-    if (await this.count(insertion, 1)) return;
-    const stored = await this.find(like.id);
-    if (!stored) throw unknownReference('photoId', like.photoId);
-    requireSame('Like', stored, like);
-  }
-
-  async withdraw(id: string): Promise<void> {
-    const withdrawal = sql`update likes set withdrawn = true where id = ${id} and not withdrawn`;
-    if (!(await this.count(withdrawal, -1)) && !(await this.find(id)))
-      throw unknownReference('like', id);
-  }
-
-  /** Runs a change of `likes`, and moves its photo's count if it changed a row. */
-  private count(change: Sql, step: 1 | -1): Promise<boolean> {
+  put(like: Pick<LikeEntity, 'id' | 'photoId'>): Promise<void> {
     return this.db.transaction(async () => {
-      const photo = await this.db.row<{ id: string; eventId: string }>(sql`
-        with changed as (${change} returning photo_id)
-        update photos set likes = likes + ${step} where id = (select photo_id from changed)
-        returning id, event_id as "eventId"`);
-      if (photo) this.live.changed('photo', photo.eventId, photo.id);
-      return !!photo;
+      const photo = await this.db.em.findOne(PhotoEntity, like.photoId);
+      if (photo && (await this.db.insertNew(LikeEntity, like)))
+        return this.count(photo, 1);
+      const stored = await this.db.em.findOne(LikeEntity, like.id);
+      if (!stored) throw unknownReference('photoId', like.photoId);
+      requireSame('Like', stored, like);
     });
   }
 
-  private find(id: string): Promise<Like | undefined> {
-    return this.db.row(
-      sql`select id, photo_id as "photoId" from likes where id = ${id}`,
-    );
+  withdraw(id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      const { em } = this.db;
+      const like = await em.findOne(LikeEntity, id);
+      if (!like) throw unknownReference('like', id);
+      if (
+        await em.nativeUpdate(
+          LikeEntity,
+          { id, withdrawn: false },
+          { withdrawn: true },
+        )
+      )
+        await this.count(await em.findOneOrFail(PhotoEntity, like.photoId), -1);
+    });
+  }
+
+  private async count(
+    { id, eventId }: PhotoEntity,
+    step: 1 | -1,
+  ): Promise<void> {
+    await this.state.count(id, 'likes', step);
+    this.live.changed('photo', eventId, id);
   }
 }

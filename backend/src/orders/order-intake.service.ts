@@ -11,10 +11,8 @@ import { TEAM } from '../ledger/books';
 import { BuyerCount } from '../ledger/buyer-count';
 import { type LedgerLine, LedgerService } from '../ledger/ledger.service';
 import { LiveLog } from '../live/live-log';
-import {
-  type HeldPhoto,
-  PhotoSalesService,
-} from '../photos/photo-sales.service';
+import type { HeldPhoto } from '../photos/photo-lock.repository';
+import { PhotoSalesService } from '../photos/photo-sales.service';
 import { Settings } from '../settings/settings';
 import type { PutOrderDto } from './dto/put-order.dto';
 import { OrderEntity } from './order.entity';

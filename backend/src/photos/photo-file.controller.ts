@@ -7,11 +7,11 @@ import {
   type StreamableFile,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import sql from 'sql-template-tag';
 import { Access } from '../access/access.decorator';
 import { RepliesWith } from '../common/replies-with.decorator';
 import { Database } from '../database/database';
 import { PhotoFileParams, SignedLinkQuery } from './dto/photo-queries.dto';
+import { PhotoEntity } from './photo.entity';
 import { SignedPhotoSender } from './signed-photo-sender';
 
 @Controller('files/photos')
@@ -33,8 +33,11 @@ export class PhotoFileController {
       { ...link, folder: `/photos/${id}`, size },
       reply,
       () =>
-        this.db.row<{ fileKey: string }>(sql`
-        select file_key as "fileKey" from photos where id = ${id} and status <> 'deleted'`),
+        this.db.em.findOne(
+          PhotoEntity,
+          { id, status: { $ne: 'deleted' } },
+          { fields: ['fileKey'] },
+        ),
     );
   }
 }

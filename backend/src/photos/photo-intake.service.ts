@@ -2,63 +2,45 @@ import type { Photo } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import sql, { type Sql } from 'sql-template-tag';
 import { unknownReference } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
-import { prepared } from '../database/prepared';
+import { DomainEvents } from '../domain-events/domain-events';
+import { EventEntity } from '../events/event.entity';
 import { LiveLog } from '../live/live-log';
-import { VisionTriggers } from '../vision/vision-triggers';
+import { UserEntity } from '../users/user.entity';
 import { PhotoFiles, type StoredFile } from './photo-files';
-import { PHOTO_COLUMNS, PhotoRepository } from './photo.repository';
+import {
+  type NewPhoto,
+  PhotoIntakeRepository,
+  type Upload,
+} from './photo-intake.repository';
 import { PhotoTagsService } from './photo-tags.service';
-
-interface Upload {
-  eventId: string;
-  photographerId: string;
-  sha256: string;
-  /** The original's, where the body is not the original. */
-  imageKey?: string;
-}
-
-interface NewPhoto extends Upload {
-  id: string;
-  number?: number;
-  /** Set where the website has read them already. */
-  bibs?: number[];
-}
+import { PhotoEntity } from './photo.entity';
+import { PhotoRepository } from './photo.repository';
 
 @Injectable()
 export class PhotoIntakeService {
   constructor(
     private readonly db: Database,
     private readonly files: PhotoFiles,
-    private readonly reader: PhotoRepository,
+    private readonly intake: PhotoIntakeRepository,
+    private readonly photos: PhotoRepository,
     private readonly tags: PhotoTagsService,
     private readonly live: LiveLog,
-    private readonly vision: VisionTriggers,
+    private readonly events: DomainEvents,
     private readonly clock: Clock,
   ) {}
 
   fromApp(upload: Upload, body: IncomingMessage): Promise<Photo> {
-    const find = (key: Sql) =>
-      this.reader.find(
-        sql`p.event_id = ${upload.eventId} and ${key} and p.status <> 'deleted'`,
-      );
-    return this.store(
-      { ...upload, id: randomUUID() },
-      body,
-      async () =>
-        (await find(sql`p.sha256 = ${upload.sha256}`)) ??
-        (upload.imageKey
-          ? find(sql`p.image_key = ${upload.imageKey}`)
-          : undefined),
+    return this.store({ ...upload, id: randomUUID() }, body, () =>
+      this.intake.twinOf(upload),
     );
   }
 
   async requireEvent(id: string): Promise<void> {
-    if (!(await this.db.row(prepared`select from events where id = ${id}`)))
+    if (!(await this.db.em.count(EventEntity, id)))
       throw unknownReference('eventId', id);
   }
 
@@ -66,21 +48,18 @@ export class PhotoIntakeService {
   async fromWebsite(photo: NewPhoto, body: IncomingMessage): Promise<Photo> {
     const { id, eventId, photographerId, sha256, imageKey } = photo;
     await this.requireEvent(eventId);
-    if (
-      !(await this.db.row(
-        prepared`select from users where id = ${photographerId}`,
-      ))
-    ) {
+    if (!(await this.db.em.count(UserEntity, photographerId)))
       throw unknownReference('photographerId', photographerId);
-    }
     return this.store(photo, body, async () => {
-      const stored = await this.reader.find(sql`p.id = ${id}`);
+      const stored = await this.photos.byId(id);
       if (!stored) return undefined;
       requireSame('Photo', stored, { id, eventId, photographerId, sha256 });
       // How a photo stored without a key gets one.
       if (imageKey)
-        await this.db.run(
-          sql`update photos set image_key = ${imageKey} where id = ${id} and image_key is null`,
+        await this.db.em.nativeUpdate(
+          PhotoEntity,
+          { id, imageKey: null },
+          { imageKey },
         );
       return stored;
     });
@@ -97,16 +76,16 @@ export class PhotoIntakeService {
     let inserted = false;
     try {
       return await this.db.transaction(async () => {
-        // One at a time per event: this settles simultaneous copies, and numbers them.
-        await this.db.run(
-          prepared`select from events where id = ${photo.eventId} for no key update`,
-        );
+        await this.intake.takeTurn(photo.eventId);
         const twin = await findTwin();
         if (twin) return twin;
         const stored = await this.insert(photo, file);
         // The same id came in meanwhile, under another event's lock.
         if (!stored) return (await findTwin())!;
-        await this.vision.photoStored(photo.id);
+        await this.events.emit('photo.stored', {
+          eventId: photo.eventId,
+          photoId: photo.id,
+        });
         this.live.changed('photo', photo.eventId, photo.id);
         // From here a failure may still have committed, so the file stays.
         inserted = true;
@@ -118,16 +97,15 @@ export class PhotoIntakeService {
   }
 
   private async insert(
-    { id, eventId, photographerId, sha256, imageKey, number, bibs }: NewPhoto,
-    { fileKey, width, height, imageKey: keyOfBody }: StoredFile,
+    photo: NewPhoto,
+    file: StoredFile,
   ): Promise<Photo | undefined> {
-    const [stored] = await this.reader.read(prepared`
-      insert into photos as p
-        (id, event_id, photographer_id, sha256, image_key, file_key, width, height, status, created_at, number)
-      values (${id}, ${eventId}, ${photographerId}, ${sha256}, ${imageKey ?? keyOfBody}, ${fileKey}, ${width}, ${height},
-        ${bibs ? 'online' : 'processing'}, ${new Date(this.clock.now())},
-        coalesce(${number}, (select number + 1 from photos where event_id = ${eventId} order by photos.number desc limit 1), 1))
-      on conflict (id) do nothing returning ${PHOTO_COLUMNS}`);
+    const { id, bibs } = photo;
+    const stored = await this.intake.insert(
+      photo,
+      file,
+      new Date(this.clock.now()),
+    );
     if (!stored || !bibs?.length) return stored;
     await this.tags.record(
       bibs.map((bib) => ({
@@ -137,6 +115,6 @@ export class PhotoIntakeService {
         verdict: 'present',
       })),
     );
-    return this.reader.get(id);
+    return this.photos.get(id);
   }
 }

@@ -1,10 +1,11 @@
 import { DAY_MS, DELETED_PHOTO_DAYS } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { Jobs } from '../jobs/jobs';
 import { PhotoFiles } from './photo-files';
+import { PhotoLockRepository } from './photo-lock.repository';
+import { PhotoEntity } from './photo.entity';
 
 const BATCH = 200;
 
@@ -13,6 +14,7 @@ const BATCH = 200;
 export class PhotoPurgeService {
   constructor(
     private readonly db: Database,
+    private readonly locks: PhotoLockRepository,
     private readonly files: PhotoFiles,
     private readonly clock: Clock,
     jobs: Jobs,
@@ -24,15 +26,13 @@ export class PhotoPurgeService {
     const cutoff = new Date(this.clock.now() - DELETED_PHOTO_DAYS * DAY_MS);
     for (;;) {
       // Marked first, so that no order brings one back; the key is cleared last, so that a crash leaks no file.
-      const photos = await this.db.rows<{ id: string; fileKey: string }>(sql`
-        update photos set purged = true where id = any(array(
-          select id from photos where status = 'deleted' and file_key <> '' and deleted_at < ${cutoff}
-          limit ${BATCH} for no key update skip locked))
-        returning id, file_key as "fileKey"`);
+      const photos = await this.locks.markPurged(cutoff, BATCH);
       if (!photos.length) return;
       for (const { fileKey } of photos) await this.files.retire(fileKey);
-      await this.db.run(
-        sql`update photos set file_key = '' where id = any(${photos.map((photo) => photo.id)})`,
+      await this.db.em.nativeUpdate(
+        PhotoEntity,
+        photos.map(({ id }) => id),
+        { fileKey: '' },
       );
     }
   }

@@ -4,13 +4,14 @@ import {
   MAX_BIBS_PER_PHOTO,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { ApiError, notFound } from '../common/api-error';
 import { Database } from '../database/database';
-import { prepared } from '../database/prepared';
+import { DomainEvents } from '../domain-events/domain-events';
 import { LiveLog } from '../live/live-log';
 import { Webhooks } from '../webhooks/webhooks';
-import { applyBibRule, type BibMark, type TaggedPhoto } from './bib-rule';
+import { type BibMark, BibMarkEntity } from './bib-mark.entity';
+import { BibRuleRepository, type TaggedPhoto } from './bib-rule.repository';
+import { type HeldPhoto, PhotoLockRepository } from './photo-lock.repository';
 
 const byHand = (
   photoId: string,
@@ -23,19 +24,27 @@ const byHand = (
     verdict: add.includes(bib) ? 'present' : 'absent',
   }));
 
-/** Everything that tags a photo comes through here, and so through the rule in `bib-rule.ts`. */
+/** Everything that tags a photo comes through here, and so through `BibRuleRepository`. */
 @Injectable()
 export class PhotoTagsService {
   constructor(
     private readonly db: Database,
+    private readonly locks: PhotoLockRepository,
+    private readonly rule: BibRuleRepository,
     private readonly live: LiveLog,
     private readonly webhooks: Webhooks,
-  ) {}
+    events: DomainEvents,
+  ) {
+    // Whoever tags or restores one of them has either committed by then, or will see the new list.
+    events.on('startList.changed', async ({ eventId }) =>
+      this.reapply(await this.locks.holdEvent(eventId)),
+    );
+  }
 
   /** A person's word. Returns the photos that gained the bib. */
   add(photoIds: string[], bib: number): Promise<string[]> {
     return this.db.transaction(async () => {
-      const photos = await this.lock(photoIds);
+      const photos = await this.hold(photoIds);
       const tagged = await this.record(
         photos.flatMap(({ id }) => byHand(id, { add: [bib] })),
       );
@@ -47,7 +56,7 @@ export class PhotoTagsService {
   /** A person's changes, or the whole list that they want, of which only the differences count. */
   correct(photoId: string, wanted: BibChanges | number[]): Promise<void> {
     return this.db.transaction(async () => {
-      const [photo] = await this.lock([photoId]);
+      const [photo] = await this.hold([photoId]);
       if (!photo) throw notFound('photo');
       const changes = Array.isArray(wanted)
         ? bibChanges(photo.bibs, wanted)
@@ -66,29 +75,38 @@ export class PhotoTagsService {
     });
   }
 
-  /** In the transaction that changed the list, which holds the event's row. */
-  async followStartList(eventId: string): Promise<void> {
-    // Whoever tags or restores one of them has either committed by then, or will see the new list.
-    const photos = await this.db.rows<{ id: string }>(
-      sql`select id from photos where event_id = ${eventId} order by id for no key update`,
-    );
-    await this.reapply(photos.map(({ id }) => id));
-  }
-
   /** For photos that the open transaction holds. */
   async reapply(photoIds: string[]): Promise<void> {
-    await this.announce(await this.db.rows(applyBibRule(photoIds)));
+    await this.announce(await this.rule.apply(photoIds));
   }
 
   /** For photos that the open transaction holds or made. Returns those that changed, and tells nobody. */
   async record(marks: BibMark[]): Promise<TaggedPhoto[]> {
     if (!marks.length) return [];
-    await this.db.run(prepared`
-      insert into bib_marks (photo_id, bib, source, verdict, confidence)
-      select * from json_to_recordset(${JSON.stringify(marks)})
-        as ("photoId" text, bib integer, source text, verdict text, confidence real)
-      on conflict (photo_id, bib, source) do update set verdict = excluded.verdict, confidence = excluded.confidence`);
-    return this.db.rows(applyBibRule(marks.map(({ photoId }) => photoId)));
+    await this.rule.mark(marks);
+    return this.rule.apply(marks.map(({ photoId }) => photoId));
+  }
+
+  /**
+   * For a held photo of release 0.1.0, given the bibs that its first reading gave. A person removed
+   * those that are gone. Any other inherited bib came from the website, and stays.
+   */
+  async settleInherited(
+    photoId: string,
+    read: number[],
+    corrected: boolean,
+  ): Promise<void> {
+    if (corrected)
+      await this.db.insertNew(
+        BibMarkEntity,
+        ...byHand(photoId, { remove: read }),
+      );
+    else
+      await this.db.em.nativeDelete(BibMarkEntity, {
+        photoId,
+        source: 'inherited',
+        bib: { $in: read },
+      });
   }
 
   async announce(photos: TaggedPhoto[]): Promise<void> {
@@ -99,9 +117,8 @@ export class PhotoTagsService {
       this.live.changed('photo', eventId, photoId);
   }
 
-  private lock(photoIds: string[]): Promise<{ id: string; bibs: number[] }[]> {
-    return this.db.rows(sql`
-      select id, bibs from photos where id = any(${photoIds}) and status <> 'deleted'
-      order by id for no key update`);
+  private async hold(photoIds: string[]): Promise<HeldPhoto[]> {
+    const photos = await this.locks.hold(photoIds);
+    return photos.filter(({ status }) => status !== 'deleted');
   }
 }

@@ -33,8 +33,12 @@ export class PhotoRepository {
     return photo;
   }
 
+  byId(id: string): Promise<Photo | undefined> {
+    return this.find(sql`p.id = ${id}`);
+  }
+
   async get(id: string): Promise<Photo> {
-    const photo = await this.find(sql`p.id = ${id}`);
+    const photo = await this.byId(id);
     if (!photo) throw notFound('photo');
     return photo;
   }

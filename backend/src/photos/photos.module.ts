@@ -3,18 +3,20 @@ import { Global, Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module';
 import { LiveModule } from '../live/live.module';
 import { provideSettings } from '../settings/read-settings';
-import { VisionModule } from '../vision/vision.module';
 import { WebhooksModule } from '../webhooks/webhooks.module';
 import { BibMarkEntity } from './bib-mark.entity';
+import { BibRuleRepository } from './bib-rule.repository';
 import { IncomingSweepService } from './incoming-sweep.service';
 import { PhotoCountEntity } from './photo-count.entity';
 import { PhotoFileController } from './photo-file.controller';
 import { PhotoFiles } from './photo-files';
 import { PhotoIntakeRepository } from './photo-intake.repository';
 import { PhotoIntakeService } from './photo-intake.service';
+import { PhotoLockRepository } from './photo-lock.repository';
 import { PhotoPurgeService } from './photo-purge.service';
 import { PhotoSalesService } from './photo-sales.service';
 import { PhotoSettings } from './photo-settings';
+import { PhotoStateService } from './photo-state.service';
 import { PhotoTagsService } from './photo-tags.service';
 import { PhotoEntity } from './photo.entity';
 import { PhotoRepository } from './photo.repository';
@@ -23,8 +25,10 @@ import { SignedPhotoSender } from './signed-photo-sender';
 
 const shared = [
   PhotoFiles,
+  PhotoLockRepository,
   PhotoRepository,
   PhotoSalesService,
+  PhotoStateService,
   PhotoTagsService,
   SignedPhotoSender,
 ];
@@ -35,12 +39,12 @@ const shared = [
     MikroOrmModule.forFeature([BibMarkEntity, PhotoCountEntity, PhotoEntity]),
     AccessModule,
     LiveModule,
-    VisionModule,
     WebhooksModule,
   ],
   controllers: [PhotosController, PhotoFileController],
   providers: [
     ...shared,
+    BibRuleRepository,
     IncomingSweepService,
     PhotoIntakeRepository,
     PhotoIntakeService,

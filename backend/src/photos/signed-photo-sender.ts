@@ -24,7 +24,7 @@ export class SignedPhotoSender {
   async send(
     { folder, size, expires = 0, signature = '' }: SignedLink,
     reply: FastifyReply,
-    findFile: () => Promise<{ fileKey: string } | undefined>,
+    findFile: () => Promise<{ fileKey: string } | null | undefined>,
   ): Promise<StreamableFile> {
     const seconds = this.signer.verify(`${folder}/${size}`, expires, signature);
     const photo = await findFile();

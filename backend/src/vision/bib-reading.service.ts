@@ -1,14 +1,15 @@
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { Database } from '../database/database';
-import { prepared } from '../database/prepared';
+import { DomainEvents } from '../domain-events/domain-events';
 import { Jobs, type Queue } from '../jobs/jobs';
-import { LiveLog } from '../live/live-log';
-import type { TaggedPhoto } from '../photos/bib-rule';
+import type { TaggedPhoto } from '../photos/bib-rule.repository';
 import { PhotoFiles } from '../photos/photo-files';
+import { PhotoLockRepository } from '../photos/photo-lock.repository';
+import { PhotoStateService } from '../photos/photo-state.service';
 import { PhotoTagsService } from '../photos/photo-tags.service';
-import { Webhooks } from '../webhooks/webhooks';
+import { BibReadingRepository } from './bib-reading.repository';
 import { ModelProcess } from './model-process';
+import { UnreadPhotoEntity } from './unread-photo.entity';
 import type { BibRead } from './vision-tasks';
 import { readerMarks } from './weigh-reads';
 
@@ -23,13 +24,17 @@ export class BibReadingService implements OnApplicationBootstrap {
 
   constructor(
     private readonly db: Database,
+    private readonly waiting: BibReadingRepository,
     private readonly files: PhotoFiles,
     private readonly models: ModelProcess,
     private readonly tags: PhotoTagsService,
-    private readonly live: LiveLog,
-    private readonly webhooks: Webhooks,
+    private readonly locks: PhotoLockRepository,
+    private readonly state: PhotoStateService,
+    events: DomainEvents,
     jobs: Jobs,
   ) {
+    events.on('photo.stored', ({ photoId }) => this.request(photoId));
+    events.on('photo.restored', ({ photoId }) => this.request(photoId));
     const deadLetter = 'publish-unread';
     jobs.define<Reading>(
       deadLetter,
@@ -52,21 +57,12 @@ export class BibReadingService implements OnApplicationBootstrap {
   /** Resumes at once what a kill interrupted, and tries again what could not be read. */
   async onApplicationBootstrap(): Promise<void> {
     await this.db.transaction(async () => {
-      const photos = await this.db.rows<{ id: string }>(sql`
-        select id from unread_photos join photos on id = photo_id
-        where status <> 'deleted' order by created_at`);
-      for (const { id } of photos) await this.send(id);
+      for (const { id } of await this.waiting.unread()) await this.send(id);
     });
   }
 
-  /** In the transaction that stores or restores the photo. One that was read is left alone. */
-  async request(photoId: string): Promise<void> {
-    const unread = await this.db.run(prepared`
-      insert into unread_photos
-      select id from photos
-      where id = ${photoId} and (status = 'processing' or exists (select from unread_photos where photo_id = id))
-      on conflict (photo_id) do update set photo_id = excluded.photo_id`);
-    if (unread) await this.send(photoId);
+  private async request(photoId: string): Promise<void> {
+    if (await this.waiting.markUnread(photoId)) await this.send(photoId);
   }
 
   private send(photoId: string): Promise<void> {
@@ -74,9 +70,7 @@ export class BibReadingService implements OnApplicationBootstrap {
   }
 
   private async read(photoId: string): Promise<void> {
-    const photo = await this.db.row<{ fileKey: string }>(sql`
-      select file_key as "fileKey" from unread_photos join photos on id = photo_id
-      where id = ${photoId} and status <> 'deleted'`);
+    const [photo] = await this.waiting.unread(photoId);
     if (!photo) return;
     const path = await this.files.path(photo.fileKey, 'full');
     await this.publish(photoId, await this.models.run('bibs', path));
@@ -85,28 +79,21 @@ export class BibReadingService implements OnApplicationBootstrap {
   /** Without `reads`, the photo goes online and stays unread. */
   private publish(photoId: string, reads?: BibRead[]): Promise<void> {
     return this.db.transaction(async () => {
-      const photo = await this.db.row<{ eventId: string; status: string }>(sql`
-        select event_id as "eventId", status from photos
-        where id = ${photoId} and status <> 'deleted' for no key update`);
-      if (!photo) return;
-      const { eventId, status } = photo;
+      const [photo] = await this.locks.hold([photoId]);
+      if (!photo || photo.status === 'deleted') return;
       const tagged = reads ? await this.tag(photoId, reads) : [];
-      if (status === 'online') return this.tags.announce(tagged);
-      const stored = await this.db.row<{ bibs: number[] }>(sql`
-        update photos set status = 'online' where id = ${photoId} returning bibs`);
-      await this.webhooks.send('photo.online', {
-        eventId,
-        photoId,
-        ...stored!,
+      if (photo.status === 'online') return this.tags.announce(tagged);
+      await this.state.markOnline({
+        ...photo,
+        bibs: tagged[0]?.bibs ?? photo.bibs,
       });
-      this.live.publish('online', eventId, photoId);
     });
   }
 
   private async tag(photoId: string, reads: BibRead[]): Promise<TaggedPhoto[]> {
-    const unread = await this.db.run(
-      sql`delete from unread_photos where photo_id = ${photoId}`,
-    );
+    const unread = await this.db.em.nativeDelete(UnreadPhotoEntity, {
+      photoId,
+    });
     return unread ? this.tags.record(readerMarks(photoId, reads)) : [];
   }
 }

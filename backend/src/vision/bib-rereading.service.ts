@@ -1,13 +1,16 @@
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import sql from 'sql-template-tag';
 import { logFailure } from '../common/log';
 import { Database } from '../database/database';
+import { DomainEvents } from '../domain-events/domain-events';
 import { Jobs, type Queue } from '../jobs/jobs';
-import type { BibMark } from '../photos/bib-rule';
+import type { BibMark } from '../photos/bib-mark.entity';
 import { PhotoFiles } from '../photos/photo-files';
+import { PhotoLockRepository } from '../photos/photo-lock.repository';
 import { PhotoTagsService } from '../photos/photo-tags.service';
+import { BibReadingRepository } from './bib-reading.repository';
 import { ModelProcess } from './model-process';
+import { PhotoToRereadEntity } from './photo-to-reread.entity';
 import type { BibRead } from './vision-tasks';
 import { readerMarks } from './weigh-reads';
 
@@ -21,11 +24,20 @@ export class BibRereadingService implements OnApplicationBootstrap {
 
   constructor(
     private readonly db: Database,
+    private readonly waiting: BibReadingRepository,
     private readonly files: PhotoFiles,
     private readonly models: ModelProcess,
     private readonly tags: PhotoTagsService,
+    private readonly locks: PhotoLockRepository,
+    events: DomainEvents,
     jobs: Jobs,
   ) {
+    events.on('photo.restored', () => this.resume());
+    // Runs after the listener of `tags`, which is built first and locks the event's photos.
+    events.on('startList.changed', async ({ eventId }) => {
+      await this.waiting.markDueAgain(eventId);
+      await this.resume();
+    });
     this.queue = jobs.define(
       'reread-bibs',
       { policy: 'short', retryLimit: 5, retryDelay: 5, expireInSeconds: 300 },
@@ -36,41 +48,25 @@ export class BibRereadingService implements OnApplicationBootstrap {
   /** Resumes at once what a kill interrupted, and tries again what failed. */
   async onApplicationBootstrap(): Promise<void> {
     await this.db.transaction(async () => {
-      await this.db.run(
-        sql`update photos_to_reread set failed = false where failed`,
+      await this.db.em.nativeUpdate(
+        PhotoToRereadEntity,
+        { failed: true },
+        { failed: false },
       );
       await this.resume();
     });
   }
 
-  /** In the transaction that changed the event's start list. */
-  async request(eventId: string): Promise<void> {
-    await this.db.run(sql`
-      update photos_to_reread set due_at = now(), failed = false
-      where photo_id = any(array(select id from photos where event_id = ${eventId}))`);
-    await this.resume();
-  }
-
-  /** In an open transaction. */
-  async resume(): Promise<void> {
-    if (await this.next())
+  private async resume(): Promise<void> {
+    if (await this.waiting.nextToReread())
       await this.queue.send({}, { singletonKey: randomUUID() });
-  }
-
-  /** The latest change first: it is likeliest to be today's race. */
-  private next(): Promise<{ id: string; fileKey: string } | undefined> {
-    return this.db.row(sql`
-      select id, file_key as "fileKey" from photos_to_reread join photos on id = photo_id
-      where due_at is not null and not failed and status <> 'deleted'
-      order by due_at desc limit 1`);
   }
 
   /** One photo a job, and none while an upload waits to be read. */
   private async readNext(): Promise<void> {
-    const photo = await this.next();
+    const photo = await this.waiting.nextToReread();
     if (!photo) return;
-    const uploadsWait = await this.db.row(sql`
-      select from unread_photos join photos on id = photo_id where status = 'processing' limit 1`);
+    const uploadsWait = await this.waiting.uploadsWait();
     if (!uploadsWait) {
       const read = async () =>
         this.models.run('bibs', await this.files.path(photo.fileKey, 'full'));
@@ -89,45 +85,34 @@ export class BibRereadingService implements OnApplicationBootstrap {
   }
 
   private async store(photoId: string, reads?: BibRead[]): Promise<void> {
-    await this.db.run(
-      sql`select from photos where id = ${photoId} for no key update`,
-    );
+    const { em } = this.db;
+    const [photo] = await this.locks.hold([photoId]);
+    const due = await em.findOne(PhotoToRereadEntity, { photoId });
+    if (!photo || !due) return;
     if (!reads) {
-      await this.db.run(
-        sql`update photos_to_reread set failed = true where photo_id = ${photoId}`,
-      );
+      await em.nativeUpdate(PhotoToRereadEntity, { photoId }, { failed: true });
       return;
     }
-    const due = await this.db.row<{ byHand: boolean }>(
-      sql`delete from photos_to_reread where photo_id = ${photoId} returning by_hand as "byHand"`,
-    );
-    if (!due) return;
+    await em.nativeDelete(PhotoToRereadEntity, { photoId });
     const marks = readerMarks(photoId, reads);
-    const given = await this.givenAtFirst(photoId, marks);
-    // Of those, a person removed the ones that are gone. Any other inherited bib came from the website, and stays.
-    await this.db.run(
-      due.byHand
-        ? sql`
-          insert into bib_marks (photo_id, bib, source, verdict)
-          select ${photoId}, unnest(${given}::integer[]), 'hand', 'absent' on conflict do nothing`
-        : sql`
-          delete from bib_marks where photo_id = ${photoId} and source = 'inherited' and bib = any(${given})`,
-    );
+    const given = await this.givenAtFirst(photo.eventId, marks);
+    await this.tags.settleInherited(photoId, given, due.byHand);
     await this.tags.announce(await this.tags.record(marks));
   }
 
   /** The bibs that the first reading gave the photo, under the start list of that time. */
   private async givenAtFirst(
-    photoId: string,
+    eventId: string,
     marks: BibMark[],
   ): Promise<number[]> {
-    const list = await this.db.row<{ listed: number[] }>(sql`
-      select array(select bib from unnest(${marks.map(({ bib }) => bib)}::integer[]) bib where bib = any(l.bibs)) as listed
-      from inherited_start_lists l join photos p using (event_id) where p.id = ${photoId}`);
+    const listed = await this.waiting.listedAtFirst(
+      eventId,
+      marks.map(({ bib }) => bib),
+    );
     return marks
       .filter(({ bib, verdict }) =>
-        list
-          ? verdict !== 'doubtful' && list.listed.includes(bib)
+        listed
+          ? verdict !== 'doubtful' && listed.includes(bib)
           : verdict === 'sure',
       )
       .map(({ bib }) => bib);

@@ -1,24 +1,19 @@
+import { LockMode } from '@mikro-orm/core';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import sql, { type Sql } from 'sql-template-tag';
-import { DEMO_PREFIX } from '../common/demo-ids';
 import { logFailure } from '../common/log';
 import { Database } from '../database/database';
-import { prepared } from '../database/prepared';
+import { DomainEvents } from '../domain-events/domain-events';
+import { EventEntity } from '../events/event.entity';
 import { Jobs, type Queue } from '../jobs/jobs';
 import { LiveLog } from '../live/live-log';
 import { PhotoFiles } from '../photos/photo-files';
+import { PhotoEntity } from '../photos/photo.entity';
+import { FaceScanEntity } from './face-scan.entity';
+import { FaceEntity } from './face.entity';
+import { FaceRepository } from './face.repository';
 import { ModelProcess } from './model-process';
 import type { FaceRead } from './vision-tasks';
-
-/** Of an event `e`. The demo's photos are drawings. */
-export const IS_SCANNED = sql`(e.face_matching and not starts_with(e.id, ${DEMO_PREFIX}))`;
-
-/** The event's photos, as `p`, whose faces are still to be found. */
-export const unscannedPhotos = (eventId: string): Sql => sql`
-  from photos p join events e on e.id = p.event_id
-  where e.id = ${eventId} and ${IS_SCANNED} and p.status <> 'deleted'
-    and not exists (select from face_scans where photo_id = p.id)`;
 
 /** Keeps the faces of an event's photos for as long as it has face matching. */
 @Injectable()
@@ -27,11 +22,17 @@ export class FaceIndexService implements OnApplicationBootstrap {
 
   constructor(
     private readonly db: Database,
+    private readonly faces: FaceRepository,
     private readonly files: PhotoFiles,
     private readonly models: ModelProcess,
     private readonly live: LiveLog,
+    events: DomainEvents,
     jobs: Jobs,
   ) {
+    events.on('photo.stored', ({ eventId }) => this.request(eventId));
+    events.on('photo.restored', ({ eventId }) => this.request(eventId));
+    events.on('photos.deleted', ({ photoIds }) => this.forget(photoIds));
+    events.on('event.saved', ({ eventId }) => this.followSetting(eventId));
     this.queue = jobs.define<{ eventId: string }>(
       'find-faces',
       { policy: 'short', retryLimit: 5, retryDelay: 5, expireInSeconds: 300 },
@@ -42,40 +43,35 @@ export class FaceIndexService implements OnApplicationBootstrap {
   /** Resumes at once what a kill interrupted, and tries again what failed. */
   async onApplicationBootstrap(): Promise<void> {
     await this.db.transaction(async () => {
-      await this.db.run(sql`delete from face_scans where failed`);
-      await this.request(sql`true`);
+      await this.db.em.nativeDelete(FaceScanEntity, { failed: true });
+      await this.request();
     });
   }
 
-  /** In an open transaction, for the events `e` that meet the condition. */
-  async request(which: Sql): Promise<void> {
-    const events = await this.db.rows<{ id: string }>(
-      prepared`select e.id from events e where ${which} and ${IS_SCANNED}`,
-    );
-    for (const { id } of events)
+  /** For that event, or for all. */
+  private async request(eventId?: string): Promise<void> {
+    for (const { id } of await this.faces.scannedEvents(eventId))
       await this.queue.send({ eventId: id }, { singletonKey: randomUUID() });
   }
 
-  async forgetPhotos(photoIds: string[]): Promise<void> {
-    await this.db.run(
-      sql`delete from face_scans where photo_id = any(${photoIds})`,
-    );
+  private async forget(photoIds: string[]): Promise<void> {
+    await this.db.em.nativeDelete(FaceScanEntity, {
+      photoId: { $in: photoIds },
+    });
   }
 
-  async followSetting(eventId: string): Promise<void> {
-    const forgotten = await this.db.run(sql`
-      delete from face_scans s using events e
-      where e.id = ${eventId} and not e.face_matching and s.event_id = e.id`);
-    if (forgotten) this.live.changed('photo', eventId);
-    await this.request(sql`e.id = ${eventId}`);
+  /** The website may have switched face matching. */
+  private async followSetting(eventId: string): Promise<void> {
+    const { em } = this.db;
+    if (await em.count(EventEntity, { id: eventId, faceMatching: true }))
+      await this.request(eventId);
+    else if (await em.nativeDelete(FaceScanEntity, { eventId }))
+      this.live.changed('photo', eventId);
   }
 
-  /** One photo a job, so that events take turns. Those that a runner asks about go first. */
+  /** One photo a job, so that events take turns. */
   private async scanNext(eventId: string): Promise<void> {
-    const photo = await this.db.row<{ id: string; fileKey: string }>(sql`
-      select p.id, p.file_key as "fileKey" ${unscannedPhotos(eventId)}
-      order by p.id in (select photo_id from requests where event_id = ${eventId} and state = 'pending') desc, p.number
-      limit 1`);
+    const photo = await this.faces.nextToScan(eventId);
     if (!photo) return;
     const path = await this.files.path(photo.fileKey, 'full');
     const scan = () => this.models.run('faces', path);
@@ -94,21 +90,39 @@ export class FaceIndexService implements OnApplicationBootstrap {
     photoId: string,
     faces?: FaceRead[],
   ): Promise<void> {
+    const { em } = this.db;
     // Under these locks, a switch-off or a deletion either came first or will find the rows.
+    const lock = {
+      lockMode: LockMode.PESSIMISTIC_READ,
+      fields: ['id'],
+    } as const;
     const wanted =
-      (await this.db.row(
-        sql`select from events where id = ${eventId} and face_matching for share`,
+      (await em.findOne(
+        EventEntity,
+        { id: eventId, faceMatching: true },
+        lock,
       )) &&
-      (await this.db.run(sql`
-        insert into face_scans (photo_id, event_id, failed)
-        select id, event_id, ${!faces} from photos where id = ${photoId} and status <> 'deleted' for share
-        on conflict do nothing`));
+      (await em.findOne(
+        PhotoEntity,
+        { id: photoId, status: { $ne: 'deleted' } },
+        lock,
+      )) &&
+      (await this.db.insertNew(FaceScanEntity, {
+        photoId,
+        eventId,
+        failed: !faces,
+      }));
     if (!wanted) return;
-    const rows = (faces ?? []).map((face) => ({ id: randomUUID(), ...face }));
-    await this.db.run(sql`
-      insert into faces (id, photo_id, event_id, box, descriptor)
-      select id, ${photoId}, ${eventId}, box, decode(descriptor, 'base64')
-      from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb) as face (id text, box jsonb, descriptor text)`);
+    await em.insertMany(
+      FaceEntity,
+      (faces ?? []).map(({ box, descriptor }) => ({
+        id: randomUUID(),
+        photoId,
+        eventId,
+        box,
+        descriptor: Buffer.from(descriptor, 'base64'),
+      })),
+    );
     this.live.changed('photo', eventId, photoId);
   }
 }

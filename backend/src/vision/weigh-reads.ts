@@ -1,4 +1,4 @@
-import type { BibMark, ReadVerdict } from '../photos/bib-rule';
+import type { BibMark, ReadVerdict } from '../photos/bib-mark.entity';
 import type { BibRead } from './vision-tasks';
 
 interface WeighedRead {
