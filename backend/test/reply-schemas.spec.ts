@@ -80,7 +80,7 @@ describe("over a race's life and a visit to the demo", () => {
     const app = await api.signIn(race.lea);
     stream = await openLive(api.url, app.token);
     await readEverything(app, race.eventId);
-    await scout(api, app, race);
+    await scout(api, app, race, tiles);
     await sell(api, app, race, await shoot(api, app, race));
     await readEverything(app, race.eventId);
     await packUp(api, app, race);

@@ -8,7 +8,7 @@ const ZONE = 'timeZone=Europe/Paris';
 
 /** Every list and figure that the app shows of an event. */
 export async function readEverything(app, eventId) {
-  const parts = 'team photos plan map locations runner-positions'.split(' ');
+  const parts = 'photos plan map locations runner-positions'.split(' ');
   for (const path of [
     '/events',
     `/events/${eventId}`,
@@ -24,7 +24,7 @@ export async function readEverything(app, eventId) {
     await ok(app.get(path));
 }
 
-export async function scout(api, app, race) {
+export async function scout(api, app, race, tileServer) {
   const { website, nobody } = api;
   const { eventId, site, hugo } = race;
   const event = `/events/${eventId}`;
@@ -50,8 +50,11 @@ export async function scout(api, app, race) {
   );
   const { tiles } = await ok(app.get(`${event}/map`));
   const [x, y] = pointToTile(fix.lng, fix.lat, 14);
-  for (const layer of ['standard', 'aerial'])
-    await ok(nobody.get(fillTemplate(tiles.template, { layer, z: 14, x, y })));
+  const tile = (layer) =>
+    nobody.get(fillTemplate(tiles.template, { layer, z: 14, x, y }));
+  await ok(tile('standard'));
+  tileServer.answer = (response) => response.writeHead(404).end();
+  await tile('aerial').expect(204);
 }
 
 /** Returns a photo that is online, with a face. */
@@ -106,6 +109,7 @@ export async function sell({ website }, app, { eventId, site, hugo }, photoId) {
   });
   await website.refund(orderId, '5.00');
   await ok(app.get(`/orders/${orderId}`));
+  await ok(app.get(`/events/${eventId}/team`));
   await ok(app.get(`/requests/${approved}`));
   const rejected = await website.request(eventId, photoId, { bib: 8 });
   await ok(app.post(`/requests/${rejected}/reject`));
