@@ -57,6 +57,8 @@ test('installed outside the checkout, the package serves the app and the demo, a
     await page.getByRole('button', { name: 'Try the demo' }).click();
     await expect(page.getByTestId('net-today')).toContainText('€');
     expect((await api.nobody.get('/api')).text).toContain('swagger');
+    const { paths } = (await api.nobody.get('/api-json')).body;
+    expect(paths['/today'].get.responses[200]).toHaveProperty('content');
 
     const { app, eventId } = await api.race();
     const jpeg = await bibPhoto([1208]);
