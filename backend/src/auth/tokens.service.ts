@@ -80,7 +80,7 @@ export class TokensService {
 
   async revoke({ sessionId: id }: Viewer): Promise<void> {
     const expiresAt = new Date(this.clock.now() + TOKEN_LIFE_MS);
-    await this.db.em.upsert(RevokedSessionEntity, { id, expiresAt });
+    await this.db.insertNew(RevokedSessionEntity, { id, expiresAt });
   }
 
   /** The extra day covers a renewal that raced the sign-out, and clocks that differ. */

@@ -1,14 +1,14 @@
 import type { LocationShare } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { SESSION_ENDED } from '../auth/sessions.repository';
 import { Database } from '../database/database';
 import type { LocationShareEntity } from './location-share.entity';
 
 /** Of a share `s`: the event is over, or the session that shared has ended. */
 const lapsed = (now: number) => sql`(
   exists (select from events where id = s.event_id and ends_at <= ${new Date(now)})
-  or exists (select from revoked_sessions where id = s.session_id)
-  or exists (select from users where id = s.user_id and token_epoch <> s.token_epoch))`;
+  or ${SESSION_ENDED})`;
 
 @Injectable()
 export class LocationsRepository {
