@@ -1,5 +1,8 @@
 // One statement a table, so that each is read once.
 export default `
+alter table installation add primary key (currency);
+alter table pairing add primary key (id);
+
 alter table users
   add check (locale in ('en', 'fr'));
 
