@@ -74,4 +74,9 @@ export class EventIntakeService {
     });
     return rows.length;
   }
+
+  /** Every row about it goes too, by cascade. Stored files do not. */
+  async remove(id: string): Promise<void> {
+    await this.db.em.nativeDelete(EventEntity, id);
+  }
 }

@@ -9,6 +9,8 @@ export const LIVE_CHANNEL = 'live_events';
 /** What happened, in commit order. Streams read it; `committed` fires for this process's writes. */
 @Injectable()
 export class LiveLog extends EventEmitter<{ committed: [] }> {
+  private readonly silenced = new Set<string>();
+
   constructor(private readonly db: Database) {
     super();
   }
@@ -27,6 +29,12 @@ export class LiveLog extends EventEmitter<{ committed: [] }> {
     this.append('change', topic, eventId, id);
   }
 
+  /** For old news: nothing about these ids is logged while `work` runs. */
+  async silencing(ids: string[], work: () => Promise<void>): Promise<void> {
+    for (const id of ids) this.silenced.add(id);
+    await work().finally(() => ids.forEach((id) => this.silenced.delete(id)));
+  }
+
   /** Inside a snapshot, the last event whose change the snapshot holds. */
   async lastSeq(): Promise<number> {
     const last = await this.db.row<{ seq: number }>(
@@ -41,6 +49,7 @@ export class LiveLog extends EventEmitter<{ committed: [] }> {
     eventId: string,
     id: string,
   ): void {
+    if (this.silenced.has(id)) return;
     // The lock is the transaction's last, and lasts to its commit: so numbers
     // rise in commit order, and a reader at one number has missed none below it.
     this.db.beforeCommit(() =>

@@ -8,6 +8,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { StoredFile } from './photo-files';
+import type { PhotoEntity } from './photo.entity';
 import { PHOTO_COLUMNS, PhotoRepository } from './photo.repository';
 
 export interface Upload {
@@ -24,6 +25,11 @@ export interface NewPhoto extends Upload {
   /** Set where the website has read them already. */
   bibs?: number[];
 }
+
+export type ReadyPhoto = Pick<
+  PhotoEntity,
+  'id' | 'photographerId' | 'number' | 'sha256' | 'fileKey' | 'width' | 'height'
+> & { likes: number };
 
 @Injectable()
 export class PhotoIntakeRepository {
@@ -80,6 +86,17 @@ export class PhotoIntakeRepository {
         coalesce(${number}, (select number + 1 from photos where event_id = ${eventId} order by photos.number desc limit 1), 1))
       on conflict (id) do nothing returning ${PHOTO_COLUMNS}`);
     return stored;
+  }
+
+  async insertAll(
+    eventId: string,
+    photos: ReadyPhoto[],
+    at: Date,
+  ): Promise<void> {
+    await this.db.run(sql`
+      insert into photos (event_id, status, created_at, id, photographer_id, number, sha256, file_key, width, height, likes)
+      select ${eventId}, 'online', ${at}, * from json_to_recordset(${JSON.stringify(photos)}) as (
+        id text, "photographerId" text, number integer, sha256 text, "fileKey" text, width integer, height integer, likes integer)`);
   }
 
   private async known(

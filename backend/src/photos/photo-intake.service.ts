@@ -14,6 +14,7 @@ import { PhotoFiles, type StoredFile } from './photo-files';
 import {
   type NewPhoto,
   PhotoIntakeRepository,
+  type ReadyPhoto,
   type Upload,
 } from './photo-intake.repository';
 import { PhotoTagsService } from './photo-tags.service';
@@ -63,6 +64,16 @@ export class PhotoIntakeService {
         );
       return stored;
     });
+  }
+
+  /** In an open transaction, for photos whose files are drawn on demand. They are online at once, and not analysed. */
+  async addWithoutUpload(
+    eventId: string,
+    photos: ReadyPhoto[],
+    at: Date,
+  ): Promise<void> {
+    await this.intake.insertAll(eventId, photos, at);
+    this.live.changed('photo', eventId);
   }
 
   private async store(

@@ -25,6 +25,7 @@ import { SignedPhotoSender } from './signed-photo-sender';
 
 const shared = [
   PhotoFiles,
+  PhotoIntakeService,
   PhotoLockRepository,
   PhotoRepository,
   PhotoSalesService,
@@ -47,7 +48,6 @@ const shared = [
     BibRuleRepository,
     IncomingSweepService,
     PhotoIntakeRepository,
-    PhotoIntakeService,
     PhotoPurgeService,
     provideSettings(PhotoSettings),
   ],

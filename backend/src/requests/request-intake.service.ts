@@ -7,6 +7,7 @@ import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
 import { EventEntity } from '../events/event.entity';
 import { LiveLog } from '../live/live-log';
+import { PhotoSalesService } from '../photos/photo-sales.service';
 import type { PutRequestDto } from './dto/put-request.dto';
 import { RequestEntity } from './request.entity';
 import { RequestsRepository } from './requests.repository';
@@ -16,24 +17,28 @@ export class RequestIntakeService {
   constructor(
     private readonly db: Database,
     private readonly requests: RequestsRepository,
+    private readonly photoSales: PhotoSalesService,
     private readonly live: LiveLog,
     private readonly clock: Clock,
   ) {}
 
   /** Returns the request's state: the first decision stands, and no call reopens it. */
-  put(id: string, dto: PutRequestDto): Promise<RequestState> {
+  put(
+    id: string,
+    dto: PutRequestDto,
+    madeAt = this.clock.now(),
+  ): Promise<RequestState> {
     const { eventId, photoId, bib, kind, email, state = 'pending' } = dto;
     const claim = { id, eventId, photoId, bib, kind };
     return this.db.transaction(async () => {
       if (!(await this.db.em.count(EventEntity, eventId)))
         throw unknownReference('eventId', eventId);
-      const createdAt = new Date(this.clock.now());
       const request = {
         ...claim,
         email,
         locale: dto.locale ?? null,
         state,
-        createdAt,
+        createdAt: new Date(madeAt),
       };
       if (await this.requests.insert(request)) {
         if (state === 'pending') this.live.publish('request', eventId, id);
@@ -51,5 +56,31 @@ export class RequestIntakeService {
       this.live.changed('request', eventId, id);
       return state;
     });
+  }
+
+  /** Requests that were approved elsewhere, in the transaction of the top-up that pays for them. Nobody is told. */
+  async addSold(
+    eventId: string,
+    requests: Pick<RequestEntity, 'id' | 'photoId' | 'bib' | 'email'>[],
+    createdAt: Date,
+  ): Promise<void> {
+    const sold = {
+      kind: 'add_to_pack',
+      state: 'approved',
+      outcome: 'sold',
+    } as const;
+    await this.db.insertNew(
+      RequestEntity,
+      ...requests.map((request) => ({
+        ...request,
+        ...sold,
+        eventId,
+        createdAt,
+      })),
+    );
+    const photoIds = requests.map(({ photoId }) => photoId);
+    await this.photoSales.markSold(
+      await this.photoSales.hold(eventId, photoIds),
+    );
   }
 }

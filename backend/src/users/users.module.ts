@@ -10,6 +10,6 @@ import { WebsiteUsersController } from './website-users.controller';
   imports: [MikroOrmModule.forFeature([UserEntity])],
   controllers: [WebsiteUsersController],
   providers: [UsersRepository, UsersService, PasswordCheck],
-  exports: [PasswordCheck],
+  exports: [PasswordCheck, UsersService],
 })
 export class UsersModule {}

@@ -40,6 +40,20 @@ export class UsersService {
     return { id, ...profile, isDemo: false };
   }
 
+  /** They have no password and can change nothing. Those that exist are left as they are. */
+  async addDemoUsers(
+    users: Pick<User, 'id' | 'email' | 'displayName'>[],
+  ): Promise<void> {
+    await this.db.insertNew(
+      UserEntity,
+      ...users.map((user) => ({
+        ...user,
+        locale: 'en' as const,
+        isDemo: true,
+      })),
+    );
+  }
+
   /** None if the same password is sent again, so that its sessions go on. */
   private async newPassword(
     { password, passwordHash }: PutUserDto,

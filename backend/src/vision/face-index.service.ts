@@ -48,6 +48,19 @@ export class FaceIndexService implements OnApplicationBootstrap {
     });
   }
 
+  /** In an open transaction, for photos that are never scanned. */
+  async addKnown(faces: FaceEntity[]): Promise<void> {
+    await this.db.insertNew(
+      FaceScanEntity,
+      ...faces.map(({ photoId, eventId }) => ({
+        photoId,
+        eventId,
+        failed: false,
+      })),
+    );
+    await this.db.em.insertMany(FaceEntity, faces);
+  }
+
   /** For that event, or for all. */
   private async request(eventId?: string): Promise<void> {
     for (const { id } of await this.faces.scannedEvents(eventId))

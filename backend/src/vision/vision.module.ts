@@ -40,5 +40,6 @@ import { VisionController } from './vision.controller';
     FaceMatchService,
     FaceRepository,
   ],
+  exports: [FaceIndexService],
 })
 export class VisionModule {}
