@@ -2,7 +2,6 @@ import { type Amounts, QUARTER_MS } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { prepared } from '../database/prepared';
-import { TEAM } from './books';
 import { bravoOwners } from './bravo-audience';
 
 export interface LedgerLine extends Amounts {
