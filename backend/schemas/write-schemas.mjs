@@ -1,15 +1,41 @@
 // Writes dist/schemas.json: the contract's type that each route returns, and those types as JSON Schema.
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+
+const backend = fileURLToPath(new URL('..', import.meta.url));
+const output = join(backend, 'dist/schemas.json');
+const filesIn = (folder, ending) =>
+  readdirSync(join(backend, folder), { recursive: true })
+    .filter((file) => file.endsWith(ending))
+    .map((file) => join(backend, folder, file));
+const controllers = filesIn('src', '.controller.ts');
+
+// The work below would double the build's time, and most changes touch none of its inputs.
+const fingerprint = [
+  ...controllers,
+  ...filesIn('../contract/src', '.ts'),
+  join(backend, '../package-lock.json'),
+  fileURLToPath(import.meta.url),
+]
+  .reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha256'))
+  .digest('hex');
+if (existsSync(output) && readFileSync(output, 'utf8').includes(fingerprint))
+  process.exit();
 
 // An import would first scan all of TypeScript's source for its exports.
 const require = createRequire(import.meta.url);
 const ts = require('typescript');
 const { createGenerator } = require('ts-json-schema-generator');
 
-const backend = fileURLToPath(new URL('..', import.meta.url));
 const NOT_RETURNED = [
   'ErrorReply',
   'LiveMessage',
@@ -64,12 +90,7 @@ function toOpenApi(key, value) {
   return { ...tuple, prefixItems: items };
 }
 
-const replies = Object.fromEntries(
-  readdirSync(join(backend, 'src'), { recursive: true })
-    .filter((file) => file.endsWith('.controller.ts'))
-    .flatMap((file) => repliesOf(join(backend, 'src', file))),
-);
-
+const replies = Object.fromEntries(controllers.flatMap(repliesOf));
 const generator = createGenerator({
   path: join(backend, '../contract/src/index.ts'),
   tsconfig: join(backend, '../contract/tsconfig.json'),
@@ -86,6 +107,6 @@ const schemas = Object.fromEntries(
 
 mkdirSync(join(backend, 'dist'), { recursive: true });
 writeFileSync(
-  join(backend, 'dist/schemas.json'),
-  JSON.stringify({ replies, schemas }, toOpenApi),
+  output,
+  JSON.stringify({ replies, schemas, fingerprint }, toOpenApi),
 );
