@@ -210,20 +210,17 @@ test('an oversized body is refused before it is sent', async () => {
   pending.destroy();
 });
 
-test('bodies past the room in memory wait on disk, and dropped ones leave nothing', async () => {
+test('stalled bodies hold up no other, and dropped ones leave nothing', async () => {
   const before = filesIn('photos');
-  // The second time shows that the room came back.
-  for (let time = 0; time < 2; time++) {
-    const stalled = Array.from({ length: 6 }, () => beginUpload(8 * 2 ** 20));
-    for (const pending of stalled) pending.write(Buffer.alloc(1000));
-    await eventually(() => expect(filesIn('incoming')).toBe(2));
-    const source = await noise().jpeg().toBuffer();
-    const { url } = await ok(upload(source));
-    expect(sha256(await ok(api.nobody.get(url)))).toBe(sha256(source));
-    for (const pending of stalled) pending.destroy();
-    await eventually(() => expect(filesIn('incoming')).toBe(0));
-  }
-  expect(filesIn('photos')).toBe(before + 4);
+  const stalled = Array.from({ length: 6 }, () => beginUpload(8 * 2 ** 20));
+  for (const pending of stalled) pending.write(Buffer.alloc(1000));
+  await eventually(() => expect(filesIn('incoming')).toBe(6));
+  const source = await noise().jpeg().toBuffer();
+  const { url } = await ok(upload(source));
+  expect(sha256(await ok(api.nobody.get(url)))).toBe(sha256(source));
+  for (const pending of stalled) pending.destroy();
+  await eventually(() => expect(filesIn('incoming')).toBe(0));
+  expect(filesIn('photos')).toBe(before + 2);
 });
 
 test("photos sent together take the numbers that follow the website's", async () => {

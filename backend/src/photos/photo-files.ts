@@ -15,7 +15,6 @@ import {
   writeDurably,
 } from '../common/write-durably';
 import { Settings } from '../settings/settings';
-import { holdBody } from './hold-body';
 import {
   DRAFTS_FOLDER,
   PHOTO_SIZES,
@@ -25,6 +24,7 @@ import {
 } from './photo-places';
 import { PhotoSettings } from './photo-settings';
 import { prepareJpeg } from './prepare-jpeg';
+import { receiveBody } from './receive-body';
 
 export interface StoredFile {
   fileKey: string;
@@ -41,7 +41,7 @@ export const draftsFolder = (dataDir: string): string =>
 /** The JPEGs under DATA_DIR, by a key of our own making. */
 @Injectable()
 export class PhotoFiles {
-  // Bounds memory: a body on disk is read only in its turn. Two may be writing while the others decode.
+  // Bounds memory: a body is read from disk only in its turn. Two may be writing while the others decode.
   private readonly inTurn = pLimit(DECODERS + 2);
   private painter?: Painter;
 
@@ -53,7 +53,7 @@ export class PhotoFiles {
 
   /** Resolves once both sizes are safely on disk. */
   receive(body: IncomingMessage): Promise<StoredFile> {
-    return holdBody(body, this.settings.DATA_DIR, (source) =>
+    return receiveBody(body, this.settings.DATA_DIR, (source) =>
       this.inTurn(() => this.store(source)),
     );
   }
@@ -93,7 +93,7 @@ export class PhotoFiles {
     );
   }
 
-  private async store(source: Buffer | string): Promise<StoredFile> {
+  private async store(source: string): Promise<StoredFile> {
     const fileKey = randomUUID();
     const preparing = prepareJpeg(source, this.photoSettings);
     const files = PHOTO_SIZES.map(

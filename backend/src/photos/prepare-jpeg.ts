@@ -33,7 +33,7 @@ export interface PreparedJpeg {
   imageKey?: string;
 }
 
-export async function inspect(source: string | Buffer): Promise<Metadata> {
+export async function inspect(source: string): Promise<Metadata> {
   const metadata = await sharp(source, { limitInputPixels: false })
     .metadata()
     .catch(() => {
@@ -89,12 +89,12 @@ async function asItIs(
 
 /** Upright, in sRGB, within the platform's size and quality, and without metadata. */
 export async function prepareJpeg(
-  source: string | Buffer,
+  source: string,
   settings: PhotoSettings,
 ): Promise<PreparedJpeg> {
   const metadata = await inspect(source);
   const edge = settings.PHOTO_LONG_EDGE;
-  const file = typeof source === 'string' ? await readFile(source) : source;
+  const file = await readFile(source);
   const profiled = profiledCopy(file, metadata);
   const fit = profiled ? undefined : await asItIs(file, metadata, settings);
   const open = () =>

@@ -9,7 +9,7 @@ const MAX_MEGABYTES = 60;
 export const incomingFolder = (dataDir: string): string =>
   join(dataDir, 'incoming');
 
-export async function* chunksOf(body: IncomingMessage): AsyncGenerator<Buffer> {
+async function* chunksOf(body: IncomingMessage): AsyncGenerator<Buffer> {
   const limit = MAX_MEGABYTES * 2 ** 20;
   const tooLarge = () =>
     new ApiError('too_large', `The photo is over ${MAX_MEGABYTES} MB`);
