@@ -43,7 +43,6 @@ export async function peopleModel(model: TensorflowModel, file: ArrayBuffer) {
     opsetImport: [{ version: 13 }],
     graph: {
       name: 'movenet',
-      node: [],
       input: [floats(INPUT, [1, 3, 'height', 'width'])],
       output: POSE_MAPS.map((name) => floats(name)),
     },
@@ -89,7 +88,7 @@ export async function peopleModel(model: TensorflowModel, file: ArrayBuffer) {
 
   /** Adds a layer after those that it needs, and gives its output's name. */
   function carry(name: string): string {
-    if (graph.maker(name)) return name;
+    if (graph.makes(name)) return name;
     const layer = layers.find((each) => each.name === name)!;
     const { op, input } = layer;
     // The last step of the model's own scaling of levels.

@@ -12,7 +12,7 @@ export type Model = (picture: Picture) => Promise<Record<string, Float32Array>>;
 
 const THREADS = Math.min(2, availableParallelism());
 
-export function toPlanes({ data, width, height }: Picture, levels: Levels) {
+function toPlanes({ data, width, height }: Picture, levels: Levels) {
   const size = width * height;
   const planes = new Float32Array(size * 3);
   levels.forEach(([mean, spread], plane) => {
