@@ -149,6 +149,54 @@ test("an order's photos open in the viewer, which swipes, steps and zooms", asyn
   ).toBeVisible();
 });
 
+test.describe('with fingers', () => {
+  test.use({ hasTouch: true });
+
+  test('a photo is pinched up to 5x, dragged, and double-tapped out and in', async ({
+    page,
+    api,
+  }) => {
+    const { userId, eventId, photoId } = await api.race();
+    await api.website.order(eventId, [photoId]);
+    await openSignedIn(page, api, userId);
+    await page.getByTestId('money-row').click();
+    await button(page, 'Open photo 1 of 1').click();
+    const image = page.locator(`img[src*="${photoId}/full"]`).last();
+    const { width } = await restingBox(image);
+    const zoom = async () => (await restingBox(image)).width / width;
+
+    const screen = await page.context().newCDPSession(page);
+    const touch = (type, xs = []) =>
+      screen.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: xs.map((x, id) => ({ x, y: 350, id })),
+      });
+    const slide = async (fingersAt) => {
+      await touch('touchStart', fingersAt(0));
+      for (let step = 1; step <= 16; step++)
+        await touch('touchMove', fingersAt(step * 10));
+      await touch('touchEnd');
+    };
+    // Sent together, so that a busy machine cannot part the taps.
+    const doubleTap = () =>
+      Promise.all(
+        [1, 2].flatMap(() => [touch('touchStart', [195]), touch('touchEnd')]),
+      );
+
+    await slide((by) => [185 - by, 205 + by]);
+    expect(await zoom()).toBeCloseTo(5, 1);
+    await expect(button(page, 'Zoom out')).toBeVisible();
+    const { x } = await restingBox(image);
+    await slide((by) => [100 + by]);
+    expect((await restingBox(image)).x - x).toBeGreaterThan(100);
+
+    await doubleTap();
+    await expect.poll(zoom).toBeCloseTo(1, 1);
+    await doubleTap();
+    await expect.poll(zoom).toBeCloseTo(2.5, 1);
+  });
+});
+
 test('a top-up lists the photos to review, and never "0 photos"', async ({
   page,
   api,

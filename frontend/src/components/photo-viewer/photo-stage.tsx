@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { useStageGestures } from '@/hooks/photo-viewer/use-stage-gestures';
 import { useT } from '@/i18n/locale';
 import type { KnownPhoto } from '@/navigation/routes';
 import { space, useColors } from '@/styles/theme';
 import { RoundButton } from '@/components/common/round-button';
 import { PhotoSlide } from './photo-slide';
+
+const MAX_ZOOM = 5;
+/** The library's long press cannot be turned off, and would swallow a drag that starts after a pause. */
+const NO_LONG_PRESS_MS = 3_600_000;
 
 interface PhotoStageProps {
   photoIds: string[];
@@ -29,7 +33,7 @@ export function PhotoStage({
   const colors = useColors();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const count = photoIds.length;
-  const stage = useStageGestures({ index, count, width, height, onTurn });
+  const stage = useStageGestures({ index, count, width, onTurn });
   const first = Math.max(0, index - 1);
   const look = {
     iconColor: colors.onPhoto,
@@ -40,7 +44,7 @@ export function PhotoStage({
       style={styles.stage}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      <GestureDetector gesture={stage.gesture}>
+      <GestureDetector gesture={stage.doubleTap}>
         <View
           accessible
           role="img"
@@ -48,21 +52,30 @@ export function PhotoStage({
           collapsable={false}
           style={styles.fill}
         >
-          <Animated.View style={[styles.fill, stage.zoomStyle]}>
-            {width > 0 &&
-              photoIds
-                .slice(first, index + 2)
-                .map((photoId, offset) => (
-                  <PhotoSlide
-                    key={photoId}
-                    photoId={photoId}
-                    known={known.get(photoId)}
-                    index={first + offset}
-                    position={stage.position}
-                    width={width}
-                  />
-                ))}
-          </Animated.View>
+          <ResumableZoom
+            {...stage.zoomProps}
+            maxScale={MAX_ZOOM}
+            scaleMode="clamp"
+            decay={false}
+            tapsEnabled={false}
+            longPressDuration={NO_LONG_PRESS_MS}
+          >
+            <View style={{ width, height }}>
+              {width > 0 &&
+                photoIds
+                  .slice(first, index + 2)
+                  .map((photoId, offset) => (
+                    <PhotoSlide
+                      key={photoId}
+                      photoId={photoId}
+                      known={known.get(photoId)}
+                      index={first + offset}
+                      position={stage.position}
+                      width={width}
+                    />
+                  ))}
+            </View>
+          </ResumableZoom>
         </View>
       </GestureDetector>
       <View style={styles.controls}>
