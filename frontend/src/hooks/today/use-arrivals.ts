@@ -1,12 +1,13 @@
 import type { BravoItem, MoneyItem } from '@event-photo-sales/contract';
 import { useIsFocused } from '@react-navigation/native';
+import throttle from 'lodash/throttle';
 import { useEffect, useState } from 'react';
 import { feelTap } from '@/services/haptics';
 import { useLive } from '@/stores/live/live.store';
 
 export const FRESH_MS = 3_000;
 /** A rush of sales is felt as taps, not as a buzz. */
-const HAPTIC_GAP_MS = 700;
+const feelSale = throttle(feelTap, 700, { trailing: false });
 
 export interface Arrivals {
   sale?: MoneyItem;
@@ -33,18 +34,13 @@ function useFresh<Key extends 'lastSale' | 'lastBravo'>(
   return fresh;
 }
 
-let lastHaptic = -Infinity;
-
 /** The sale and the bravo that landed in the last moments while today was on screen. A sale is felt too. */
 export function useArrivals(isToday: boolean): Arrivals {
   const watching = useIsFocused() && isToday;
   const sale = useFresh('lastSale', watching);
   const bravo = useFresh('lastBravo', watching);
   useEffect(() => {
-    if (sale?.kind !== 'sale') return;
-    if (performance.now() - lastHaptic < HAPTIC_GAP_MS) return;
-    lastHaptic = performance.now();
-    feelTap();
+    if (sale?.kind === 'sale') feelSale();
   }, [sale]);
   return watching ? { sale, bravo } : {};
 }

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import throttle from 'lodash/throttle';
 import { useEffect, useState } from 'react';
 import { shelf } from '@/services/upload/device/shelf';
 import { openUploads } from '@/services/upload/running-queue';
@@ -23,18 +24,14 @@ export function useUploadQueue() {
 export function useUploadState({ list }: UploadQueue): UploadState {
   const [state, setState] = useState(list.state);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const redrawSoon = () => {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        setState(list.state);
-      }, REDRAW_MS);
-    };
+    const redrawSoon = throttle(() => setState(list.state), REDRAW_MS, {
+      leading: false,
+    });
     redrawSoon();
     const unsubscribe = list.store.subscribe(redrawSoon);
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      redrawSoon.cancel();
     };
   }, [list]);
   return state;

@@ -1,8 +1,11 @@
+import debounce from 'lodash/debounce';
+import throttle from 'lodash/throttle';
+
 export interface Pace {
   /** A batch closes after this long with nothing new, */
-  quietMs: number;
+  quietMs?: number;
   /** or this long after its first item, */
-  longestMs: number;
+  longestMs?: number;
   /** but never sooner than this after the batch before. */
   restMs: number;
 }
@@ -19,31 +22,28 @@ export function gather<Item>(
   { quietMs, longestMs, restMs }: Pace,
   take: (batch: Item[]) => void,
 ): Gatherer<Item> {
-  let batch: Item[] = [];
-  let openedAt = 0;
-  let restedAt = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function close(): void {
-    clearTimeout(timer);
-    restedAt = performance.now() + restMs;
-    const items = batch;
-    batch = [];
-    if (items.length) take(items);
-  }
-
+  const batch: Item[] = [];
+  const close = throttle(() => {
+    const items = batch.splice(0);
+    if (!items.length) return;
+    // lodash counts a rest from the last call, and this makes it count from the batch.
+    close();
+    take(items);
+  }, restMs);
+  const settle = debounce(
+    close,
+    quietMs,
+    longestMs ? { maxWait: longestMs } : {},
+  );
   return {
     add(item) {
-      const now = performance.now();
-      if (batch.push(item) === 1) openedAt = now;
-      else if (!quietMs) return;
-      const due = Math.min(now + quietMs, openedAt + longestMs);
-      clearTimeout(timer);
-      timer = setTimeout(close, Math.max(due, restedAt, now) - now);
+      batch.push(item);
+      settle();
     },
-    hurry() {
-      if (performance.now() >= restedAt) close();
+    hurry: close,
+    stop() {
+      settle.cancel();
+      close.cancel();
     },
-    stop: () => clearTimeout(timer),
   };
 }

@@ -11,7 +11,7 @@ import { showAlert } from './notifier';
 import type { AlertEvent, AlertType, PushChannel } from './push-channel';
 
 const PACE = { quietMs: 500, longestMs: 3_000, restMs: 4_000 };
-const SAVE_PACE = { quietMs: 0, longestMs: 0, restMs: 1_000 };
+const SAVE_PACE = { restMs: 1_000 };
 /** Events of one type within this long share one notification, which sounds once. */
 const BURST_MS = MINUTE_MS;
 const ASKED_KEY = 'asked-to-notify';

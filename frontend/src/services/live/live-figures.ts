@@ -9,7 +9,7 @@ import type { Push, PushChannel } from './push-channel';
 import { staleQueries } from './stale-queries';
 
 /** At once, then at most ten times a second. */
-const PACE = { quietMs: 0, longestMs: 0, restMs: 100 };
+const PACE = { restMs: 100 };
 
 /** Keeps an account's cached figures, and `useLive`, in step with a channel. */
 export function followFigures(
