@@ -1,7 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@event-photo-sales/contract';
 import { useQuery } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act } from '@testing-library/react-native';
+import { claimAccountStorage } from '@/services/account-storage';
 import { http } from '@/services/http';
+import { storedCacheOf } from '@/services/query-cache';
 import { setOnline } from '@/stores/connection.store';
 import { useLive } from '@/stores/live/live.store';
 import { simulateApi } from './support/simulated-api';
@@ -52,6 +55,42 @@ test('loaded pages outlast a refresh', async () => {
   expect(phone.now().feed.data).toHaveLength(25);
 });
 
+test('a refresh that shows a row which the stream never brings replaces the pages', async () => {
+  const api = simulateApi();
+  for (let sale = 0; sale < 30; sale++) api.commit('sale', 100, START - sale);
+  const phone = openPhone(api);
+  await phone.flow(1_000);
+  const pageSize = phone.now().feed.data.length;
+  await act(async () => phone.now().feed.loadMore());
+  await phone.flow(500);
+  api.commit('sale', 249);
+  await act(async () => void phone.now().feed.refetch());
+  while (api.inFlight.length) api.step();
+  await wait(2_500);
+  const { day, feed } = phone.now();
+  expect([day.data.net, feed.data[0].net]).toEqual(['32.49', '2.49']);
+  expect(feed.data).toHaveLength(pageSize);
+});
+
+test('older pages are not stored with their day', async () => {
+  const api = simulateApi();
+  for (let sale = 0; sale < 30; sale++) api.commit('sale', 100, START - sale);
+  const phone = openPhone(api);
+  await phone.flow(1_000);
+  const { feed, nextCursor } = phone.now().day.data;
+  await act(async () => phone.now().feed.loadMore());
+  await phone.flow(500);
+  expect(phone.now().feed.data.length).toBeGreaterThan(feed.length);
+
+  await claimAccountStorage({ id: 'lea' } as never);
+  const stored = storedCacheOf('lea');
+  await persistQueryClientSave({ ...stored, queryClient: phone.client });
+  const { clientState } = await stored.persister.restoreClient();
+  const day = clientState.queries[0].state.data;
+  expect(day).toMatchObject({ feed, nextCursor });
+  expect(day).not.toHaveProperty('older');
+});
+
 test('back at the top, a long feed lets its later pages go, unless they could not be read again', async () => {
   const api = simulateApi();
   for (let sale = 0; sale < 320; sale++) api.commit('sale', 100, START - sale);
@@ -62,7 +101,10 @@ test('back at the top, a long feed lets its later pages go, unless they could no
     await act(async () => phone.now().feed.loadMore());
     await phone.flow(250);
   }
-  const release = () => act(async () => phone.now().feed.release());
+  const release = async () => {
+    phone.now().feed.release();
+    await wait(0);
+  };
   await act(async () => setOnline(false));
   await release();
   expect(phone.now().feed.data).toHaveLength(320);

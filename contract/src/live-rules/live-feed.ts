@@ -99,7 +99,7 @@ export function trimPage<Page extends FeedPage>(
 }
 
 export const joinPages = (
-  pages: readonly FeedPage[],
+  pages: readonly Pick<FeedPage, 'feed'>[],
   filter: FeedFilter,
 ): FeedItem[] =>
   foldBravos(

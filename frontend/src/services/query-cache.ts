@@ -6,6 +6,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { showFailure } from '@/stores/toast.store';
+import { type PagedDay, withoutOlder } from '@/utils/today/paged-day';
 import { accountStorage } from './account-storage';
 import { toFailure } from './failure';
 
@@ -49,6 +50,7 @@ export const createQueryClient = (): QueryClient =>
   });
 
 function firstPages(data: unknown): unknown {
+  if ('older' in Object(data)) return withoutOlder(data as PagedDay);
   const { pages, pageParams } = Object(data) as Partial<InfiniteData<unknown>>;
   return pages && pageParams
     ? {

@@ -56,6 +56,7 @@ export function openPhone(api, filter = 'all', useMore = () => {}) {
   }
   return {
     now: () => result.current,
+    client,
     shown,
     flow,
     close: () => (unmount(), client.clear()),

@@ -6,19 +6,19 @@ import {
   feedSize,
   joinPages,
   sum,
-  type TodayView,
 } from '@event-photo-sales/contract';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
-import { cachedDays, dayQuery } from '@/services/live/day-cache';
+import { useCallback, useEffect, useMemo } from 'react';
+import { cachedDay, cachedDays, dayQuery } from '@/services/live/day-cache';
+import { dropOlder, readOlder } from '@/services/today/feed-pager';
 import { useConnection } from '@/stores/connection.store';
 import { useLive } from '@/stores/live/live.store';
 import { useLocalDay } from '@/stores/local-day.store';
-import { useFeedPages } from './use-feed-pages';
+import type { OlderRows, PagedDay } from '@/utils/today/paged-day';
 
 export interface DayQuery {
   /** Includes every live event received so far. Undefined until that day has been loaded once. */
-  data: TodayView | undefined;
+  data: PagedDay | undefined;
   error: unknown;
   /** When `data` was last known to be true. */
   updatedAt: number;
@@ -40,6 +40,7 @@ export interface DayFeedQuery {
 const SCREENFUL = 10;
 /** A feed longer than this is not worth keeping in memory, and in step with every sale, unread. */
 const LONG_FEED = 300;
+const NOT_PAGED: Omit<OlderRows, 'filter'> = { pages: [] };
 
 /** A day's figures in the phone's zone. */
 export function useDay(date: Day): DayQuery {
@@ -67,41 +68,48 @@ export function useDay(date: Day): DayQuery {
   return { data, error, updatedAt, refetch, ...start };
 }
 
-/** The first page comes with the day, under every filter. Later ones are read on demand. */
+/** Derived from the cached day. The first page comes with it, under every filter, and older ones are read on demand. */
 export function useDayFeed(date: Day, filter: FeedFilter): DayFeedQuery {
-  const day = useDay(date);
-  const { head, later, error, loadMore, reset } = useFeedPages(
-    day.data,
-    filter,
-  );
+  const client = useQueryClient();
+  const { timeZone } = useLocalDay();
+  const { data: day, error: dayError, refetch } = useDay(date);
+  const { pages, loading, error } =
+    day?.older?.filter === filter ? day.older : NOT_PAGED;
+  const first = day?.feed;
   const data = useMemo(
-    () => head && joinPages([head, ...later], filter),
-    [head, later, filter],
+    () => first && joinPages([{ feed: first }, ...pages], filter),
+    [first, pages, filter],
   );
   const held = sum(data?.map((row) => ('count' in row ? row.count : 1)) ?? []);
   const hasMore =
-    !!head &&
-    !!(later.at(-1) ?? head).nextCursor &&
-    held < feedSize(head, filter);
+    !!day && !!(pages.at(-1) ?? day).nextCursor && held < feedSize(day, filter);
 
-  const short = hasMore && !error && data!.length < SCREENFUL;
+  const run = useCallback(
+    (step: typeof dropOlder) => {
+      const query = cachedDay(client, timeZone, date);
+      if (query) step(query, filter);
+    },
+    [client, timeZone, date, filter],
+  );
+  useEffect(() => () => run(dropOlder), [run]);
+  const short = hasMore && !loading && !error && data!.length < SCREENFUL;
   useEffect(() => {
-    if (short) loadMore();
-  }, [short, later.length, loadMore]);
+    if (short) run(readOlder);
+  }, [short, pages.length, run]);
 
   return {
     // No rows yet, with more to come, is not an empty feed.
     data: hasMore && !data!.length ? undefined : data,
-    error: head ? error : day.error,
+    error: day ? error : dayError,
     hasMore,
-    loadMore: () => void (hasMore && loadMore()),
+    loadMore: () => void (hasMore && run(readOlder)),
     release: () => {
       if (data && data.length > LONG_FEED && useConnection.getState().online)
-        reset();
+        run(dropOlder);
     },
     refetch: () => {
-      if (error) loadMore();
-      return day.refetch();
+      if (error) run(readOlder);
+      return refetch();
     },
   };
 }

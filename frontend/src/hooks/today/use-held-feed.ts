@@ -1,5 +1,5 @@
 import type { FeedItem } from '@event-photo-sales/contract';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { holdFeed } from '@/utils/today/held-feed';
 
 const NO_ROWS: FeedItem[] = [];
@@ -10,17 +10,15 @@ export function useHeldFeed(
   listId: string,
   holding: boolean,
 ) {
-  const everything = { latest, listId, rows: latest, unseen: 0 };
-  const [stored, setStored] = useState(everything);
-  let shown = stored;
-  if (stored.listId !== listId || (!holding && stored.rows !== latest))
-    shown = everything;
-  else if (stored.latest !== latest)
-    shown = { ...everything, ...holdFeed(stored.rows, latest) };
-  if (shown !== stored) setStored(shown);
-  return {
-    rows: shown.rows,
-    unseen: shown.unseen,
-    reveal: () => setStored(everything),
-  };
+  // Only the rows' places, and only while scrolled: what each row says comes from `latest`.
+  const [held, setHeld] = useState<{ listId: string; places: FeedItem[] }>();
+  const places = holding && held?.listId === listId ? held.places : undefined;
+  const shown = useMemo(
+    () => (places ? holdFeed(places, latest) : { rows: latest, unseen: 0 }),
+    [places, latest],
+  );
+  if (!holding && held) setHeld(undefined);
+  if (holding && shown.rows.length !== places?.length)
+    setHeld({ listId, places: shown.rows });
+  return { ...shown, reveal: () => setHeld(undefined) };
 }
