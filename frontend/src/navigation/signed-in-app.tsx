@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { useEventsPrefetch } from '@/hooks/events/event-queries';
 import { useLiveUpdates } from '@/hooks/live/use-live-updates';
-import { usePainted } from '@/hooks/use-painted';
 import { useScoutingSync } from '@/hooks/scouting/use-scouting-sync';
 import { useUploadResume } from '@/hooks/upload/use-upload-resume';
 import { createQueryClient, storedCacheOf } from '@/services/query-cache';
@@ -22,13 +21,12 @@ function BackgroundWork({ userId }: SignedInAppProps) {
 }
 
 function RunningApp({ userId }: SignedInAppProps) {
-  const painted = usePainted();
   useLiveUpdates(userId);
   return (
     // Sheets and dialogs need this account's queries.
     <Portal.Host>
       <MainStack />
-      {painted && <BackgroundWork userId={userId} />}
+      <BackgroundWork userId={userId} />
     </Portal.Host>
   );
 }

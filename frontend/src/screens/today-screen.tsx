@@ -18,7 +18,6 @@ import { HeroCard } from '@/components/today/hero-card';
 import { useDay } from '@/hooks/today/today-queries';
 import { useArrivals } from '@/hooks/today/use-arrivals';
 import { useFormat } from '@/hooks/use-format';
-import { usePainted } from '@/hooks/use-painted';
 import { useTwoPanes } from '@/hooks/use-two-panes';
 import { useT } from '@/i18n/locale';
 import type { TabRoutes } from '@/navigation/routes';
@@ -32,7 +31,6 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
   const t = useT();
   const format = useFormat();
   const wide = useTwoPanes();
-  const painted = usePainted();
   const { today } = useLocalDay();
   // Today is never stored as a pick, so that it turns at midnight.
   const [earlier, setEarlier] = useState<Day>();
@@ -75,7 +73,7 @@ export function TodayScreen({ route, navigation }: TodayScreenProps) {
         arrivals={arrivals}
         onOpenBreakdown={explain}
       />
-      {painted && <ApplauseStrip photos={day?.topPhotos} isToday={isToday} />}
+      <ApplauseStrip photos={day?.topPhotos} isToday={isToday} />
     </>
   );
 

@@ -8,7 +8,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useDayFeed } from '@/hooks/today/today-queries';
 import type { Arrivals } from '@/hooks/today/use-arrivals';
 import { useHeldFeed } from '@/hooks/today/use-held-feed';
-import { usePainted } from '@/hooks/use-painted';
 import { useT } from '@/i18n/locale';
 import { useLocalDay } from '@/stores/local-day.store';
 import { space } from '@/styles/theme';
@@ -88,7 +87,6 @@ export function DayFeed({
   const data = currency ? feed.data : undefined;
   const listId = [useLocalDay().timeZone, date, filter].join();
   const { rows, unseen, reveal } = useHeldFeed(data, listId, scrolled);
-  const painted = usePainted();
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [date]);
 
@@ -108,7 +106,7 @@ export function DayFeed({
       <FlashList
         ref={list}
         testID="day-feed"
-        data={painted ? rows : undefined}
+        data={rows}
         keyExtractor={feedKey}
         // On a change of width the list also asks about rows that have just gone.
         getItemType={(item) => item?.kind}
@@ -134,19 +132,17 @@ export function DayFeed({
                 {header}
               </View>
             )}
-            {painted && <FeedFilters filter={filter} onChange={setFilter} />}
+            <FeedFilters filter={filter} onChange={setFilter} />
           </View>
         }
         ListFooterComponent={
-          painted ? (
-            <View style={[styles.row, styles.end]}>
-              <FeedEnd
-                feed={{ ...feed, data }}
-                filter={filter}
-                isToday={isToday}
-              />
-            </View>
-          ) : null
+          <View style={[styles.row, styles.end]}>
+            <FeedEnd
+              feed={{ ...feed, data }}
+              filter={filter}
+              isToday={isToday}
+            />
+          </View>
         }
         maintainVisibleContentPosition={NO_ANCHOR}
         onScroll={({ nativeEvent: { contentOffset } }) => {
