@@ -7,14 +7,15 @@ import { readCreatedAt } from '../ledger/amounts';
 import { LedgerService } from '../ledger/ledger.service';
 import { LiveLog } from '../live/live-log';
 import { PhotoStateService } from '../photos/photo-state.service';
-import { PhotoEntity } from '../photos/photo.entity';
 import { BravoEntity } from './bravo.entity';
+import { BravoRepository } from './bravo.repository';
 import type { PutBravoDto } from './dto/put-bravo.dto';
 
 @Injectable()
 export class BravoIntakeService {
   constructor(
     private readonly db: Database,
+    private readonly bravos: BravoRepository,
     private readonly state: PhotoStateService,
     private readonly ledger: LedgerService,
     private readonly live: LiveLog,
@@ -28,24 +29,16 @@ export class BravoIntakeService {
       createdAt: readCreatedAt(dto.createdAt, this.clock.now()),
     };
     await this.db.transaction(async () => {
-      const photo = await this.db.em.findOne(PhotoEntity, bravo.photoId);
-      if (photo && (await this.store(bravo, photo))) return;
-      const stored = await this.db.em.findOne(BravoEntity, id);
-      if (!stored) throw unknownReference('photoId', bravo.photoId);
-      requireSame('Bravo', stored, bravo);
+      const added = await this.bravos.insert(bravo);
+      if (!added) {
+        const stored = await this.db.em.findOne(BravoEntity, id);
+        if (!stored) throw unknownReference('photoId', bravo.photoId);
+        return requireSame('Bravo', stored, bravo);
+      }
+      const { eventId, photographerId } = added;
+      await this.state.count(bravo.photoId, 'bravos', 1);
+      await this.ledger.countBravo(eventId, photographerId, bravo.createdAt);
+      this.live.publish('bravo', eventId, id);
     });
-  }
-
-  /** False if its id is taken. */
-  private async store(
-    { id, createdAt }: Pick<BravoEntity, 'id' | 'createdAt'>,
-    { id: photoId, eventId, photographerId }: PhotoEntity,
-  ): Promise<boolean> {
-    const bravo = { id, photoId, eventId, photographerId, createdAt };
-    if (!(await this.db.insertNew(BravoEntity, bravo))) return false;
-    await this.state.count(photoId, 'bravos', 1);
-    await this.ledger.countBravo(eventId, photographerId, createdAt);
-    this.live.publish('bravo', eventId, id);
-    return true;
   }
 }

@@ -5,6 +5,7 @@ import { LiveModule } from '../live/live.module';
 import { PhotosModule } from '../photos/photos.module';
 import { BravoIntakeService } from './bravo-intake.service';
 import { BravoEntity } from './bravo.entity';
+import { BravoRepository } from './bravo.repository';
 import { BravosController } from './bravos.controller';
 
 @Module({
@@ -15,7 +16,7 @@ import { BravosController } from './bravos.controller';
     PhotosModule,
   ],
   controllers: [BravosController],
-  providers: [BravoIntakeService],
+  providers: [BravoIntakeService, BravoRepository],
   exports: [BravoIntakeService],
 })
 export class BravosModule {}

@@ -6,8 +6,10 @@ import type {
 import { Injectable } from '@nestjs/common';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { toPage } from '../common/to-page';
+import { Database } from '../database/database';
 import { PhotoRepository } from '../photos/photo.repository';
 import type { OnlinePhotosQuery } from './dto/gallery.dto';
+import type { LikeEntity } from './like.entity';
 
 const APP_PAGE = 60;
 const WEBSITE_PAGE = 200;
@@ -30,10 +32,12 @@ const idsWithBib = (eventId: string, bib: number) =>
 // Found first, as a list: otherwise the planner may walk the whole event in order, looking for them.
 const among = (ids: Sql) => sql`p.id = any(array(${ids}))`;
 
-/** An event's photos, a page at a time. */
 @Injectable()
 export class GalleryRepository {
-  constructor(private readonly reader: PhotoRepository) {}
+  constructor(
+    private readonly db: Database,
+    private readonly photos: PhotoRepository,
+  ) {}
 
   forApp(
     eventId: string,
@@ -58,13 +62,20 @@ export class GalleryRepository {
     return this.page(sql`${scope} and status = 'online'`, WEBSITE_PAGE, cursor);
   }
 
+  /** Returns its photo, or nothing if its id is taken or the photo is unknown. */
+  addLike({ id, photoId }: Pick<LikeEntity, 'id' | 'photoId'>) {
+    return this.db.row<{ id: string; eventId: string }>(sql`
+      insert into likes (id, photo_id) select ${id}, id from photos where id = ${photoId} on conflict do nothing
+      returning photo_id as id, (select event_id from photos p where p.id = photo_id) as "eventId"`);
+  }
+
   private async page(
     condition: Sql,
     size: number,
     cursor?: string,
   ): Promise<GalleryPage> {
     const [number, id] = cursor?.split('~') ?? [];
-    const rows = await this.reader.list(sql`
+    const rows = await this.photos.list(sql`
       where ${condition} and status <> 'deleted' ${cursor ? sql`and (number, p.id) < (${number}, ${id})` : empty}
       order by number desc, p.id desc limit ${size + 1}`);
     const [photos, nextCursor] = toPage(

@@ -5,21 +5,22 @@ import { Database } from '../database/database';
 import { LiveLog } from '../live/live-log';
 import { PhotoStateService } from '../photos/photo-state.service';
 import { PhotoEntity } from '../photos/photo.entity';
+import { GalleryRepository } from './gallery.repository';
 import { LikeEntity } from './like.entity';
 
 @Injectable()
 export class LikesService {
   constructor(
     private readonly db: Database,
+    private readonly gallery: GalleryRepository,
     private readonly state: PhotoStateService,
     private readonly live: LiveLog,
   ) {}
 
   put(like: Pick<LikeEntity, 'id' | 'photoId'>): Promise<void> {
     return this.db.transaction(async () => {
-      const photo = await this.db.em.findOne(PhotoEntity, like.photoId);
-      if (photo && (await this.db.insertNew(LikeEntity, like)))
-        return this.count(photo, 1);
+      const photo = await this.gallery.addLike(like);
+      if (photo) return this.count(photo, 1);
       const stored = await this.db.em.findOne(LikeEntity, like.id);
       if (!stored) throw unknownReference('photoId', like.photoId);
       requireSame('Like', stored, like);
@@ -43,7 +44,7 @@ export class LikesService {
   }
 
   private async count(
-    { id, eventId }: PhotoEntity,
+    { id, eventId }: Pick<PhotoEntity, 'id' | 'eventId'>,
     step: 1 | -1,
   ): Promise<void> {
     await this.state.count(id, 'likes', step);

@@ -9,15 +9,14 @@ import {
 import type { FastifyReply } from 'fastify';
 import { Access } from '../access/access.decorator';
 import { RepliesWith } from '../common/replies-with.decorator';
-import { Database } from '../database/database';
 import { PhotoFileParams, SignedLinkQuery } from './dto/photo-queries.dto';
-import { PhotoEntity } from './photo.entity';
+import { PhotoRepository } from './photo.repository';
 import { SignedPhotoSender } from './signed-photo-sender';
 
 @Controller('files/photos')
 export class PhotoFileController {
   constructor(
-    private readonly db: Database,
+    private readonly photos: PhotoRepository,
     private readonly sender: SignedPhotoSender,
   ) {}
 
@@ -32,12 +31,7 @@ export class PhotoFileController {
     return this.sender.send(
       { ...link, folder: `/photos/${id}`, size },
       reply,
-      () =>
-        this.db.em.findOne(
-          PhotoEntity,
-          { id, status: { $ne: 'deleted' } },
-          { fields: ['fileKey'] },
-        ),
+      () => this.photos.fileOf(id),
     );
   }
 }

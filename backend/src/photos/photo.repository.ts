@@ -43,6 +43,13 @@ export class PhotoRepository {
     return photo;
   }
 
+  /** Not through the entity, which adds a quarter to the wait for each tile of a grid. */
+  fileOf(id: string): Promise<{ fileKey: string } | undefined> {
+    return this.db.row(
+      sql`select file_key as "fileKey" from photos where id = ${id} and status <> 'deleted'`,
+    );
+  }
+
   /** Runs a statement that returns `PHOTO_COLUMNS`. */
   async read(statement: Sql): Promise<Photo[]> {
     const rows =
