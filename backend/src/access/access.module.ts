@@ -1,11 +1,10 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { AccessGuard } from './access.guard';
 import { LinkSigner } from './link-signer';
 import { MembershipRepository } from './membership.repository';
 import { RequestBudget } from './request-budget';
 
-@Global()
 @Module({
   providers: [
     LinkSigner,

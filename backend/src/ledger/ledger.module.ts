@@ -1,5 +1,5 @@
 import { MikroOrmModule } from '@mikro-orm/nestjs';
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module';
 import { BooksService } from './books.service';
 import { BuyerCount } from './buyer-count';
@@ -11,7 +11,6 @@ import { LedgerQuarterEntity } from './ledger-quarter.entity';
 import { LedgerTotalEntity } from './ledger-total.entity';
 import { LedgerService } from './ledger.service';
 
-@Global()
 @Module({
   imports: [
     MikroOrmModule.forFeature([

@@ -1,5 +1,5 @@
 import { MikroOrmModule } from '@mikro-orm/nestjs';
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
 import { LedgerModule } from '../ledger/ledger.module';
 import { provideSettings } from '../settings/read-settings';
@@ -14,7 +14,6 @@ import { LiveSettings } from './live-settings';
 import { LiveSubjectsRepository } from './live-subjects.repository';
 import { LiveController } from './live.controller';
 
-@Global()
 @Module({
   imports: [
     MikroOrmModule.forFeature([LiveEventEntity]),

@@ -1,5 +1,5 @@
 import { MikroOrmModule } from '@mikro-orm/nestjs';
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module';
 import { LiveModule } from '../live/live.module';
 import { provideSettings } from '../settings/read-settings';
@@ -34,7 +34,6 @@ const shared = [
   SignedPhotoSender,
 ];
 
-@Global()
 @Module({
   imports: [
     MikroOrmModule.forFeature([BibMarkEntity, PhotoCountEntity, PhotoEntity]),

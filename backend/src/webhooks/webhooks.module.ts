@@ -1,9 +1,8 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 import { provideSettings } from '../settings/read-settings';
 import { WebhookSettings } from './webhook-settings';
 import { Webhooks } from './webhooks';
 
-@Global()
 @Module({
   providers: [provideSettings(WebhookSettings), Webhooks],
   exports: [Webhooks],
