@@ -29,6 +29,22 @@ export default tseslint.config(
     },
   },
   {
+    // Tests have no annotations, and so no types to check.
+    files: ['*/src/**/*.{ts,tsx}', 'frontend/index.ts'],
+    ignores: ['**/*.spec.ts'],
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      // A twin for the browser keeps the phone's asynchronous interface.
+      '@typescript-eslint/require-await': 'off',
+      // React ignores what a handler returns, and the app reports a rejection.
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
+  },
+  {
     files: ['frontend/src/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
