@@ -117,7 +117,6 @@ export class Database {
     const result = await this.root.fork().transactional(async (em) => {
       this.hooks.set(em, hooks);
       const value = await work();
-      await em.flush();
       for (const hook of hooks.before) await hook();
       return value;
     }, options);

@@ -43,15 +43,14 @@ export class EventIntakeService {
       // A website that repeats its last word must not undo a change made in the app since.
       const { visibility } =
         stored?.lastSent === fields.visibility ? stored : fields;
-      const event = {
+      await em.upsert(EventEntity, {
         ...fields,
         id,
         endsAt,
         visibility,
         websiteVisibility: fields.visibility,
         faceMatching: fields.faceMatching ?? false,
-      };
-      await em.upsert(EventEntity, event, { disableIdentityMap: true });
+      });
       const changed = await this.repository.replaceMembers(id, members);
       for (const { userId } of changed)
         this.live.changed('account', id, userId);

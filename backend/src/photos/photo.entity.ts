@@ -1,6 +1,6 @@
 import type { PhotoStatus, TagSource } from '@event-photo-sales/contract';
 import { Entity, type Opt, PrimaryKey, Property } from '@mikro-orm/core';
-import { IntegerArrayType } from '../database/integer-array.type';
+import { IntegerArrayType } from '../database/array-types';
 
 /** A deleted photo keeps its row, so that a late order is still taken. */
 @Entity({ tableName: 'photos' })

@@ -46,7 +46,6 @@ export class RequestIntakeService {
       }
       const stored = await this.db.em.findOne(RequestEntity, id, {
         lockMode: LockMode.PESSIMISTIC_WRITE,
-        refresh: true,
       });
       if (!stored) throw unknownReference('photoId', photoId);
       requireSame('Request', stored, claim);

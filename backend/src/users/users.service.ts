@@ -22,7 +22,7 @@ export class UsersService {
     const { email, displayName, locale } = dto;
     const profile = { email, displayName, locale };
     const { em } = this.db;
-    const stored = await em.findOne(UserEntity, id, { refresh: true });
+    const stored = await em.findOne(UserEntity, id);
     const password = await this.newPassword(dto, stored);
     try {
       if (stored)
