@@ -66,7 +66,8 @@ export class Database {
   ): Promise<number> {
     if (!rows.length) return 0;
     const insertion = this.em.qb(entity).insert(rows).onConflict().ignore();
-    return (await insertion.execute('run')).affectedRows;
+    return (await insertion.execute<{ affectedRows: number }>('run'))
+      .affectedRows;
   }
 
   async rows<Row>(query: Sql): Promise<Row[]> {

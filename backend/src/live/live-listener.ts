@@ -26,7 +26,7 @@ export function listenForCommits(
       .on('notification', onCommit)
       .on('error', warn)
       .once('end', () => {
-        if (!stopped) retry = setTimeout(listen, RETRY_MS);
+        if (!stopped) retry = setTimeout(() => void listen(), RETRY_MS);
       });
     try {
       await client.connect();

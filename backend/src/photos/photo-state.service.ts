@@ -48,7 +48,7 @@ export class PhotoStateService {
     step: 1 | -1,
   ): Promise<void> {
     await this.db.em.nativeUpdate(PhotoEntity, id, {
-      [what]: raw('?? + ?', [what, step]),
+      [what]: raw<PhotoEntity, number>('?? + ?', [what, step]),
     });
   }
 }

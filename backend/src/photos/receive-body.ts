@@ -17,7 +17,10 @@ async function* chunksOf(body: IncomingMessage): AsyncGenerator<Buffer> {
   let size = 0;
   try {
     // Left open on a refusal, so that the reply can still be sent.
-    for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+    const chunks: AsyncIterable<Buffer> = body.iterator({
+      destroyOnReturn: false,
+    });
+    for await (const chunk of chunks) {
       size += chunk.length;
       if (size > limit) throw tooLarge();
       yield chunk;
