@@ -9,9 +9,8 @@ import { Injectable } from '@nestjs/common';
 import { notFound } from '../common/api-error';
 import { Database } from '../database/database';
 import { EventEntity } from '../events/event.entity';
-import { CourseEntity } from './course.entity';
+import type { CourseEntity } from './course.entity';
 import { PlanRepository } from './plan.repository';
-import { SpotEntity } from './spot.entity';
 import { StreetPhotosService } from './street-photos.service';
 
 const toCourse = (course: CourseEntity): Course => ({
@@ -42,15 +41,10 @@ export class PlanReader {
   }
 
   private async stored(eventId: string) {
-    const { em } = this.db;
-    const event = await em.findOne(EventEntity, eventId);
+    const event = await this.db.em.findOne(EventEntity, eventId);
     if (!event) throw notFound('event');
     const { timeZone, startDate, endDate, endsAt, runnerCount } = event;
-    const courses = await em.find(
-      CourseEntity,
-      { eventId },
-      { orderBy: { startTime: 'asc', id: 'asc' } },
-    );
+    const courses = await this.plans.courses(eventId);
     return {
       eventId,
       timeZone,
@@ -60,11 +54,7 @@ export class PlanReader {
       runnerCount,
       team: await this.plans.team(eventId),
       courses: courses.map(toCourse),
-      spots: await em.find(
-        SpotEntity,
-        { eventId },
-        { orderBy: { day: 'asc', order: 'asc', id: 'asc' } },
-      ),
+      spots: await this.plans.spots(eventId),
       streetPhotos: await this.streetPhotos.list(eventId),
     };
   }

@@ -28,6 +28,20 @@ export class PlanRepository {
       where m.event_id = ${eventId} order by u.display_name, u.id`);
   }
 
+  /** SQL, as is `spots`: read as entities, they make the plan take twice as long. */
+  courses(eventId: string): Promise<CourseEntity[]> {
+    return this.db.rows(sql`
+      select event_id as "eventId", id, name, polyline, kms, south, west, north, east, start_time as "startTime",
+        pace, fastest_pace as "fastestPace", slowest_pace as "slowestPace"
+      from courses where event_id = ${eventId} order by start_time, id`);
+  }
+
+  spots(eventId: string): Promise<PlacedSpot[]> {
+    return this.db.rows(sql`
+      select event_id as "eventId", id, name, day, lat, lng, assignee_id as "assigneeId", position as "order"
+      from spots where event_id = ${eventId} order by day, position, id`);
+  }
+
   /** Returns 0 if it was stored just so already. */
   saveCourse(course: CourseEntity): Promise<number> {
     return this.db.run(sql`
