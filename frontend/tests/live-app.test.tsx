@@ -78,14 +78,20 @@ test.each(['online', 'offline'])(
     await api.website.order(eventId, [photoId], {
       createdAt: toInstant(midnight - 5 * MINUTE_MS),
     });
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(midnight - MINUTE_MS);
+    // Live events are paced by the clock, so it runs, but too slowly to reach midnight by itself.
+    const start = performance.now();
+    const from = (at) => () =>
+      at + Math.floor((performance.now() - start) / 10);
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(from(midnight - MINUTE_MS));
     try {
       await openAppAs(userId);
       await total('€20.62');
       await rowsBecome(1);
       await moveApp('background');
       if (network === 'offline') await cutNetwork();
-      clock.mockReturnValue(midnight + MINUTE_MS);
+      clock.mockImplementation(from(midnight + MINUTE_MS));
       await moveApp('active');
       await total('€0.00');
       await rowsBecome(0);
