@@ -55,6 +55,10 @@ export const test = base.extend<object, { api: Api; apiEnv: object }>({
   page: async ({ page }, use) => {
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
+    page.on('console', (message) => {
+      if (message.text().startsWith('Unhandled rejection'))
+        crashes.push(message.text());
+    });
     await use(page);
     expect(crashes).toEqual([]);
   },

@@ -14,6 +14,7 @@ import { SignedInApp } from './navigation/signed-in-app';
 import { CrashScreen } from './screens/crash-screen';
 import { SignInScreen } from './screens/sign-in-screen';
 import { watchConnection } from './services/connection-watch';
+import { reported } from './services/error-reporter';
 import { watchLocalDay } from './stores/local-day.store';
 import { useSession } from './stores/session.store';
 import { darkTheme, lightTheme } from './styles/theme';
@@ -47,7 +48,11 @@ export function App() {
           <PaperProvider theme={theme} settings={paperSettings}>
             <StatusBar style="auto" />
             {ready && (
-              <ErrorBoundary key={userId} FallbackComponent={CrashScreen}>
+              <ErrorBoundary
+                key={userId}
+                FallbackComponent={CrashScreen}
+                onError={reported('Drawing a screen', { expected: false })}
+              >
                 {userId ? <SignedInApp userId={userId} /> : <SignInScreen />}
               </ErrorBoundary>
             )}

@@ -186,7 +186,7 @@ describe('a session', () => {
   test('leaves no reply and no queued edit to the next account, however slowly it ends', async () => {
     const [a, b] = [await api.website.user(), await api.website.user()];
     await signInAs(a);
-    await accountStorage(a).setItem('edits', 'of A');
+    await accountStorage(a).setItem('uploadChoices', 'of A');
     let finish;
     const stop = onSessionEnd(
       () => new Promise((resolve) => (finish = resolve)),
@@ -196,12 +196,12 @@ describe('a session', () => {
     );
     const leaving = signOut();
     await signInAs(b);
-    await accountStorage(b).setItem('edits', 'of B');
+    await accountStorage(b).setItem('uploadChoices', 'of B');
     finish();
     stop();
     await Promise.all([underWay, leaving]);
-    expect(await accountStorage(a).getItem('edits')).toBeNull();
-    expect(await accountStorage(b).getItem('edits')).toBe('of B');
+    expect(await accountStorage(a).getItem('uploadChoices')).toBeNull();
+    expect(await accountStorage(b).getItem('uploadChoices')).toBe('of B');
     expect(session().user.id).toBe(b);
   });
 });

@@ -1,10 +1,11 @@
 import type { Session } from '@event-photo-sales/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { settleAll } from './error-reporter';
+import { deviceStorage, typedStorage } from './storage';
+import { type AccountValues, STORED } from './storage-keys';
 
 // The device holds one account's data, its owner's. The demo only visits, beside it.
 const PREFIX = 'account/';
-const OWNER_KEY = `${PREFIX}owner`;
-const VISITOR_KEY = `${PREFIX}visitor`;
 
 let inUse: string | undefined;
 const writers = new Set<string>();
@@ -14,7 +15,10 @@ function listeners<Details extends unknown[] = []>() {
   return {
     add: (listener: (...details: Details) => unknown) => void all.add(listener),
     tell: (...details: Details) =>
-      Promise.allSettled([...all].map(async (each) => each(...details))),
+      settleAll(
+        [...all].map(async (each) => each(...details)),
+        'Changing accounts',
+      ),
   };
 }
 const changes = listeners();
@@ -32,21 +36,21 @@ const prefixOf = (userId: string) => `${PREFIX}${userId}/`;
 
 /** One user's keys. A late write, made after they are erased, is dropped. */
 export function accountStorage(userId: string) {
-  const keyOf = (name: string) => prefixOf(userId) + name;
-  return {
-    getItem: (name: string) => AsyncStorage.getItem(keyOf(name)),
-    setItem: async (name: string, value: string) => {
-      if (writers.has(userId)) await AsyncStorage.setItem(keyOf(name), value);
+  const prefix = prefixOf(userId);
+  return typedStorage<AccountValues>(STORED.account.values, {
+    getItem: (key) => AsyncStorage.getItem(prefix + key),
+    setItem: async (key, text) => {
+      if (writers.has(userId)) await AsyncStorage.setItem(prefix + key, text);
     },
-    removeItem: (name: string) => AsyncStorage.removeItem(keyOf(name)),
-  };
+    removeItem: (key) => AsyncStorage.removeItem(prefix + key),
+  });
 }
 
 /** Only this account's data may be shown. */
 export const isAccountInUse = (userId: string): boolean => inUse === userId;
 
 export const readOwner = (): Promise<string | null> =>
-  AsyncStorage.getItem(OWNER_KEY);
+  deviceStorage.getItem('owner');
 
 async function removeKeys(prefix: string): Promise<void> {
   await AsyncStorage.multiRemove(
@@ -65,12 +69,12 @@ async function wipe(): Promise<void> {
   await removeKeys(PREFIX);
 }
 
-async function erase(userId: string, roleKey: string): Promise<void> {
+async function erase(userId: string, role: 'owner' | 'visitor'): Promise<void> {
   writers.delete(userId);
   if (inUse === userId) await switchTo(undefined);
   await erasures.tell(userId);
   await removeKeys(prefixOf(userId));
-  await AsyncStorage.removeItem(roleKey);
+  await deviceStorage.removeItem(role);
 }
 
 /** Erases what another account left behind, except that the demo leaves the owner's data alone. */
@@ -79,11 +83,11 @@ export async function claimAccountStorage({
   isDemo,
 }: Session['user']): Promise<void> {
   const owner = await readOwner();
-  const visitor = await AsyncStorage.getItem(VISITOR_KEY);
+  const visitor = await deviceStorage.getItem('visitor');
   if (owner !== id && (!isDemo || (!owner && visitor !== id))) await wipe();
-  else if (visitor && visitor !== id) await erase(visitor, VISITOR_KEY);
+  else if (visitor && visitor !== id) await erase(visitor, 'visitor');
   if (owner !== id && visitor !== id)
-    await AsyncStorage.setItem(isDemo ? VISITOR_KEY : OWNER_KEY, id);
+    await deviceStorage.setItem(isDemo ? 'visitor' : 'owner', id);
   writers.add(id);
   if (inUse !== id) await switchTo(id);
 }
@@ -91,8 +95,8 @@ export async function claimAccountStorage({
 /** Erases the data of an account that signed out, and nobody else's. */
 export async function releaseAccountStorage(userId: string): Promise<void> {
   const owner = await readOwner();
-  const visitor = await AsyncStorage.getItem(VISITOR_KEY);
+  const visitor = await deviceStorage.getItem('visitor');
   if ([owner, visitor].every((id) => !id || id === userId)) await wipe();
-  else if (userId === owner) await erase(userId, OWNER_KEY);
-  else if (userId === visitor) await erase(userId, VISITOR_KEY);
+  else if (userId === owner) await erase(userId, 'owner');
+  else if (userId === visitor) await erase(userId, 'visitor');
 }

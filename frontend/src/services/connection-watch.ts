@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { setOnline, useConnection } from '@/stores/connection.store';
+import { reported } from './error-reporter';
 import { http } from './http';
 import { watchNetwork } from './network-state';
 
@@ -10,7 +11,9 @@ const PROBE_MS = 4_000;
 export function watchConnection(): () => void {
   const probe = () => {
     if (!useConnection.getState().online)
-      http.get('/health', { timeout: 3 * PROBE_MS }).catch(() => undefined);
+      http
+        .get('/health', { timeout: 3 * PROBE_MS })
+        .catch(reported('Connection probe'));
   };
   onlineManager.setEventListener((report) =>
     useConnection.subscribe(({ online }) => report(online)),

@@ -3,7 +3,8 @@ import {
   type ErrorCode,
   type ErrorReply,
 } from '@event-photo-sales/contract';
-import { isAxiosError, isCancel } from 'axios';
+import { CancelledError } from '@tanstack/react-query';
+import { AxiosHeaders, isAxiosError, isCancel } from 'axios';
 import { common } from '@/i18n/messages/common';
 import type { MessageKey, Translate } from '@/i18n/translate';
 
@@ -14,11 +15,18 @@ export interface Failure {
   retryAfterSeconds?: number;
 }
 
+/** A longer wait is taken for a mistake. */
+const LONGEST_WAIT_SECONDS = 3_600;
+
 /** A reply that is not the API's own, as from a proxy or a captive portal, counts as no reply. */
-export function failureOfReply(body: unknown): Failure {
-  const { code, retryAfterSeconds } = Object(body) as Partial<ErrorReply>;
+export function failureOfReply(body?: unknown, retryAfter?: unknown): Failure {
+  const { code, retryAfterSeconds: inBody } = Object(
+    body,
+  ) as Partial<ErrorReply>;
+  const retryAfterSeconds =
+    Math.min(Number(inBody ?? retryAfter), LONGEST_WAIT_SECONDS) || undefined;
   if (!code || !(code in ERROR_STATUS))
-    return { code: 'unreachable', transient: true };
+    return { code: 'unreachable', transient: true, retryAfterSeconds };
   return {
     code,
     retryAfterSeconds,
@@ -26,11 +34,23 @@ export function failureOfReply(body: unknown): Failure {
   };
 }
 
+/** For a call whose failure axios does not throw. */
+export class FailedCall extends Error {
+  constructor(
+    message: string,
+    readonly failure = failureOfReply(),
+  ) {
+    super(message);
+  }
+}
+
 export function toFailure(error: unknown): Failure {
-  if (isCancel(error)) return { code: 'cancelled', transient: false };
-  return isAxiosError(error)
-    ? failureOfReply(error.response?.data)
-    : { code: 'internal', transient: false };
+  if (isCancel(error) || error instanceof CancelledError)
+    return { code: 'cancelled', transient: false };
+  if (error instanceof FailedCall) return error.failure;
+  if (!isAxiosError(error)) return { code: 'internal', transient: false };
+  const headers = AxiosHeaders.from(error.response?.headers as AxiosHeaders);
+  return failureOfReply(error.response?.data, headers.get('retry-after'));
 }
 
 export function describeFailure(error: unknown, t: Translate): string {

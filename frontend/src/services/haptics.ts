@@ -1,9 +1,10 @@
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { reported } from './error-reporter';
 
 // Some phones have no motor.
-const ignore = () => undefined;
+const goOn = reported('Haptics', { expected: true });
 
 export const feelTap = (): void =>
-  void impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
+  void impactAsync(ImpactFeedbackStyle.Light).catch(goOn);
 
-export const feelTick = (): void => void selectionAsync().catch(ignore);
+export const feelTick = (): void => void selectionAsync().catch(goOn);

@@ -7,6 +7,7 @@ import axios, {
 import { setOnline } from '@/stores/connection.store';
 import { endSession, useSession } from '@/stores/session.store';
 import { apiUrl } from './api-address';
+import { reported } from './error-reporter';
 import { toFailure } from './failure';
 
 type Tagged = InternalAxiosRequestConfig & { askedBy?: string };
@@ -48,19 +49,26 @@ function onReply(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
+/** A 401 ends the session, unless it answers a token that is no longer the session's. */
+export async function endSessionIfRefused(
+  error: unknown,
+  authorization: unknown,
+): Promise<void> {
+  const { session } = useSession.getState();
+  if (
+    toFailure(error).code === 'unauthorized' &&
+    session &&
+    authorization === `Bearer ${session.token}`
+  )
+    await endSession({ expired: true }).catch(reported('Ending a session'));
+}
+
 function onFailure(error: AxiosError): never {
   const { code } = toFailure(error);
   if (error.config) requireSameAccount(error.config);
   if (error.isAxiosError && code !== 'cancelled')
     setOnline(code !== 'unreachable');
-  const { session } = useSession.getState();
-  if (
-    code === 'unauthorized' &&
-    session &&
-    error.config?.headers.Authorization === `Bearer ${session.token}`
-  ) {
-    void endSession({ expired: true });
-  }
+  void endSessionIfRefused(error, error.config?.headers.Authorization);
   throw error;
 }
 

@@ -1,14 +1,23 @@
 import type { ChangeTopic, LiveType } from '@event-photo-sales/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  MutationCache,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { showFailure } from '@/stores/toast.store';
 import { type PagedDay, withoutOlder } from '@/utils/today/paged-day';
 import { accountStorage } from './account-storage';
+import { reported, reportError } from './error-reporter';
 import { toFailure } from './failure';
+import { askedWaitMs, restAfter } from './retry';
+import { STORED } from './storage-keys';
 
 export type LiveTopic = Exclude<LiveType, 'change'> | ChangeTopic;
 
@@ -25,8 +34,6 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Raise it when a stored reply's shape changes: the cache is then fetched again. */
-const CACHE_FORMAT = '1';
 // Android cannot read a stored value over 2 MB.
 const STORED_BYTES = 1_500_000;
 const STORED_PAGES = 2;
@@ -34,8 +41,17 @@ const STORED_PAGES = 2;
 /** A reply younger than this is not asked for again when its screen opens. */
 export const FRESH_MS = 10_000;
 
+const PACE = { firstMs: 1_000, longestMs: 1_000 };
+/** Someone is looking at the screen: it says what failed, rather than wait longer. */
+const LONGEST_WAIT_MS = 5_000;
+
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) =>
+        reportError(error, `Reading ${String(queryKey[0])}`),
+    }),
+    mutationCache: new MutationCache({ onError: reported('An action') }),
     defaultOptions: {
       queries: {
         // A request is always tried: one bar of signal often reads as none.
@@ -43,7 +59,11 @@ export const createQueryClient = (): QueryClient =>
         refetchOnReconnect: true,
         staleTime: FRESH_MS,
         gcTime: Infinity,
-        retry: (failures, error) => failures < 1 && toFailure(error).transient,
+        retry: (failures, error) =>
+          failures < 1 &&
+          toFailure(error).transient &&
+          askedWaitMs(error) <= LONGEST_WAIT_MS,
+        retryDelay: (failures, error) => restAfter(error, failures + 1, PACE),
       },
       mutations: { networkMode: 'always', gcTime: 0, onError: showFailure },
     },
@@ -90,16 +110,27 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+function persisterOf(userId: string): Persister {
+  const persister = createAsyncStoragePersister({
+    storage: accountStorage(userId).slot('queries'),
+    serialize,
+    retry: ({ error }) => reportError(error, 'Storing replies'),
+  });
+  return {
+    ...persister,
+    restoreClient: () =>
+      Promise.resolve(persister.restoreClient()).catch(
+        reported('Restoring replies'),
+      ),
+  };
+}
+
 export const storedCacheOf = (
   userId: string,
 ): Omit<PersistQueryClientOptions, 'queryClient'> => ({
-  persister: createAsyncStoragePersister({
-    storage: accountStorage(userId),
-    key: 'queries',
-    serialize,
-  }),
+  persister: persisterOf(userId),
   maxAge: Infinity,
-  buster: CACHE_FORMAT,
+  buster: String(STORED.account.values.queries.version),
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) =>
       state.data !== undefined && meta?.store !== 'never',

@@ -1,7 +1,9 @@
 import type { Locale } from '@event-photo-sales/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { reportError } from '@/services/error-reporter';
+import { deviceStorage } from '@/services/storage';
+import { STORED } from '@/services/storage-keys';
 
 export interface NotificationPrefs {
   sale: boolean;
@@ -24,9 +26,12 @@ export const usePreferences = create<Preferences>()(
       notifications: { sale: true, request: true, bravo: true, online: true },
     }),
     {
-      name: 'preferences',
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      name: STORED.device.values.preferences.key,
+      version: STORED.device.values.preferences.version,
+      storage: createJSONStorage(() => deviceStorage.slot('preferences')),
+      onRehydrateStorage: () => (_state, error) => {
+        if (error) reportError(error, 'Reading preferences');
+      },
     },
   ),
 );

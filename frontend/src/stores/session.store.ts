@@ -5,6 +5,7 @@ import {
   claimAccountStorage,
   releaseAccountStorage,
 } from '@/services/account-storage';
+import { reportError, settleAll } from '@/services/error-reporter';
 import { sessionVault } from '@/services/sign-in/session-vault';
 import { createTurns } from '@/utils/in-turn';
 import { showToast, useToast } from './toast.store';
@@ -52,11 +53,12 @@ export function awaitsRestore(): boolean {
 
 async function readStoredState(): Promise<SessionState> {
   try {
-    const session = await sessionVault.read('session');
+    const session = await sessionVault.getItem('session');
     if (!session) return { status: 'signedOut' };
     await claimAccountStorage(session.user);
     return { status: 'signedIn', session };
-  } catch {
+  } catch (error) {
+    reportError(error, 'Restoring the session');
     return { status: 'signedOut', reason: 'unreadable' };
   }
 }
@@ -74,9 +76,10 @@ export async function restoreSession(): Promise<Session | undefined> {
 export const beginSession = (session: Session): Promise<void> =>
   inSessionTurn(async () => {
     await claimAccountStorage(session.user);
-    await sessionVault
-      .write('session', session)
-      .catch(() => showToast(say('signIn.notRemembered')));
+    await sessionVault.setItem('session', session).catch((error) => {
+      reportError(error, 'Storing the session');
+      showToast(say('signIn.notRemembered'));
+    });
     become({ status: 'signedIn', session });
   });
 
@@ -85,7 +88,7 @@ export const replaceSession = (old: Session, renewed: Session): Promise<void> =>
   inSessionTurn(async () => {
     if (useSession.getState().session !== old) return;
     become({ status: 'signedIn', session: renewed });
-    await sessionVault.write('session', renewed);
+    await sessionVault.setItem('session', renewed);
   });
 
 /** An expired session keeps its unsent work, until its owner is back or another account agrees to erase it. */
@@ -101,10 +104,13 @@ export async function endSession({ expired = false } = {}): Promise<void> {
       : { status: 'signedOut' },
   );
   useToast.setState({ toast: null });
-  await Promise.allSettled([
-    inSessionTurn(() => sessionVault.clear('session')),
-    ...[...endListeners].map(async (listener) => listener()),
-  ]);
+  await settleAll(
+    [
+      inSessionTurn(() => sessionVault.removeItem('session')),
+      ...[...endListeners].map(async (listener) => listener()),
+    ],
+    'Ending a session',
+  );
   await inSessionTurn(async () => {
     if (user && !expired && useSession.getState().session?.user.id !== user.id)
       await releaseAccountStorage(user.id);

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { say } from '@/i18n/say';
+import { reportError } from '@/services/error-reporter';
 import { describeFailure, toFailure } from '@/services/failure';
 
 /** A new object for each toast, so that the same words can show twice. */
@@ -19,6 +20,7 @@ export function showToast(text: string): void {
 }
 
 export function showFailure(error: unknown): void {
+  reportError(error, 'An action');
   if (toFailure(error).code !== 'cancelled')
     showToast(describeFailure(error, say));
 }

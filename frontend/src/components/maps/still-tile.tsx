@@ -1,6 +1,7 @@
 import { fillTemplate, type TileId } from '@event-photo-sales/contract';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { reportError } from '@/services/error-reporter';
 
 export interface TileOrigin {
   template: string | undefined;
@@ -18,7 +19,11 @@ export function StillTile(props: StillTileProps) {
   const { layer, z, x, y, left, top, size, template } = props;
   const tile = { layer, z, x, y };
   const [saved, setSaved] = useState<string | null>();
-  const read = useEffectEvent(() => props.readSaved(tile).catch(() => null));
+  const read = useEffectEvent(() =>
+    props
+      .readSaved(tile)
+      .catch((error) => reportError(error, 'Reading a saved tile') ?? null),
+  );
   useEffect(() => void read().then(setSaved), []);
   if (saved === undefined) return null;
   return (

@@ -32,7 +32,7 @@ export function BibPhotos({ query, onOpen }: BibPhotosProps) {
   );
   if (!query.data)
     return query.isError ? (
-      note(t('requests.bibPhotosFailed'), () => query.refetch())
+      note(t('requests.bibPhotosFailed'), () => void query.refetch())
     ) : (
       <SquareTile>
         <ActivityIndicator accessibilityLabel={t('common.loading')} />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { HelperText } from 'react-native-paper';
 import { useT } from '@/i18n/locale';
+import { reported } from '@/services/error-reporter';
 import { askToNotify } from '@/services/live/notification-permission';
 import {
   type NotificationPrefs,
@@ -23,7 +24,8 @@ export function NotificationSwitches() {
     usePreferences.setState((preferences) => ({
       notifications: { ...preferences.notifications, [type]: on },
     }));
-    if (on) setRefused(!(await askToNotify().catch(() => false)));
+    if (on)
+      setRefused(!(await askToNotify().catch(reported('Asking to notify'))));
   }
 
   return (

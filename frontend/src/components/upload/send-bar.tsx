@@ -72,7 +72,7 @@ export function SendBar({
         onPress: () =>
           isDemo
             ? showToast(t('common.failure.demo_read_only'))
-            : queue.send(eventId),
+            : void queue.send(eventId),
       }
     : sending
       ? { children: t('upload.sending'), disabled: true }

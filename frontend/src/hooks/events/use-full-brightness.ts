@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import * as Brightness from 'expo-brightness';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
+import { reported } from '@/services/error-reporter';
 
 let original: number | undefined;
 let turn = Promise.resolve();
@@ -23,7 +24,9 @@ async function restore(): Promise<void> {
 
 /** In order, so that a quick close cannot overtake the opening. The code still scans if one fails. */
 function inTurn(step: () => Promise<void>): void {
-  turn = turn.then(step).catch(() => undefined);
+  turn = turn
+    .then(step)
+    .catch(reported('Setting the brightness', { expected: true }));
 }
 
 function holdBrightness(): () => void {

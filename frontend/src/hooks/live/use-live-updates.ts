@@ -1,5 +1,6 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect } from 'react';
+import { reported } from '@/services/error-reporter';
 import { followAlertTaps } from '@/services/live/alert-taps';
 import { scheduleCatchUp } from '@/services/live/background-catch-up';
 import { cachedDays, readToday } from '@/services/live/day-cache';
@@ -42,6 +43,9 @@ export function useLiveUpdates(userId: string): void {
 
   useEffect(() => {
     // A visitor who has left the demo should hear no more of it.
-    if (!isDemo) scheduleCatchUp().catch(() => undefined);
+    if (!isDemo)
+      scheduleCatchUp().catch(
+        reported('Scheduling the catch-up', { expected: true }),
+      );
   }, [isDemo]);
 }

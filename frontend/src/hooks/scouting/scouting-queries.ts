@@ -12,6 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useT } from '@/i18n/locale';
+import { reportError } from '@/services/error-reporter';
 import { queueEdit } from '@/services/scouting/edit-queue';
 import {
   fetchPlan,
@@ -79,7 +80,8 @@ export function useEditPlan(eventId: string) {
     try {
       await queueEdit(userId, eventId, edit);
       return true;
-    } catch {
+    } catch (error) {
+      reportError(error, 'Storing a plan edit');
       showToast(t('scouting.edits.notStored'));
       return false;
     }

@@ -8,6 +8,7 @@ import {
 } from '@event-photo-sales/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useT } from '@/i18n/locale';
+import { reportError } from '@/services/error-reporter';
 import { locationSource } from '@/services/scouting/location-source';
 import { newId } from '@/utils/new-id';
 import { useDemoRefusal, useEditPlan } from './scouting-queries';
@@ -47,7 +48,10 @@ export function useNewSpot(plan: Plan, draft: SpotDraft) {
   async function locate(): Promise<LatLng | string> {
     if (draft.point) return draft.point;
     if (!course)
-      return locationSource.here().catch(() => t('scouting.add.noPosition'));
+      return locationSource.here().catch((error) => {
+        reportError(error, 'Finding the position', { expected: true });
+        return t('scouting.add.noPosition');
+      });
     // A French keypad has a comma. The length may be typed as it is shown, rounded.
     const km = Number(fields.km.trim().replace(',', '.') || NaN);
     return km >= 0 && km <= course.lengthKm + 0.05

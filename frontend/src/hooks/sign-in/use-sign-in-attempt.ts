@@ -1,4 +1,6 @@
 import { useRef, useState } from 'react';
+import { reportError } from '@/services/error-reporter';
+import { WorkWouldBeLost } from '@/services/sign-in/unsent-work';
 
 type Way = 'account' | 'demo';
 
@@ -21,6 +23,7 @@ export function useSignInAttempt() {
     try {
       await enter();
     } catch (error) {
+      if (!(error instanceof WorkWouldBeLost)) reportError(error, 'Signing in');
       locked.current = false;
       setState({ failed: way, error });
     }

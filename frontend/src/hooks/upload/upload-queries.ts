@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import { useEffect, useState } from 'react';
+import { reported } from '@/services/error-reporter';
 import { shelf } from '@/services/upload/device/shelf';
 import { openUploads } from '@/services/upload/running-queue';
 import type { UploadState } from '@/services/upload/upload-list';
@@ -43,7 +44,9 @@ export function useShelfUri(name: string): string | undefined {
   useEffect(() => {
     let shown = true;
     // It is gone when its photo has just been sent, and the row is about to change.
-    const link = shelf.link(name).catch(() => undefined);
+    const link = shelf
+      .link(name)
+      .catch(reported('Showing a preview', { expected: true }));
     void link.then(
       (made) => shown && made && setFound({ name, uri: made.uri }),
     );

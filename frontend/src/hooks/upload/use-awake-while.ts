@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
+import { reported } from '@/services/error-reporter';
 
 let locks = 0;
 
@@ -10,8 +11,10 @@ export function useAwakeWhile(busy: boolean): void {
     // A tag of its own: the release below may come after the next lock is taken.
     const tag = `upload-${++locks}`;
     const lock = activateKeepAwakeAsync(tag);
-    lock.catch(() => undefined);
+    lock.catch(reported('Keeping awake', { expected: true }));
     return () =>
-      void lock.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
+      void lock
+        .then(() => deactivateKeepAwake(tag))
+        .catch(reported('Keeping awake', { expected: true }));
   }, [busy]);
 }

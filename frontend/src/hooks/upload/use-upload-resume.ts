@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { reported } from '@/services/error-reporter';
 import { hasStoredWork } from '@/services/upload/stored-queue';
 import { useConnection } from '@/stores/connection.store';
 import { useSession } from '@/stores/session.store';
@@ -15,6 +16,6 @@ async function resume(userId: string): Promise<void> {
 export function useUploadResume(userId: string): void {
   const online = useConnection((state) => state.online);
   useEffect(() => {
-    if (online) resume(userId).catch(() => undefined);
+    if (online) resume(userId).catch(reported('Resuming uploads'));
   }, [userId, online]);
 }

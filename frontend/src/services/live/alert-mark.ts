@@ -1,19 +1,12 @@
 import { accountStorage, onAccountChange } from '@/services/account-storage';
-
-const KEY = 'alert-mark/1';
-
-/** How far alerts have been raised. The running app and the background task share it. */
-export interface AlertMark {
-  seq: number;
-  currency: string;
-}
+import type { AlertMark } from '@/services/storage-keys';
 
 let mark: AlertMark | undefined;
 onAccountChange(() => (mark = undefined));
 
 export async function loadMark(userId: string): Promise<AlertMark | undefined> {
-  const stored = await accountStorage(userId).getItem(KEY);
-  return (mark ??= stored ? JSON.parse(stored) : undefined);
+  const stored = await accountStorage(userId).getItem('alertMark');
+  return (mark ??= stored ?? undefined);
 }
 
 export function setMark(next: AlertMark): void {
@@ -28,5 +21,5 @@ export function claimAlert(seq: number, currency: string): boolean {
 }
 
 export async function saveMark(userId: string): Promise<void> {
-  if (mark) await accountStorage(userId).setItem(KEY, JSON.stringify(mark));
+  if (mark) await accountStorage(userId).setItem('alertMark', mark);
 }

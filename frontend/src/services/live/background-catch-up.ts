@@ -1,5 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
+import { reported } from '@/services/error-reporter';
 import { usePreferences } from '@/stores/preferences.store';
 import {
   onSessionEnd,
@@ -24,7 +25,7 @@ async function readMissed(after: number): Promise<Message[]> {
       pushes.push(message);
       if (message.type === 'ready') abort.abort();
     },
-  }).catch(() => undefined);
+  }).catch(reported('Catching up'));
   return pushes;
 }
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@event-photo-sales/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
+import { reported } from '@/services/error-reporter';
+import { deviceStorage } from '@/services/storage';
 import { usePreferences } from '@/stores/preferences.store';
 import { claimAlert, saveMark, setMark } from './alert-mark';
 import { describeBurst } from './describe-alert';
@@ -14,7 +15,6 @@ const PACE = { quietMs: 500, longestMs: 3_000, restMs: 4_000 };
 const SAVE_PACE = { restMs: 1_000 };
 /** Events of one type within this long share one notification, which sounds once. */
 const BURST_MS = MINUTE_MS;
-const ASKED_KEY = 'asked-to-notify';
 
 const inBackground = () => AppState.currentState === 'background';
 
@@ -23,8 +23,9 @@ let asking: Promise<unknown> | undefined;
 /** The app asks by itself only once. Settings can ask again. */
 function askOnce(): Promise<unknown> {
   const ask = async () => {
-    if (inBackground() || (await AsyncStorage.getItem(ASKED_KEY))) return;
-    await AsyncStorage.setItem(ASKED_KEY, 'true');
+    if (inBackground() || (await deviceStorage.getItem('askedToNotify')))
+      return;
+    await deviceStorage.setItem('askedToNotify', true);
     await askToNotify();
   };
   return (asking ??= ask().finally(() => (asking = undefined)));
@@ -54,7 +55,10 @@ export function followAlerts(
         await showAlert({ ...text, id, userId, quiet });
     };
     // A notification that the system refuses costs nothing: the figures have it.
-    return gather(PACE, (events) => raise(events).catch(() => undefined));
+    return gather(
+      PACE,
+      (events) => void raise(events).catch(reported('Raising an alert')),
+    );
   }
 
   const unsubscribe = channel.subscribe((push, alert) => {

@@ -5,9 +5,10 @@ import {
 } from '@event-photo-sales/contract';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
-import { endSession, useSession } from '@/stores/session.store';
+import { FailedCall, failureOfReply } from '@/services/failure';
+import { endSessionIfRefused } from '@/services/http';
+import { useSession } from '@/stores/session.store';
 import { apiUrl } from '@/services/api-address';
-import { failureOfReply } from '@/services/failure';
 
 const SILENCE_MS = 2.5 * HEARTBEAT_MS;
 
@@ -20,15 +21,22 @@ interface StreamReader {
 }
 
 /** On iOS, the body of a connection that died before its first read never ends, even on an abort. */
-const unlessAborted = <Value>(read: Promise<Value>, signal: AbortSignal) =>
+export const unlessAborted = <Value>(
+  read: Promise<Value>,
+  signal: AbortSignal,
+) =>
   new Promise<Value>((resolve, reject) => {
-    const giveUp = () => reject(new Error('The stream was given up'));
+    const giveUp = () => reject(new FailedCall('The stream was given up'));
     if (signal.aborted) giveUp();
     signal.addEventListener('abort', giveUp);
-    read
+    void read
       .then(resolve, reject)
       .finally(() => signal.removeEventListener('abort', giveUp));
   });
+
+function unreachable(error: Error): never {
+  throw new FailedCall(error.message);
+}
 
 /** Reads `GET /live` from `after`, until it ends, fails, goes silent or is aborted. */
 export async function readStream(
@@ -36,7 +44,7 @@ export async function readStream(
   abort: AbortController,
   { onMessage, onHeard }: StreamReader,
 ): Promise<void> {
-  const token = useSession.getState().session?.token;
+  const authorization = `Bearer ${useSession.getState().session?.token}`;
   const parser = createParser({
     onEvent({ event: type, id, data: text }) {
       if (abort.signal.aborted) return;
@@ -55,18 +63,29 @@ export async function readStream(
       signal: abort.signal,
       headers: {
         accept: 'text/event-stream',
-        authorization: `Bearer ${token}`,
+        authorization,
         'last-event-id': String(after),
       },
-    });
+    }).catch(unreachable);
     if (!response.ok) {
-      const reply = await unlessAborted(response.json(), abort.signal);
-      return await onRefusal(reply, token);
+      // A proxy's refusal is not JSON.
+      const reply = await unlessAborted(response.json(), abort.signal).catch(
+        () => undefined,
+      );
+      const refusal = new FailedCall(
+        `Status ${response.status}`,
+        failureOfReply(reply, response.headers.get('retry-after')),
+      );
+      await endSessionIfRefused(refusal, authorization);
+      throw refusal;
     }
     const reader = response.body!.getReader();
     const decoder = new TextDecoder();
     for (;;) {
-      const { done, value } = await unlessAborted(reader.read(), abort.signal);
+      const { done, value } = await unlessAborted(
+        reader.read().catch(unreachable),
+        abort.signal,
+      );
       if (done) return;
       clearTimeout(watchdog);
       watchdog = watch();
@@ -77,14 +96,4 @@ export async function readStream(
     clearTimeout(watchdog);
     abort.abort();
   }
-}
-
-async function onRefusal(reply: unknown, token?: string): Promise<void> {
-  const { session } = useSession.getState();
-  if (
-    failureOfReply(reply).code === 'unauthorized' &&
-    session &&
-    session.token === token
-  )
-    await endSession({ expired: true });
 }

@@ -1,16 +1,12 @@
 import { AppState } from 'react-native';
-import { setOnline, useConnection } from '@/stores/connection.store';
+import { reported, reportError } from '@/services/error-reporter';
 import { http } from '@/services/http';
+import { Lane, restAfter } from '@/services/retry';
+import { setOnline, useConnection } from '@/stores/connection.store';
 import { channelOver, type Push, type PushChannel } from './push-channel';
-import { readStream } from './read-stream';
+import { readStream, unlessAborted } from './read-stream';
 
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 30_000;
-
-/** With jitter, so that a restarted server is not met by every phone at once. */
-const retryDelay = (failures: number) =>
-  Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) *
-  (1 - Math.random() / 2);
+const PACE = { firstMs: 500, longestMs: 30_000, jitter: true };
 
 /** The channel on `GET /live`. `readSnapshot` gives the `seq` that it goes on from. */
 export const createStreamChannel = (
@@ -26,17 +22,18 @@ function keepConnected(
   let heardAt = 0;
   let ready = false;
   let attempt: AbortController | undefined;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  const life = new AbortController();
+  const lane = new Lane(() => connect, life.signal);
 
   function disconnect(): void {
-    clearTimeout(retry);
     attempt?.abort();
     attempt = undefined;
     emit({ type: 'lost', heardAt });
   }
 
   async function read(abort: AbortController): Promise<void> {
-    const after = position ?? (await readSnapshot());
+    const after =
+      position ?? (await unlessAborted(readSnapshot(), abort.signal));
     if (abort.signal.aborted) return;
     await readStream((position = after), abort, {
       onHeard: () => (heardAt = Date.now()),
@@ -57,21 +54,22 @@ function keepConnected(
     });
   }
 
-  async function connect(): Promise<void> {
+  async function connect(): Promise<number | void> {
     const own = (attempt = new AbortController());
     ready = false;
-    await read(own).catch(() => undefined);
+    const error = await read(own).catch((error: unknown) => error);
+    if (error) reportError(error, 'Live stream');
     if (attempt !== own) return;
     disconnect();
     // Its reply, or the lack of one, decides whether the app says "Offline".
     if (!ready && useConnection.getState().online)
-      http.get('/health').catch(() => undefined);
-    retry = setTimeout(connect, retryDelay(failures++));
+      http.get('/health').catch(reported('Connection probe'));
+    return restAfter(error, ++failures, PACE);
   }
 
   function reconnect(): void {
     disconnect();
-    void connect();
+    lane.hurry();
   }
 
   // A socket that slept with the app, or outlived its network, can look open and be dead.
@@ -84,8 +82,9 @@ function keepConnected(
     const open = attempt !== undefined && ready;
     if (online !== open) reconnect();
   });
-  void connect();
+  lane.wake();
   return () => {
+    life.abort();
     resume.remove();
     stopWatching();
     disconnect();

@@ -3,6 +3,8 @@ import {
   type TileId,
   type TileLayer,
 } from '@event-photo-sales/contract';
+import { reportError } from '@/services/error-reporter';
+import { Lane, restAfter, type Task } from '@/services/retry';
 import { useConnection } from '@/stores/connection.store';
 import {
   type SavedArea,
@@ -15,7 +17,7 @@ import { tileShelf } from './tile-shelf';
 
 const AT_ONCE = 4;
 const TRIES = 3;
-const RETRY_MS = 500;
+const PACE = { firstMs: 500, longestMs: 500 };
 /** After this many tiles in a row, a layer's server is taken to be down. */
 const FAILURES_TO_SKIP_LAYER = 4;
 
@@ -39,7 +41,10 @@ export const readSavedTile = (
   eventId: string,
   sourceId: string,
   tile: TileId,
-) => tileShelf.read(eventId, nameOf(sourceId, tile)).catch(() => null);
+) =>
+  tileShelf
+    .read(eventId, nameOf(sourceId, tile))
+    .catch((error) => reportError(error, 'Reading a saved tile') ?? null);
 
 async function countMissing({ eventId, sourceId, tiles }: Area) {
   const { names, bytes } = await tileShelf.contents(eventId);
@@ -60,15 +65,27 @@ export async function checkArea(area: Area): Promise<void> {
 
 /** Tries a few times, waiting out a lost connection. */
 async function persevere<T>(
-  attempt: () => Promise<T | undefined>,
+  attempt: () => Promise<T>,
   signal: AbortSignal,
 ): Promise<T | undefined> {
-  for (let tries = 1; !signal.aborted; tries++) {
-    const result = await attempt().catch(() => undefined);
-    if (result || tries === TRIES) return result;
-    do await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
-    while (!useConnection.getState().online && !signal.aborted);
-  }
+  let result: T | undefined;
+  let failures = 0;
+  const task: Task = async () => {
+    if (failures && !useConnection.getState().online) return PACE.firstMs;
+    try {
+      result = await attempt();
+    } catch (error) {
+      reportError(error, 'Saving a map');
+      if (++failures < TRIES) return restAfter(error, failures, PACE);
+    }
+  };
+  const lane = new Lane(
+    () => (result === undefined && failures < TRIES ? task : undefined),
+    signal,
+  );
+  lane.wake();
+  await lane.drained();
+  return result;
 }
 
 async function download(
@@ -121,7 +138,7 @@ export async function saveArea(area: Area): Promise<void> {
   updateSavedArea(eventId, () => ({ status: 'saving' }));
   // Only the device's storage throws.
   const status = await download(area, controller.signal).catch(
-    () => 'full' as const,
+    (error) => reportError(error, 'Saving a map') ?? ('full' as const),
   );
   if (controller.signal.aborted) return;
   pauseArea(eventId);

@@ -1,10 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { STORED } from '@/services/storage-keys';
 import type { TileShelf } from './tile-shelf.types';
 
 // Not the cache folder, which the system may empty on the night before the race.
-// plugins/without-icloud-backup.js keeps this one out of backups.
 const folderOf = (eventId?: string) =>
-  new Directory(Paths.document, 'maps', ...(eventId ? [eventId] : []));
+  new Directory(
+    Paths.document,
+    STORED.account.files.maps.folder,
+    ...(eventId ? [eventId] : []),
+  );
 
 export const tileShelf: TileShelf = {
   async contents(eventId) {

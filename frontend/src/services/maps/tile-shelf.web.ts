@@ -1,7 +1,8 @@
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { STORED } from '@/services/storage-keys';
 import type { TileShelf } from './tile-shelf.types';
 
-const store = createStore('saved-maps', 'tiles');
+const store = createStore(STORED.account.files.maps.database, 'tiles');
 
 // Keys are [eventId, name], and an array sorts after any text.
 const rangeOf = (eventId?: string) =>

@@ -4,6 +4,7 @@ import type {
   RequestPage,
   RunnerRequest,
 } from '@event-photo-sales/contract';
+import { reported } from '@/services/error-reporter';
 import { toFailure } from '@/services/failure';
 import { http } from '@/services/http';
 
@@ -30,7 +31,7 @@ export async function sendDecision(
     return (await http.post<RunnerRequest>(path)).data;
   } catch (error) {
     if (!isLate(error)) throw error;
-    const handled = await fetchRequest(id).catch(() => undefined);
+    const handled = await fetchRequest(id).catch(reported('Reading a request'));
     if (handled?.decidedHere) return handled;
     throw error;
   }

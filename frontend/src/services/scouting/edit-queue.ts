@@ -1,20 +1,21 @@
 import type { Plan, PlanEdit } from '@event-photo-sales/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { say } from '@/i18n/say';
+import { reportError } from '@/services/error-reporter';
+import { toFailure } from '@/services/failure';
+import { askedWaitMs, Lane, restAfter } from '@/services/retry';
+import type { PendingEdit } from '@/services/storage-keys';
 import { useConnection } from '@/stores/connection.store';
 import {
-  type PendingEdit,
   pendingEdits,
   usePendingEdits,
 } from '@/stores/scouting/scouting.store';
 import { showToast } from '@/stores/toast.store';
 import { newId } from '@/utils/new-id';
 import { isAccountInUse } from '@/services/account-storage';
-import { toFailure } from '@/services/failure';
 import { planKey, sendEdit } from './scouting-service';
 
-const FIRST_RETRY_MS = 1_000;
-const LAST_RETRY_MS = 60_000;
+const PACE = { firstMs: 1_000, longestMs: 60_000 };
 
 /** Resolves once the edit is stored. Its id lets the server apply it once, however often it is sent. */
 export async function queueEdit(
@@ -51,6 +52,7 @@ async function deliver(
     const { code, transient } = toFailure(error);
     if (transient || code === 'cancelled' || code === 'unauthorized')
       throw error;
+    reportError(error, 'Sending a plan edit');
     showToast(
       say(
         code === 'unknown_reference' || code === 'not_found'
@@ -67,46 +69,48 @@ export function sendEditsInOrder(
   userId: string,
   client: QueryClient,
 ): () => void {
-  let [stopped, sending, calledAgain] = [false, false, false];
-  let delay = FIRST_RETRY_MS;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  const life = new AbortController();
+  const lane = new Lane(
+    () => (called || failures ? sendAll : undefined),
+    life.signal,
+  );
+  let called = false;
+  let failures = 0;
 
-  async function drain() {
-    for (;;) {
-      const [next] = (await pendingEdits.read(userId)).edits;
-      // Sent in another account's name, an edit would be refused, and so lost.
-      if (!next || stopped || !isAccountInUse(userId)) return;
-      await deliver(client, next);
-      await pendingEdits.update(userId, ({ edits }) => ({
-        edits: edits.filter(({ id }) => id !== next.id),
-      }));
-      delay = FIRST_RETRY_MS;
+  async function sendAll(): Promise<number | void> {
+    called = false;
+    try {
+      for (;;) {
+        const [next] = (await pendingEdits.read(userId)).edits;
+        // Sent in another account's name, an edit would be refused, and so lost.
+        if (!next || life.signal.aborted || !isAccountInUse(userId)) break;
+        await deliver(client, next);
+        await pendingEdits.update(userId, ({ edits }) => ({
+          edits: edits.filter(({ id }) => id !== next.id),
+        }));
+        failures = 0;
+      }
+      failures = 0;
+    } catch (error) {
+      reportError(error, 'Sending a plan edit');
+      const restMs = restAfter(error, ++failures, PACE);
+      // A new edit, or a signal that came back meanwhile, waits only for the server.
+      return called ? askedWaitMs(error) : restMs;
     }
   }
 
-  async function wake() {
-    calledAgain = sending;
-    if (sending) return;
-    sending = true;
-    clearTimeout(retry);
-    try {
-      await drain();
-    } catch {
-      if (!stopped) retry = setTimeout(wake, delay);
-      delay = Math.min(2 * delay, LAST_RETRY_MS);
-    }
-    sending = false;
-    if (calledAgain) void wake();
+  function call(): void {
+    called = true;
+    lane.hurry();
   }
 
   const unsubscribes = [
-    usePendingEdits.subscribe(wake),
-    useConnection.subscribe(({ online }) => online && wake()),
+    usePendingEdits.subscribe(call),
+    useConnection.subscribe(({ online }) => online && call()),
   ];
-  void wake();
+  call();
   return () => {
-    stopped = true;
-    clearTimeout(retry);
+    life.abort();
     unsubscribes.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,11 +1,10 @@
 import type { Instant, LocationFix } from '@event-photo-sales/contract';
 import { AppState } from 'react-native';
 import { say } from '@/i18n/say';
-import {
-  sharing,
-  type SharingState,
-  useSharing,
-} from '@/stores/scouting/scouting.store';
+import { reported, reportError } from '@/services/error-reporter';
+import { toFailure } from '@/services/failure';
+import type { SharingState } from '@/services/storage-keys';
+import { sharing, useSharing } from '@/stores/scouting/scouting.store';
 import {
   awaitsRestore,
   onSessionEnd,
@@ -13,7 +12,6 @@ import {
 } from '@/stores/session.store';
 import { showToast } from '@/stores/toast.store';
 import { createTurns } from '@/utils/in-turn';
-import { toFailure } from '@/services/failure';
 import { locationSource } from './location-source';
 import { sendLocation, withdrawLocation } from './scouting-service';
 
@@ -22,6 +20,7 @@ const LEAST_GAP_MS = 20_000;
 const TICK_MS = 5_000;
 
 const inTurn = createTurns();
+const goOn = reported('Sharing a location');
 let lastSentAt = -Infinity;
 let withdrawing = false;
 /** Whose share may be running: the session is already gone when it ends. */
@@ -50,7 +49,10 @@ async function settleStops(userId: string): Promise<void> {
   withdrawing = true;
   const settled = await withdrawLocation(eventId).then(
     () => true,
-    (error) => toFailure(error).code === 'not_found',
+    (error) => {
+      reportError(error, 'Withdrawing a location');
+      return toFailure(error).code === 'not_found';
+    },
   );
   withdrawing = false;
   if (settled)
@@ -83,8 +85,12 @@ const resume = (userId: string) =>
       if (!reach) throw new Error('The permission was taken back');
       await sharing.update(userId, () => ({ share: { ...share, reach } }));
       lastSentAt = -Infinity;
-      await locationSource.start(reach, reportFix);
-    } catch {
+      await locationSource.start(
+        reach,
+        (fix) => void reportFix(fix).catch(goOn),
+      );
+    } catch (error) {
+      reportError(error, 'Sharing a location', { expected: true });
       showToast(say('scouting.sharing.unavailable'));
       await switchOff(userId);
     }
@@ -138,6 +144,7 @@ export async function reportFix(fix: LocationFix): Promise<void> {
           : {},
       );
   } catch (error) {
+    reportError(error, 'Sending a location');
     const { code } = toFailure(error);
     if (useSharing.getState().share?.eventId !== share.eventId) return;
     if (code === 'event_ended') await stopAtRaceEnd(userId);
@@ -153,11 +160,11 @@ export function watchSharing(userId: string): () => void {
       ? stopAtRaceEnd(userId)
       : settleStops(userId);
   };
-  const timer = setInterval(tick, TICK_MS);
+  const timer = setInterval(() => void tick().catch(goOn), TICK_MS);
   const returning = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void resume(userId);
+    if (state === 'active') resume(userId).catch(goOn);
   });
-  void resume(userId).then(tick);
+  resume(userId).then(tick).catch(goOn);
   return () => {
     clearInterval(timer);
     returning.remove();

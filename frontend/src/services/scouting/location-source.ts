@@ -6,7 +6,8 @@ import {
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { say } from '@/i18n/say';
-import type { SharingReach } from '@/stores/scouting/scouting.store';
+import { reportError } from '@/services/error-reporter';
+import type { SharingReach } from '@/services/storage-keys';
 
 export const LOCATION_TASK = 'share-location';
 const EVERY_MS = 30_000;
@@ -98,6 +99,7 @@ export const locationSource: LocationSource = {
       // The user has just left. Coming back starts it.
       if (error?.code !== 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED')
         throw error;
+      reportError(error, 'Sharing a location', { expected: true });
     });
   },
 

@@ -1,4 +1,5 @@
 import { toInstant } from '@event-photo-sales/contract';
+import { reported } from '@/services/error-reporter';
 import type { LocationSource } from './location-source';
 
 const EVERY_MS = 30_000;
@@ -38,10 +39,10 @@ export const locationSource: LocationSource = {
             lng: coords.longitude,
             at: toInstant(timestamp),
           }),
-        () => undefined,
+        reported('Finding the position', { expected: true }),
       );
     clearInterval(timer);
-    timer = setInterval(report, EVERY_MS);
+    timer = setInterval(() => void report(), EVERY_MS);
     void report();
   },
 

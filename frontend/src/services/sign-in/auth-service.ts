@@ -3,6 +3,9 @@ import type {
   LoginReply,
   Session,
 } from '@event-photo-sales/contract';
+import { reported, reportError } from '@/services/error-reporter';
+import { toFailure } from '@/services/failure';
+import { http } from '@/services/http';
 import {
   beginSession,
   endSession,
@@ -10,13 +13,11 @@ import {
   replaceSession,
   useSession,
 } from '@/stores/session.store';
-import { toFailure } from '@/services/failure';
-import { http } from '@/services/http';
 import { sessionVault } from './session-vault';
 import { findUnsentWork, WorkWouldBeLost } from './unsent-work';
 
 // A keychain that fails must stop neither a sign-in nor a sign-out.
-const ignore = () => undefined;
+const goOn = reported('Using the keychain');
 
 /** Throws `WorkWouldBeLost` if another account has unsent work here, unless told to erase it. */
 export async function signIn(
@@ -25,7 +26,7 @@ export async function signIn(
 ): Promise<void> {
   const { data } = await http.post<LoginReply>('/auth/login', {
     ...credentials,
-    deviceKey: await sessionVault.read('deviceKey').catch(ignore),
+    deviceKey: await sessionVault.getItem('deviceKey').catch(goOn),
   });
   const { deviceKey, ...session } = data;
   const work = !eraseWork && (await findUnsentWork(session.user.id));
@@ -34,7 +35,7 @@ export async function signIn(
     await giveUp(session.token);
     throw new WorkWouldBeLost(work);
   }
-  await sessionVault.write('deviceKey', deviceKey).catch(ignore);
+  await sessionVault.setItem('deviceKey', deviceKey).catch(goOn);
   await beginSession(session);
 }
 
@@ -52,15 +53,15 @@ export async function renewSessionIfDue(): Promise<void> {
 }
 
 const readUnrevoked = async () =>
-  (await sessionVault.read('unrevoked').catch(ignore)) ?? [];
+  (await sessionVault.getItem('unrevoked').catch(goOn)) ?? [];
 
 const editUnrevoked = (edit: (tokens: string[]) => string[]) =>
   inSessionTurn(async () => {
     const tokens = edit(await readUnrevoked());
     await (tokens.length
-      ? sessionVault.write('unrevoked', tokens)
-      : sessionVault.clear('unrevoked'));
-  }).catch(ignore);
+      ? sessionVault.setItem('unrevoked', tokens)
+      : sessionVault.removeItem('unrevoked'));
+  }).catch(goOn);
 
 async function revoke(token: string): Promise<void> {
   try {
@@ -68,6 +69,7 @@ async function revoke(token: string): Promise<void> {
       headers: { Authorization: `Bearer ${token}` },
     });
   } catch (error) {
+    reportError(error, 'Revoking a token');
     if (toFailure(error).code !== 'unauthorized') return;
   }
   await editUnrevoked((tokens) => tokens.filter((other) => other !== token));

@@ -1,9 +1,9 @@
-import type { Vault } from './session-vault';
+import { typedStorage } from '@/services/storage';
+import { SECRETS } from '@/services/storage-keys';
 
-/** A browser has no keychain: the origin's own storage is the nearest thing. */
-export const sessionVault: Vault = {
-  read: async (name) => JSON.parse(localStorage.getItem(name) ?? 'null'),
-  write: async (name, value) =>
-    localStorage.setItem(name, JSON.stringify(value)),
-  clear: async (name) => localStorage.removeItem(name),
-};
+/** A browser has no keychain: the origin's own storage is the nearest thing. It can refuse at the first touch. */
+export const sessionVault = typedStorage(SECRETS, {
+  getItem: (key) => localStorage.getItem(key),
+  setItem: (key, text) => localStorage.setItem(key, text),
+  removeItem: (key) => localStorage.removeItem(key),
+});

@@ -1,3 +1,4 @@
+import { reported, reportError } from '@/services/error-reporter';
 import { pendingEdits } from '@/stores/scouting/scouting.store';
 import { readOwner } from '@/services/account-storage';
 import { countUnsentPhotos } from '@/services/upload/stored-queue';
@@ -9,13 +10,14 @@ export interface UnsentWork {
 }
 
 // What cannot be read cannot be sent, and must not bar the way in or out.
-const none = () => 0;
+const none = (error: unknown) =>
+  reportError(error, 'Counting unsent work') ?? 0;
 
 /** That of the account whose data the device holds, unless it is `except`'s. Nothing if all was sent. */
 export async function findUnsentWork(
   except?: string,
 ): Promise<UnsentWork | undefined> {
-  const owner = await readOwner().catch(() => null);
+  const owner = await readOwner().catch(reported('Counting unsent work'));
   if (!owner || owner === except) return undefined;
   const [photos, edits] = await Promise.all([
     countUnsentPhotos(owner).catch(none),

@@ -1,6 +1,7 @@
-import { useConnection } from '@/stores/connection.store';
+import { reportError } from '@/services/error-reporter';
 import { toFailure } from '@/services/failure';
-import type { Task } from './lane';
+import { askedWaitMs, restAfter, type Task } from '@/services/retry';
+import { useConnection } from '@/stores/connection.store';
 import { BACKOFF } from './setbacks';
 import { isInDoubt, type UploadItem } from './upload-item';
 import type { UploadList } from './upload-list';
@@ -20,7 +21,11 @@ export class ArrivalCheck {
     const items = this.list.state.items.filter(isInDoubt);
     if (!items.length || !useConnection.getState().online) return undefined;
     return async () => {
-      for (const item of items) await this.ask(item);
+      for (const item of items) {
+        const error = await this.ask(item).catch((error: unknown) => error);
+        if (error) reportError(error, 'Checking an arrival');
+        if (askedWaitMs(error)) return restAfter(error, 1, BACKOFF);
+      }
       return BACKOFF.firstMs;
     };
   }
@@ -29,9 +34,11 @@ export class ArrivalCheck {
     const { id, eventId, cutAt } = item;
     const waitedMs = Math.abs(Date.now() - (cutAt ?? 0));
     const online = await findOnline(eventId, [item], this.stopped).catch(
-      (error) => (toFailure(error).code === 'not_found' ? [] : undefined),
+      (error) => {
+        if (toFailure(error).code !== 'not_found') throw error;
+        return [];
+      },
     );
-    if (!online) return;
     await this.list.changeOne(id, (now) => {
       if (online.length) return isInDoubt(now) && { state: 'done' };
       if (!isInDoubt(now) || now.cutAt !== cutAt) return false;

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { say } from '@/i18n/say';
+import { reported, reportError } from '@/services/error-reporter';
 import { showToast } from '@/stores/toast.store';
 import { createTurns } from '@/utils/in-turn';
 import { newId } from '@/utils/new-id';
@@ -28,14 +29,18 @@ export class Intakes {
     private readonly stopped: AbortSignal,
   ) {
     const unfinished = list.state.intakes.filter(({ cut }) => !cut);
-    if (unfinished.length) void this.inTurn(() => this.resume(unfinished));
+    if (unfinished.length)
+      this.inTurn(() => this.resume(unfinished)).catch(
+        reported('Resuming a pick'),
+      );
   }
 
   /** Begins before the picker answers: a phone's takes long to hand many photos over. */
   async take(eventId: string, picker: Picker): Promise<void> {
     const intake = { id: newId(), eventId, nextId: newId() };
     void this.list.beginIntake(intake);
-    const pick = await picker(this.stopped).catch(() => {
+    const pick = await picker(this.stopped).catch((error) => {
+      reportError(error, 'Picking photos');
       showToast(say('upload.notPicked'));
       return { photos: [] };
     });
@@ -74,7 +79,9 @@ export class Intakes {
     );
     // With two, nothing tells which race the photos were for.
     const pick =
-      open && !others.length && (await takePendingPick().catch(() => null));
+      open &&
+      !others.length &&
+      (await takePendingPick().catch(reported('Resuming a pick')));
     const ended = unfinished.filter((intake) => !pick || intake !== open);
     const cut = ended.filter(({ left }) => left !== 0);
     if (cut.length)
@@ -112,9 +119,10 @@ export class Intakes {
       try {
         await keepAs(original);
         await this.list.add(id, name);
-      } catch {
+      } catch (error) {
+        reportError(error, 'Adding a photo');
         lost++;
-        await shelf.remove(original).catch(() => undefined);
+        await shelf.remove(original).catch(reported('Adding a photo'));
       }
     }
     await this.list.changeIntakes((intake) => intake.id === id && null);

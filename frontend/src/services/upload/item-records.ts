@@ -1,3 +1,5 @@
+import { reportError } from '@/services/error-reporter';
+import { STORED } from '@/services/storage-keys';
 import { shelf } from './device/shelf';
 import {
   type Intake,
@@ -7,7 +9,7 @@ import {
 } from './upload-item';
 
 // One small record for each photo, so that a change costs the same in a queue of thousands.
-const RECORD_SUFFIX = '.v1.json';
+const RECORD_SUFFIX = `.v${STORED.account.files.uploads.version}.json`;
 
 interface StoredRecord {
   userId: string;
@@ -58,9 +60,11 @@ async function readRecords(): Promise<StoredRecord[]> {
   );
   const texts = await Promise.all(names.map(readUnlessGone));
   return texts.flatMap((text) => {
+    if (!text) return [];
     try {
       return JSON.parse(text) as StoredRecord;
-    } catch {
+    } catch (error) {
+      reportError(error, 'Reading the upload queue');
       // Cut short by a power loss: one photo must not lock the others out.
       return [];
     }

@@ -1,9 +1,10 @@
 import { say } from '@/i18n/say';
+import { reportError } from '@/services/error-reporter';
+import type { Task } from '@/services/retry';
 import { useConnection } from '@/stores/connection.store';
 import { showToast } from '@/stores/toast.store';
 import { shelf } from './device/shelf';
 import { keysOf } from './keys-of';
-import type { Task } from './lane';
 import {
   renderAnalysisCopy,
   renderForSending,
@@ -69,12 +70,11 @@ export class Preparer {
 
   private task(item: UploadItem, work: Task): Task {
     return () =>
-      work().catch((error) =>
-        this.fail(
-          item,
-          error instanceof UnreadablePhoto ? 'unreadable' : 'device',
-        ),
-      );
+      work().catch((error) => {
+        const expected = error instanceof UnreadablePhoto;
+        reportError(error, 'Preparing a photo', { expected });
+        return this.fail(item, expected ? 'unreadable' : 'device');
+      });
   }
 
   /** Without its edits, so that a retry leads back to the preview. */
@@ -112,7 +112,8 @@ export class Preparer {
     try {
       await this.refreshSettings();
       online = await findOnline(eventId, batch, this.stopped);
-    } catch {
+    } catch (error) {
+      reportError(error, 'Checking photos');
       // Offline, previews go on and the check waits. After a refusal, the one before each transfer has the last word.
       if (!useConnection.getState().online || this.stopped.aborted) return;
     }
@@ -144,9 +145,10 @@ export class Preparer {
           TAKEN_BACK),
       }));
     } catch (error) {
-      const { failure, serverErrors, restMs } = this.setbacks.judge(
+      const { failure, serverErrors, restMs } = await this.setbacks.judge(
         error,
         item,
+        this.stopped,
       );
       if (!failure)
         await this.list.changeOne(item.id, () => ({ serverErrors }));

@@ -34,8 +34,8 @@ async function render(
   { longEdge, quality }: Choices['settings'],
   plan: (image: OpenImage) => PhotoEdit = () => UNEDITED,
 ) {
-  const image = await openImage(source).catch(() => {
-    throw new UnreadablePhoto();
+  const image = await openImage(source).catch((error) => {
+    throw new UnreadablePhoto(String(error));
   });
   try {
     const edit = plan(image);

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
+import type { Task } from '@/services/retry';
 import { useConnection } from '@/stores/connection.store';
-import type { Task } from './lane';
 import { isRefusal, Setbacks } from './setbacks';
 import { isHashed, isOnItsWay, isReady, type UploadItem } from './upload-item';
 import type { UploadList } from './upload-list';
@@ -51,7 +51,7 @@ export class Sender {
       // The user stopped it, or the session ended: that is no setback.
       const { restMs, ...verdict } = transfer.signal.aborted
         ? { restMs: 0, failure: undefined }
-        : this.setbacks.judge(error, item);
+        : await this.setbacks.judge(error, item, transfer.signal);
       await this.list.changeOne(item.id, (now) => ({
         ...(isOnItsWay(now) && {
           ...verdict,

@@ -1,10 +1,12 @@
 import { isAxiosError } from 'axios';
+import { reportError } from '@/services/error-reporter';
 import { toFailure } from '@/services/failure';
+import { http } from '@/services/http';
+import { restAfter } from '@/services/retry';
 import type { UploadFailure, UploadItem } from './upload-item';
 
 const MOST_SERVER_ERRORS = 3;
 
-/** A rest doubles with each setback in a row. */
 export const BACKOFF = { firstMs: 2_000, longestMs: 30_000 };
 
 interface Verdict {
@@ -14,8 +16,12 @@ interface Verdict {
   restMs: number;
 }
 
-const backoff = (setbacks: number) =>
-  Math.min(BACKOFF.firstMs * 2 ** (setbacks - 1), BACKOFF.longestMs);
+/** Tells a restart, which fails every call, from trouble with one photo. */
+const isServerAway = (signal: AbortSignal) =>
+  http.get('/health', { signal }).then(
+    () => false,
+    (error) => reportError(error, 'Connection probe') ?? true,
+  );
 
 /** After any other failure, the photo may have been stored all the same. */
 export const isRefusal = (failure?: UploadFailure): boolean =>
@@ -29,8 +35,13 @@ export class Setbacks {
     this.drops = 0;
   }
 
-  judge(error: unknown, { serverErrors = 0 }: UploadItem): Verdict {
-    const { code, transient, retryAfterSeconds = 0 } = toFailure(error);
+  async judge(
+    error: unknown,
+    { serverErrors = 0 }: UploadItem,
+    signal: AbortSignal,
+  ): Promise<Verdict> {
+    reportError(error, 'Uploading');
+    const { code, transient, retryAfterSeconds } = toFailure(error);
     const status = isAxiosError(error) ? (error.response?.status ?? 0) : 0;
     const fail = (failure: UploadFailure) => ({
       failure,
@@ -41,11 +52,13 @@ export class Setbacks {
     if (!isAxiosError(error)) return fail('device');
     // A proxy's refusal has a status and none of our codes.
     if (status === 413) return fail('too_large');
-    if (!status || status === 429 || code === 'unauthorized')
-      return {
-        serverErrors,
-        restMs: Math.max(retryAfterSeconds * 1000, backoff(++this.drops)),
-      };
+    if (
+      !status ||
+      status === 429 ||
+      code === 'unauthorized' ||
+      (retryAfterSeconds && (await isServerAway(signal)))
+    )
+      return { serverErrors, restMs: restAfter(error, ++this.drops, BACKOFF) };
 
     const cause =
       code === 'unreachable' || code === 'cancelled' ? 'unavailable' : code;
@@ -53,7 +66,7 @@ export class Setbacks {
       return fail(cause);
     return {
       serverErrors: serverErrors + 1,
-      restMs: backoff(serverErrors + 1),
+      restMs: restAfter(error, serverErrors + 1, BACKOFF),
     };
   }
 }

@@ -9,8 +9,6 @@ import { photosLeftIn } from './upload-item';
 
 // What the rest of the app needs of the queue. A browser loads no other upload code at start-up.
 
-const WORK_KEY = 'uploads-waiting';
-
 onAccountWipe(emptyShelf);
 onAccountErase(eraseQueue);
 
@@ -23,12 +21,12 @@ export async function countUnsentPhotos(userId: string): Promise<number> {
 }
 
 export const hasStoredWork = async (userId: string): Promise<boolean> =>
-  (await accountStorage(userId).getItem(WORK_KEY)) !== null;
+  (await accountStorage(userId).getItem('uploadsWaiting')) !== null;
 
 export const markStoredWork = (
   userId: string,
   waiting: boolean,
 ): Promise<void> =>
   waiting
-    ? accountStorage(userId).setItem(WORK_KEY, 'yes')
-    : accountStorage(userId).removeItem(WORK_KEY);
+    ? accountStorage(userId).setItem('uploadsWaiting', 'yes')
+    : accountStorage(userId).removeItem('uploadsWaiting');

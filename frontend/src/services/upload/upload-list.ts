@@ -1,6 +1,7 @@
 import { DEFAULT_UPLOAD_SETTINGS } from '@event-photo-sales/contract';
 import { createStore, type StoreApi } from 'zustand';
 import { say } from '@/i18n/say';
+import { reportError } from '@/services/error-reporter';
 import { showToast } from '@/stores/toast.store';
 import { createTurns } from '@/utils/in-turn';
 import { newId } from '@/utils/new-id';
@@ -21,14 +22,15 @@ import {
   type UploadItem,
 } from './upload-item';
 
-const CHOICES_KEY = 'upload-choices.v1';
-
 export interface UploadState extends Choices {
   items: UploadItem[];
   intakes: Intake[];
 }
 
-const warnNotStored = () => showToast(say('upload.notStored'));
+function warnNotStored(error: unknown): void {
+  reportError(error, 'Storing the upload queue');
+  showToast(say('upload.notStored'));
+}
 
 /** Whether the next start has something to send, to find out or to tell. */
 const hasWork = ({ items, intakes }: UploadState) =>
@@ -49,11 +51,11 @@ export class UploadList {
   }
 
   static async read(userId: string): Promise<UploadList> {
-    const choices = await accountStorage(userId).getItem(CHOICES_KEY);
+    const choices = await accountStorage(userId).getItem('uploadChoices');
     const list = new UploadList(userId, {
       settings: DEFAULT_UPLOAD_SETTINGS,
       switches: {},
-      ...JSON.parse(choices ?? '{}'),
+      ...choices,
       ...(await readQueue(userId)),
     });
     await list.save({}, async () => undefined);
@@ -133,10 +135,10 @@ export class UploadList {
     this.store.setState(choices);
     const { settings, switches } = this.state;
     return this.write(() =>
-      accountStorage(this.userId).setItem(
-        CHOICES_KEY,
-        JSON.stringify({ settings, switches }),
-      ),
+      accountStorage(this.userId).setItem('uploadChoices', {
+        settings,
+        switches,
+      }),
     );
   }
 

@@ -1,8 +1,9 @@
+import { reported } from '@/services/error-reporter';
+import { Lane } from '@/services/retry';
 import { useConnection } from '@/stores/connection.store';
 import { ArrivalCheck } from './arrival-check';
 import { Intakes } from './intakes';
 import type { Picker } from './device/device.types';
-import { Lane } from './lane';
 import { Preparer } from './preparer';
 import { Sender } from './sender';
 import {
@@ -51,7 +52,7 @@ export class UploadQueue {
     ];
     wake();
     // Offline, the last known settings serve. They are asked for again before anything is sent.
-    refreshSettings().catch(() => undefined);
+    refreshSettings().catch(reported('Reading upload settings'));
   }
 
   /** Resolves once nothing more will be written. What is stored stays. */

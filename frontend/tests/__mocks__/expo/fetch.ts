@@ -9,6 +9,8 @@ export const fetch = jest.fn(
         const chunks = response[Symbol.asyncIterator]();
         resolve({
           ok: response.statusCode === 200,
+          status: response.statusCode,
+          headers: { get: (name) => response.headers[name] ?? null },
           json: () => json(response),
           body: { getReader: () => ({ read: () => chunks.next() }) },
         });

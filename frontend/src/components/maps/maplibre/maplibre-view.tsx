@@ -10,6 +10,7 @@ import {
   metresPerPointAt,
   placesOf,
 } from '@/components/maps/map-scene';
+import { reportError } from '@/services/error-reporter';
 import { fitCamera, tiltCamera } from './map-camera';
 import { MapPin } from './map-pin';
 import {
@@ -96,8 +97,9 @@ export default function MapLibreView(props: MapLibreViewProps) {
             metresPerPointAt(lat, target.getZoom() + 1),
           );
       });
-    } catch {
+    } catch (error) {
       // No WebGL.
+      reportError(error, 'Starting the map', { expected: true });
       fail();
     }
     return () => {

@@ -4,6 +4,7 @@ import {
   type TileLayer,
 } from '@event-photo-sales/contract';
 import { addProtocol, removeProtocol } from 'maplibre-gl';
+import { reported } from '@/services/error-reporter';
 
 const TIMEOUT_MS = { online: 15_000, offline: 1_500 };
 
@@ -46,7 +47,9 @@ export function openTileProtocol(supply: () => TileSupply) {
     const [, , layer, ...numbers] = url.split('/');
     const [z, x, y] = numbers.map(Number) as [number, number, number];
     const tile = { layer: layer as TileLayer, z, x, y };
-    const data = await load(tile, supply(), abort).catch(() => undefined);
+    const data = await load(tile, supply(), abort).catch(
+      reported('Loading a tile', { expected: true }),
+    );
     const blank = !data?.byteLength && blanks.get(tile.layer) !== false;
     if (!abort.signal.aborted && blank !== blanks.get(tile.layer)) {
       blanks.set(tile.layer, blank);

@@ -6,6 +6,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { reported, reportError } from '@/services/error-reporter';
 import type { PhotoPick, PickedPhoto, Picker } from './device.types';
 import { moveToShelf } from './shelf';
 
@@ -68,6 +69,7 @@ async function launch(): Promise<PhotoPick> {
   } catch (error) {
     if ((error as { code?: string }).code !== 'ERR_FAILED_TO_READ_IMAGE')
       throw error;
+    reportError(error, 'Picking photos', { expected: true });
     // Expo Go's picker is not patched. It stops at that photo, and leaves those before it in its folder.
     const photos = pickerCopies()
       .filter((copy): copy is File => !older.has(copy.uri))
@@ -79,7 +81,9 @@ async function launch(): Promise<PhotoPick> {
 
 export const pickPhotos: Picker = async (unwanted) => {
   // Nobody claimed these, so they may be another account's.
-  for (const { uri } of (await pendingAssets().catch(() => null)) ?? [])
+  for (const { uri } of (await pendingAssets().catch(
+    reported('Picking photos'),
+  )) ?? [])
     new File(uri).delete();
 
   let poll: ReturnType<typeof setInterval>;

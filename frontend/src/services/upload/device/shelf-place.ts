@@ -1,8 +1,9 @@
 import { Directory, Paths } from 'expo-file-system';
+import { STORED } from '@/services/storage-keys';
 
 // Not the cache folder, which the system empties when it likes.
-// plugins/without-icloud-backup.js keeps this one out of backups.
-export const shelfFolder = () => new Directory(Paths.document, 'uploads');
+export const shelfFolder = () =>
+  new Directory(Paths.document, STORED.account.files.uploads.folder);
 
 export async function emptyShelf(): Promise<void> {
   const folder = shelfFolder();

@@ -1,0 +1,9 @@
+export function onUnhandledRejection(
+  listener: (reason: unknown) => void,
+): void {
+  window.addEventListener('unhandledrejection', (event) => {
+    // The browser would print the whole error, a request's token included.
+    event.preventDefault();
+    listener(event.reason);
+  });
+}
