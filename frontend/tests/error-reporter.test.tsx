@@ -37,7 +37,9 @@ test('offline, cancelled and refused are expected, and a bug is a fault', async 
   await http.get('/events/none').catch(reported('refused'));
   const abort = new AbortController();
   abort.abort();
-  await http.get('/health', { signal: abort.signal }).catch(reported('cancelled'));
+  await http
+    .get('/health', { signal: abort.signal })
+    .catch(reported('cancelled'));
   device.apiUrl = 'http://127.0.0.1:0';
   await http.get('/health').catch(reported('offline'));
   await readStream(0, new AbortController(), {}).catch(reported('stream'));

@@ -9,6 +9,7 @@ import { useDayFeed } from '@/hooks/today/today-queries';
 import type { Arrivals } from '@/hooks/today/use-arrivals';
 import { useHeldFeed } from '@/hooks/today/use-held-feed';
 import { useT } from '@/i18n/locale';
+import { settleAll } from '@/services/error-reporter';
 import { useLocalDay } from '@/stores/local-day.store';
 import { space } from '@/styles/theme';
 import { feedKey } from '@/utils/today/held-feed';
@@ -97,7 +98,7 @@ export function DayFeed({
   };
   const refresh = async () => {
     setRefreshing(true);
-    await Promise.allSettled([onRefresh(), feed.refetch()]);
+    await settleAll([onRefresh(), feed.refetch()], 'Refreshing');
     setRefreshing(false);
   };
 

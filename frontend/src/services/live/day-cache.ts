@@ -12,6 +12,7 @@ import {
   queryOptions,
   replaceEqualDeep,
 } from '@tanstack/react-query';
+import { reported } from '@/services/error-reporter';
 import { useLocalDay } from '@/stores/local-day.store';
 import { fetchDay } from '@/services/today/today-service';
 import {
@@ -92,5 +93,5 @@ export function passTime(client: QueryClient, connected: boolean): void {
   const now = Date.now();
   if (connected && data && !isInvalidated && !comparisonMayMove(data, now))
     confirmToday(client, now);
-  else readToday(client).catch(() => undefined);
+  else readToday(client).catch(reported('Reading the day'));
 }

@@ -1,4 +1,5 @@
 import { applyToPage, type FeedFilter } from '@event-photo-sales/contract';
+import { reportError } from '@/services/error-reporter';
 import { type CachedDay, editDay } from '@/services/live/day-cache';
 import { withOvertaken } from '@/services/live/live-batches';
 import { type OlderRows, withoutOlder } from '@/utils/today/paged-day';
@@ -31,7 +32,10 @@ export async function readOlder(
         filter,
         pages: [...pages, applyToPage({ ...page, cursor }, events, day)],
       })),
-  ).catch((error) => finish(({ pages }) => ({ filter, pages, error })));
+  ).catch((error) => {
+    reportError(error, 'Reading the feed');
+    finish(({ pages }) => ({ filter, pages, error }));
+  });
 }
 
 export const dropOlder = (query: CachedDay, filter: FeedFilter): void =>
