@@ -8,7 +8,6 @@ import {
 import { Injectable } from '@nestjs/common';
 import { notFound } from '../common/api-error';
 import { Database } from '../database/database';
-import { EventEntity } from '../events/event.entity';
 import type { CourseEntity } from './course.entity';
 import { PlanRepository } from './plan.repository';
 import { StreetPhotosService } from './street-photos.service';
@@ -41,18 +40,12 @@ export class PlanReader {
   }
 
   private async stored(eventId: string) {
-    const event = await this.db.em.findOne(EventEntity, eventId);
-    if (!event) throw notFound('event');
-    const { timeZone, startDate, endDate, endsAt, runnerCount } = event;
+    const head = await this.plans.head(eventId);
+    if (!head) throw notFound('event');
     const courses = await this.plans.courses(eventId);
     return {
-      eventId,
-      timeZone,
-      startDate,
-      endDate,
-      endsAt: toInstant(endsAt),
-      runnerCount,
-      team: await this.plans.team(eventId),
+      ...head,
+      endsAt: toInstant(head.endsAt),
       courses: courses.map(toCourse),
       spots: await this.plans.spots(eventId),
       streetPhotos: await this.streetPhotos.list(eventId),

@@ -4,6 +4,11 @@ import sql from 'sql-template-tag';
 import { Database } from '../database/database';
 import type { CourseEntity } from './course.entity';
 
+type PlanHead = Pick<
+  Plan,
+  'eventId' | 'timeZone' | 'startDate' | 'endDate' | 'runnerCount' | 'team'
+> & { endsAt: Date };
+
 @Injectable()
 export class PlanRepository {
   constructor(private readonly db: Database) {}
@@ -22,10 +27,13 @@ export class PlanRepository {
     );
   }
 
-  team(eventId: string): Promise<Plan['team']> {
-    return this.db.rows(sql`
-      select u.id as "userId", u.display_name as name from members m join users u on u.id = m.user_id
-      where m.event_id = ${eventId} order by u.display_name, u.id`);
+  head(eventId: string): Promise<PlanHead | undefined> {
+    return this.db.row(sql`
+      select e.id as "eventId", time_zone as "timeZone", start_date as "startDate", end_date as "endDate",
+        ends_at as "endsAt", runner_count as "runnerCount",
+        (select coalesce(json_agg(json_build_object('userId', u.id, 'name', u.display_name) order by u.display_name, u.id), '[]')
+          from members m join users u on u.id = m.user_id where m.event_id = e.id) as team
+      from events e where e.id = ${eventId}`);
   }
 
   /** SQL, as is `spots`: read as entities, they make the plan take twice as long. */
