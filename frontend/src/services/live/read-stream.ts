@@ -15,9 +15,9 @@ const SILENCE_MS = 2.5 * HEARTBEAT_MS;
 export type Message = LiveEvent | LiveSignal;
 
 interface StreamReader {
-  onMessage(message: Message): void;
+  onMessage: (message: Message) => void;
   /** On any bytes, a heartbeat included. */
-  onHeard?(): void;
+  onHeard?: () => void;
 }
 
 /** On iOS, the body of a connection that died before its first read never ends, even on an abort. */
@@ -48,7 +48,7 @@ export async function readStream(
   const parser = createParser({
     onEvent({ event: type, id, data: text }) {
       if (abort.signal.aborted) return;
-      const data = JSON.parse(text);
+      const data = JSON.parse(text) as LiveEvent['data'] | { seq: number };
       onMessage(
         'id' in data
           ? ({ type, seq: Number(id), data } as LiveEvent)
@@ -69,9 +69,10 @@ export async function readStream(
     }).catch(unreachable);
     if (!response.ok) {
       // A proxy's refusal is not JSON.
-      const reply = await unlessAborted(response.json(), abort.signal).catch(
-        () => undefined,
-      );
+      const reply: unknown = await unlessAborted(
+        response.json(),
+        abort.signal,
+      ).catch(() => undefined);
       const refusal = new FailedCall(
         `Status ${response.status}`,
         failureOfReply(reply, response.headers.get('retry-after')),

@@ -95,10 +95,10 @@ export const locationSource: LocationSource = {
         notificationTitle: say('scouting.sharing.noticeTitle'),
         notificationBody: say('scouting.sharing.noticeBody'),
       },
-    }).catch((error) => {
+    }).catch((error?: { code?: string }) => {
       // The user has just left. Coming back starts it.
       if (error?.code !== 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED')
-        throw error;
+        throw error as Error;
       reportError(error, 'Sharing a location', { expected: true });
     });
   },

@@ -62,7 +62,7 @@ export default function MapLibreView(props: MapLibreViewProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
   const latest = useEffectEvent(() => props);
-  const lines = useMemo<LatLng[][]>(() => JSON.parse(linesJson), [linesJson]);
+  const lines = useMemo(() => JSON.parse(linesJson) as LatLng[][], [linesJson]);
   const azimuth = Math.floor(props.sun.azimuth);
   const template = props.tiles?.template;
 
@@ -130,7 +130,14 @@ export default function MapLibreView(props: MapLibreViewProps) {
   useEffect(() => void (map && showCourses(map, lines)), [map, lines]);
 
   useEffect(
-    () => void (map && showRunners(map, JSON.parse(runnersJson))),
+    () =>
+      void (
+        map &&
+        showRunners(
+          map,
+          JSON.parse(runnersJson) as Parameters<typeof showRunners>[1],
+        )
+      ),
     [map, runnersJson],
   );
 

@@ -3,7 +3,7 @@ import type { PhotoEdit, PixelSize } from '@event-photo-sales/contract';
 export interface PickedPhoto {
   name: string;
   /** Puts the original's bytes on the shelf. */
-  keepAs(file: string): Promise<void>;
+  keepAs: (file: string) => Promise<void>;
 }
 
 /** Why a pick may hold fewer photos than the user wanted. */
