@@ -39,10 +39,10 @@ export class EventIntakeService {
         userIds,
         await em.find(UserEntity, { id: userIds }),
       );
-      const stored = await this.repository.lockVisibility(id);
+      const stored = await this.repository.hold(id);
       // A website that repeats its last word must not undo a change made in the app since.
       const { visibility } =
-        stored?.lastSent === fields.visibility ? stored : fields;
+        stored?.websiteVisibility === fields.visibility ? stored : fields;
       await em.upsert(EventEntity, {
         ...fields,
         id,

@@ -33,6 +33,11 @@ import { WebsiteEventsService } from './website-events.service';
     TeamSharesService,
     WebsiteEventsService,
   ],
-  exports: [EventIntakeService, RaceEarningsRepository, WebsiteEventsService],
+  exports: [
+    EventIntakeService,
+    EventsRepository,
+    RaceEarningsRepository,
+    WebsiteEventsService,
+  ],
 })
 export class EventsModule {}

@@ -2,11 +2,12 @@ import type {
   Earnings,
   RaceEvent,
   TeamMember,
-  Visibility,
 } from '@event-photo-sales/contract';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { Database } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { EventEntity } from './event.entity';
 import type { MemberEntity } from './member.entity';
 
 type EventRow = Omit<RaceEvent, keyof Earnings | 'endsAt' | 'currency'> & {
@@ -47,13 +48,11 @@ export class EventsRepository {
       group by owner order by net desc, "photoCount" desc, owner`);
   }
 
-  /** A lock that MikroORM lacks: it does not keep orders and photos waiting. */
-  lockVisibility(id: string) {
-    return this.db.row<{
-      visibility: Visibility;
-      lastSent: Visibility | null;
-    }>(sql`
-      select visibility, website_visibility as "lastSent" from events where id = ${id} for no key update`);
+  /** Changes to an event, its photos or its plan take turns. MikroORM lacks this lock, which keeps no order waiting. */
+  hold(id: string) {
+    return this.db.row<Pick<EventEntity, 'visibility' | 'websiteVisibility'>>(
+      prepared`select visibility, website_visibility as "websiteVisibility" from events where id = ${id} for no key update`,
+    );
   }
 
   /** Returns those who joined, left or changed role. */

@@ -3,6 +3,7 @@ import {
   MINUTE_MS,
   type Minor,
   type Money,
+  sum,
   toMinor,
   toMoney,
 } from '@event-photo-sales/contract';
@@ -17,6 +18,23 @@ export const toWireAmounts = (
   fees: toMoney(fees, currency),
   net: toMoney(net, currency),
 });
+
+export const total = <Key extends string>(
+  rows: Record<Key, number>[],
+  key: Key,
+) => sum(rows.map((row) => row[key]));
+
+/** A refund lowers only the net, so refunds are what the other amounts leave unexplained. */
+export function toWireTotals(rows: Amounts[], currency: string) {
+  const gross = total(rows, 'gross');
+  const commission = total(rows, 'commission');
+  const fees = total(rows, 'fees');
+  const net = total(rows, 'net');
+  return {
+    ...toWireAmounts({ gross, commission, fees, net }, currency),
+    refunds: toMoney(gross - commission - fees - net, currency),
+  };
+}
 
 /** Amounts are stored without a currency, so those stated in another would be booked as this one. */
 export function requireCurrency(

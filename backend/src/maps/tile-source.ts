@@ -28,7 +28,7 @@ export class UpstreamLayer {
   @IntegerField(1, 1000, { optional: true }) requestsPerSecond?: number;
 }
 
-export class UpstreamRelief extends UpstreamLayer {
+class UpstreamRelief extends UpstreamLayer {
   /** `float32` is 256 rows of 256 little-endian heights, from the north. */
   @ChoiceField(['terrarium', 'mapbox', 'float32'])
   encoding!: ReliefEncoding | 'float32';

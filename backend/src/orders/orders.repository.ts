@@ -9,7 +9,6 @@ import { Database } from '../database/database';
 import { prepared } from '../database/prepared';
 import { SHOWN_PHOTO_IDS } from '../ledger/feed-reader';
 import type { OrderEntity } from './order.entity';
-import type { RefundEntity } from './refund.entity';
 
 /** Those that approved requests added to the pack `o`. */
 const ADDED_PHOTO_IDS = sql`
@@ -43,13 +42,6 @@ export class OrdersRepository {
       select ${order.id}, id, ${order.createdAt}, ${order.type}, ${order.gross}, ${order.commission}, ${order.fees},
         ${order.paymentMethod}, ${order.source}, ${order.photoIds}, ${order.requestIds}, ${order.bib}, ${order.buyerId}
       from events where id = ${order.eventId}
-      on conflict do nothing`);
-  }
-
-  /** Inserts nothing for a known id. */
-  insertRefund({ id, orderId, createdAt, net }: RefundEntity): Promise<number> {
-    return this.db.run(sql`
-      insert into refunds (id, order_id, created_at, net) values (${id}, ${orderId}, ${createdAt}, ${net})
       on conflict do nothing`);
   }
 

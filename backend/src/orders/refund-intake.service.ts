@@ -41,7 +41,7 @@ export class RefundIntakeService {
         lockMode: LockMode.PESSIMISTIC_WRITE,
       });
       const refund = { id, orderId, createdAt, net };
-      if (!order || !(await this.orders.insertRefund(refund))) {
+      if (!order || !(await this.db.insertNew(RefundEntity, refund))) {
         const stored = await this.db.em.findOne(RefundEntity, id);
         if (!stored) throw unknownReference('orderId', orderId);
         return requireSame('Refund', stored, refund);

@@ -65,13 +65,6 @@ export class PhotoIntakeRepository {
     );
   }
 
-  /** One at a time per event: this settles simultaneous copies, and numbers them. */
-  async takeTurn(eventId: string): Promise<void> {
-    await this.db.run(
-      prepared`select from events where id = ${eventId} for no key update`,
-    );
-  }
-
   /** Undefined if its id is taken. */
   async insert(
     { id, eventId, photographerId, sha256, imageKey, number, bibs }: NewPhoto,

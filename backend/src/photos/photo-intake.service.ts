@@ -8,6 +8,7 @@ import { requireSame } from '../common/require-same';
 import { Database } from '../database/database';
 import { DomainEvents } from '../domain-events/domain-events';
 import { EventEntity } from '../events/event.entity';
+import { EventsRepository } from '../events/events.repository';
 import { LiveLog } from '../live/live-log';
 import { UserEntity } from '../users/user.entity';
 import { PhotoFiles, type StoredFile } from './photo-files';
@@ -27,6 +28,7 @@ export class PhotoIntakeService {
     private readonly db: Database,
     private readonly files: PhotoFiles,
     private readonly intake: PhotoIntakeRepository,
+    private readonly races: EventsRepository,
     private readonly photos: PhotoRepository,
     private readonly tags: PhotoTagsService,
     private readonly live: LiveLog,
@@ -87,7 +89,8 @@ export class PhotoIntakeService {
     let inserted = false;
     try {
       return await this.db.transaction(async () => {
-        await this.intake.takeTurn(photo.eventId);
+        // One at a time per event: this settles simultaneous copies, and numbers them.
+        await this.races.hold(photo.eventId);
         const twin = await findTwin();
         if (twin) return twin;
         const stored = await this.insert(photo, file);

@@ -1,6 +1,7 @@
 import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module';
+import { EventsModule } from '../events/events.module';
 import { LiveModule } from '../live/live.module';
 import { provideSettings } from '../settings/read-settings';
 import { WebhooksModule } from '../webhooks/webhooks.module';
@@ -38,6 +39,7 @@ const shared = [
   imports: [
     MikroOrmModule.forFeature([BibMarkEntity, PhotoCountEntity, PhotoEntity]),
     AccessModule,
+    EventsModule,
     LiveModule,
     WebhooksModule,
   ],

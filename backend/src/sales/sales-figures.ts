@@ -5,11 +5,8 @@ import {
   sum,
   toMoney,
 } from '@event-photo-sales/contract';
-import { toWireAmounts } from '../ledger/amounts';
+import { total, toWireTotals } from '../ledger/amounts';
 import type { TotalRow, Turnout } from './sales.repository';
-
-const total = <Key extends string>(rows: Record<Key, number>[], key: Key) =>
-  sum(rows.map((row) => row[key]));
 
 function breakdown<Key extends string>(
   rows: TotalRow[],
@@ -47,17 +44,10 @@ function byPaymentMethod(rows: TotalRow[], currency: string): SalesSlice[] {
 }
 
 export function toTotals(rows: TotalRow[], currency: string) {
-  const gross = total(rows, 'gross');
-  const commission = total(rows, 'commission');
-  const fees = total(rows, 'fees');
-  const net = total(rows, 'net');
+  const average = total(rows, 'gross') / (total(rows, 'sales') || 1);
   return {
-    ...toWireAmounts({ gross, commission, fees, net }, currency),
-    refunds: toMoney(gross - commission - fees - net, currency),
-    averageOrder: toMoney(
-      Math.round(gross / (total(rows, 'sales') || 1)),
-      currency,
-    ),
+    ...toWireTotals(rows, currency),
+    averageOrder: toMoney(Math.round(average), currency),
     byType: breakdown(rows, (row) => row.type, currency),
     byPaymentMethod: byPaymentMethod(rows, currency),
     bySource: breakdown(rows, (row) => row.source, currency),

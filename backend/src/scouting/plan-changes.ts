@@ -2,9 +2,9 @@ import type { EntityClass } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import { ApiError, unknownReference } from '../common/api-error';
 import { Database } from '../database/database';
+import { EventsRepository } from '../events/events.repository';
 import { LiveLog } from '../live/live-log';
 import { CourseEntity } from './course.entity';
-import { PlanRepository } from './plan.repository';
 import { SpotEntity } from './spot.entity';
 import { StreetPhotoEntity } from './street-photo.entity';
 
@@ -21,14 +21,14 @@ const PARTS: Record<PlanPart, EntityClass<{ eventId: string; id: string }>> = {
 export class PlanChanges {
   constructor(
     private readonly db: Database,
-    private readonly plans: PlanRepository,
+    private readonly events: EventsRepository,
     private readonly live: LiveLog,
   ) {}
 
   /** `work` says whether it changed anything; if so, the team's apps are told. */
   make(eventId: string, work: () => Promise<unknown>): Promise<void> {
     return this.db.transaction(async () => {
-      if (!(await this.plans.lockEvent(eventId)))
+      if (!(await this.events.hold(eventId)))
         throw unknownReference('event', eventId);
       if (await work()) this.live.changed('plan', eventId);
     });

@@ -13,13 +13,6 @@ type PlanHead = Pick<
 export class PlanRepository {
   constructor(private readonly db: Database) {}
 
-  /** False if there is no such event. */
-  async lockEvent(eventId: string): Promise<boolean> {
-    return !!(await this.db.row(
-      sql`select from events where id = ${eventId} for no key update`,
-    ));
-  }
-
   /** None of them can leave the event until the transaction ends. */
   holdMembers(eventId: string): Promise<{ id: string }[]> {
     return this.db.rows(

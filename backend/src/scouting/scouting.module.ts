@@ -1,6 +1,7 @@
 import { MikroOrmModule } from '@mikro-orm/nestjs';
 import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module';
+import { EventsModule } from '../events/events.module';
 import { LiveModule } from '../live/live.module';
 import { PhotosModule } from '../photos/photos.module';
 import { WebhooksModule } from '../webhooks/webhooks.module';
@@ -35,6 +36,7 @@ import { WebsiteScoutingController } from './website-scouting.controller';
       StreetPhotoEntity,
     ]),
     AccessModule,
+    EventsModule,
     LiveModule,
     PhotosModule,
     WebhooksModule,

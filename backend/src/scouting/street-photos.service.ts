@@ -37,10 +37,8 @@ export class StreetPhotosService {
     }));
   }
 
-  async findFile(fileKey: string): Promise<StreetPhotoEntity | undefined> {
-    return (
-      (await this.db.em.findOne(StreetPhotoEntity, { fileKey })) ?? undefined
-    );
+  findFile(fileKey: string): Promise<StreetPhotoEntity | null> {
+    return this.db.em.findOne(StreetPhotoEntity, { fileKey });
   }
 
   async put(
@@ -64,16 +62,7 @@ export class StreetPhotosService {
 
   /** For a photo whose files can be served already. */
   place(photo: StreetPhotoEntity): Promise<void> {
-    const { eventId, id } = photo;
-    return this.replace(eventId, id, async () => {
-      await this.changes.requireRoom(
-        'street photos',
-        eventId,
-        [id],
-        MAX_STREET_PHOTOS,
-      );
-      await this.db.em.insert(StreetPhotoEntity, photo);
-    });
+    return this.replace(photo.eventId, photo.id, photo);
   }
 
   remove(eventId: string, id: string): Promise<void> {
@@ -84,15 +73,22 @@ export class StreetPhotosService {
   private async replace(
     eventId: string,
     id: string,
-    insert?: () => Promise<void>,
+    photo?: StreetPhotoEntity,
   ): Promise<void> {
     let oldFile: string | undefined;
     await this.changes.make(eventId, async () => {
       const { em } = this.db;
       oldFile = (await em.findOne(StreetPhotoEntity, { eventId, id }))?.fileKey;
-      if (oldFile) await em.nativeDelete(StreetPhotoEntity, { eventId, id });
-      await insert?.();
-      return insert ?? oldFile;
+      const removed = await em.nativeDelete(StreetPhotoEntity, { eventId, id });
+      if (!photo) return removed;
+      await this.changes.requireRoom(
+        'street photos',
+        eventId,
+        [id],
+        MAX_STREET_PHOTOS,
+      );
+      await em.insert(StreetPhotoEntity, photo);
+      return true;
     });
     if (oldFile) await this.files.retire(oldFile);
   }

@@ -7,31 +7,18 @@ import {
   toInstant,
   toMoney,
 } from '@event-photo-sales/contract';
-import { toWireAmounts } from '../ledger/amounts';
+import { total, toWireTotals } from '../ledger/amounts';
 import type { QuarterNet, RaceFigures } from './today.repository';
 
 export function toTotals(races: RaceFigures[], currency: string) {
-  const total = (
-    key: Exclude<keyof RaceFigures, 'eventId' | 'name' | 'team'>,
-  ) => sum(races.map((race) => race[key]));
-  const amounts = {
-    gross: total('gross'),
-    commission: total('commission'),
-    fees: total('fees'),
-    net: total('net'),
-  };
   return {
-    ...toWireAmounts(amounts, currency),
-    refunds: toMoney(
-      amounts.gross - amounts.commission - amounts.fees - amounts.net,
-      currency,
-    ),
-    ownNet: toMoney(total('ownNet'), currency),
+    ...toWireTotals(races, currency),
+    ownNet: toMoney(total(races, 'ownNet'), currency),
     team: races.some((race) => race.team),
-    salesCount: total('sales'),
-    refundCount: total('refundCount'),
-    photosSold: total('photos'),
-    bravoCount: total('bravos'),
+    salesCount: total(races, 'sales'),
+    refundCount: total(races, 'refundCount'),
+    photosSold: total(races, 'photos'),
+    bravoCount: total(races, 'bravos'),
     races: races
       .filter((race) => race.sales || race.refundCount)
       .map(({ eventId, name, net, sales }) => ({

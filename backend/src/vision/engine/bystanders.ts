@@ -1,5 +1,5 @@
-import { type Area, centreOf, clip, heightOf, holds, union } from './area';
-import type { PeopleFinder, Person } from './people-finder';
+import { type Area, clip, heightOf, union } from './area';
+import { isNewHead, type PeopleFinder, type Person } from './people-finder';
 import { part, type Picture } from './picture';
 
 /** Of the width. The two halves overlap, so that someone in the middle is whole in one. */
@@ -32,8 +32,8 @@ export async function findBystanders(
         right: head.right + left,
         bottom: head.bottom + top,
       };
-      const isNew = !heads.some((known) => holds(known, centreOf(placed)));
-      if (isNew && heightOf(body) >= tallest * NOTICED) heads.push(placed);
+      if (isNewHead(placed, heads) && heightOf(body) >= tallest * NOTICED)
+        heads.push(placed);
     }
   }
   return heads.slice(people.length);

@@ -74,12 +74,14 @@ const whole = ({ width, height }: Picture): Area => ({
   bottom: height,
 });
 
-const joined = (first: Person[], more: Person[]) => [
-  ...first,
-  ...more.filter(
-    (person) => !first.some(({ head }) => holds(head, centreOf(person.head))),
-  ),
-];
+/** One person found twice has a head whose centre is within the other. */
+export const isNewHead = (head: Area, known: Area[]) =>
+  !known.some((other) => holds(other, centreOf(head)));
+
+function joined(first: Person[], more: Person[]): Person[] {
+  const known = first.map(({ head }) => head);
+  return [...first, ...more.filter(({ head }) => isNewHead(head, known))];
+}
 
 /** Finds people and their joints, with MoveNet. */
 export class PeopleFinder {
