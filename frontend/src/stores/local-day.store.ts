@@ -8,7 +8,7 @@ interface LocalDay {
   today: Day;
 }
 
-export function readLocalDay(): LocalDay {
+function readLocalDay(): LocalDay {
   const timeZone = phoneZone();
   return { timeZone, today: dayOf(Date.now(), timeZone) };
 }

@@ -1,10 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal, Text } from 'react-native-paper';
-import { useT } from '@/i18n/locale';
 import { useColors } from '@/styles/theme';
-import { ModalView } from './modal-view';
-import { PillButton } from './pill-button';
-import { useToastHeadroom } from './toast';
+import { DialogCard } from './dialog-card';
 
 interface ConfirmDialogProps {
   title: string;
@@ -27,42 +24,31 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
-  const t = useT();
   const colors = useColors();
-  const headroom = useToastHeadroom();
   return (
     <Portal>
-      <Dialog
-        visible
-        onDismiss={onCancel}
-        style={[styles.dialog, { marginVertical: headroom }]}
+      <DialogCard
+        role="alertdialog"
+        title={title}
+        cancelLabel={cancelLabel}
+        onCancel={onCancel}
+        action={{
+          children: confirmLabel,
+          textColor: harmless ? undefined : colors.error,
+          onPress: onConfirm,
+        }}
+        style={styles.dialog}
       >
-        <ModalView role="alertdialog" label={title} onEscape={onCancel}>
-          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
-          <ScrollView>
-            <Dialog.Content>
-              <Text variant="bodyMedium">{message}</Text>
-            </Dialog.Content>
-          </ScrollView>
-          <Dialog.Actions style={styles.actions}>
-            <PillButton onPress={onCancel}>
-              {cancelLabel ?? t('common.cancel')}
-            </PillButton>
-            <PillButton
-              textColor={harmless ? undefined : colors.error}
-              onPress={onConfirm}
-            >
-              {confirmLabel}
-            </PillButton>
-          </Dialog.Actions>
-        </ModalView>
-      </Dialog>
+        <ScrollView>
+          <Dialog.Content>
+            <Text variant="bodyMedium">{message}</Text>
+          </Dialog.Content>
+        </ScrollView>
+      </DialogCard>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 420, alignSelf: 'center', flexShrink: 1 },
-  title: { marginTop: 0 },
-  actions: { flexWrap: 'wrap' },
+  dialog: { flexShrink: 1 },
 });

@@ -6,9 +6,7 @@ import { useCorrectBibs } from '@/hooks/gallery/gallery-queries';
 import { useT } from '@/i18n/locale';
 import { describeFailure } from '@/services/failure';
 import { space } from '@/styles/theme';
-import { ModalView } from '@/components/common/modal-view';
-import { PillButton } from '@/components/common/pill-button';
-import { useToastHeadroom } from '@/components/common/toast';
+import { DialogCard } from '@/components/common/dialog-card';
 import { BibPills } from './bib-pills';
 import { numberField } from './number-field';
 
@@ -20,7 +18,6 @@ interface BibDialogProps {
 /** One bib at a time, since a number pad has no comma. A tap outside loses nothing. */
 export function BibDialog({ photo, onClose }: BibDialogProps) {
   const t = useT();
-  const headroom = useToastHeadroom();
   const correction = useCorrectBibs(photo);
   // Changes are measured from the bibs as they were shown, whatever the photo has gained since.
   const [opened] = useState(photo.bibs);
@@ -41,65 +38,50 @@ export function BibDialog({ photo, onClose }: BibDialogProps) {
   };
   return (
     <Portal>
-      <Dialog
-        visible
+      <DialogCard
+        title={t('gallery.correct')}
         dismissable={false}
-        dismissableBackButton
-        onDismiss={onClose}
-        style={[styles.dialog, { marginTop: headroom }]}
+        escapable
+        onCancel={onClose}
+        action={{
+          children: t('common.save'),
+          loading: correction.isPending,
+          disabled: correction.isPending,
+          onPress: save,
+        }}
+        style={styles.dialog}
       >
-        <ModalView label={t('gallery.correct')} onEscape={onClose}>
-          <Dialog.Title style={styles.title}>
-            {t('gallery.correct')}
-          </Dialog.Title>
-          <Dialog.Content style={styles.content}>
-            <TextInput
-              {...numberField(digits, setDigits)}
-              mode="outlined"
-              label={t('gallery.bibField')}
-              accessibilityLabel={t('gallery.bibField')}
-              onSubmitEditing={add}
-              right={
-                <TextInput.Icon
-                  icon="plus"
-                  accessibilityLabel={t('gallery.addBib')}
-                  hitSlop={space.xs}
-                  onPress={add}
-                />
-              }
-            />
-            {/* Under the field, which so holds still when they take a new row. */}
-            <BibPills listed={listed} kept={kept} onChange={setKept} />
-            {correction.error && (
-              <HelperText type="error" role="alert" padding="none">
-                {describeFailure(correction.error, t)}
-              </HelperText>
-            )}
-          </Dialog.Content>
-          <Dialog.Actions>
-            <PillButton onPress={onClose}>{t('common.cancel')}</PillButton>
-            <PillButton
-              loading={correction.isPending}
-              disabled={correction.isPending}
-              onPress={save}
-            >
-              {t('common.save')}
-            </PillButton>
-          </Dialog.Actions>
-        </ModalView>
-      </Dialog>
+        <Dialog.Content style={styles.content}>
+          <TextInput
+            {...numberField(digits, setDigits)}
+            mode="outlined"
+            label={t('gallery.bibField')}
+            accessibilityLabel={t('gallery.bibField')}
+            onSubmitEditing={add}
+            right={
+              <TextInput.Icon
+                icon="plus"
+                accessibilityLabel={t('gallery.addBib')}
+                hitSlop={space.xs}
+                onPress={add}
+              />
+            }
+          />
+          {/* Under the field, which so holds still when they take a new row. */}
+          <BibPills listed={listed} kept={kept} onChange={setKept} />
+          {correction.error && (
+            <HelperText type="error" role="alert" padding="none">
+              {describeFailure(correction.error, t)}
+            </HelperText>
+          )}
+        </Dialog.Content>
+      </DialogCard>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
   // At the top, clear of the keyboard.
-  dialog: {
-    width: '88%',
-    maxWidth: 420,
-    alignSelf: 'center',
-    marginBottom: 'auto',
-  },
-  title: { marginTop: 0 },
+  dialog: { marginBottom: 'auto' },
   content: { gap: space.sm, paddingBottom: space.sm },
 });

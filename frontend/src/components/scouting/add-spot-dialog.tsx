@@ -14,10 +14,8 @@ import {
 import { usePlanWords } from '@/hooks/scouting/use-plan-words';
 import { useT } from '@/i18n/locale';
 import { space } from '@/styles/theme';
-import { ModalView } from '@/components/common/modal-view';
-import { PillButton } from '@/components/common/pill-button';
+import { DialogCard } from '@/components/common/dialog-card';
 import { QuietText } from '@/components/common/quiet-text';
-import { useToastHeadroom } from '@/components/common/toast';
 import { ChoiceRow } from './choice-row';
 import { FormField } from './form-field';
 
@@ -29,7 +27,6 @@ interface AddSpotDialogProps {
 
 export function AddSpotDialog({ plan, draft, onClose }: AddSpotDialogProps) {
   const t = useT();
-  const headroom = useToastHeadroom();
   const words = usePlanWords(plan, draft.day);
   const { fields, faults, courses, course, ...form } = useNewSpot(plan, draft);
   const save = async () => (await form.save()) && onClose();
@@ -43,71 +40,62 @@ export function AddSpotDialog({ plan, draft, onClose }: AddSpotDialogProps) {
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <Dialog
-            visible
+          <DialogCard
+            title={t('scouting.add.title')}
             dismissable={untouched}
-            onDismiss={onClose}
-            style={[styles.dialog, { marginTop: headroom }]}
+            onCancel={onClose}
+            action={{
+              children: t('common.save'),
+              loading: form.saving,
+              onPress: save,
+            }}
+            style={styles.dialog}
           >
-            <ModalView
-              label={t('scouting.add.title')}
-              onEscape={untouched ? onClose : undefined}
-            >
-              <Dialog.Title style={styles.title}>
-                {t('scouting.add.title')}
-              </Dialog.Title>
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <Dialog.Content style={styles.content}>
-                  <QuietText>
-                    {`${words.day(draft.day)} · ${words.person(draft.assigneeId)}`}
-                  </QuietText>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Dialog.Content style={styles.content}>
+                <QuietText>
+                  {`${words.day(draft.day)} · ${words.person(draft.assigneeId)}`}
+                </QuietText>
+                <FormField
+                  label={t('scouting.add.name')}
+                  value={fields.name}
+                  fault={faults.name}
+                  maxLength={MAX_SPOT_NAME}
+                  onChangeText={(name) => form.set({ name })}
+                  onSubmitEditing={save}
+                />
+                {!draft.point && (
+                  <ChoiceRow
+                    label={t('scouting.add.where')}
+                    options={[WHERE_I_AM, ...courses.map(({ id }) => id)]}
+                    nameOf={placeName}
+                    chosen={fields.place}
+                    onChoose={(place) => form.set({ place })}
+                  />
+                )}
+                {course ? (
                   <FormField
-                    label={t('scouting.add.name')}
-                    value={fields.name}
-                    fault={faults.name}
-                    maxLength={MAX_SPOT_NAME}
-                    onChangeText={(name) => form.set({ name })}
+                    label={t('scouting.add.km')}
+                    value={fields.km}
+                    fault={faults.place}
+                    inputMode="decimal"
+                    onChangeText={(km) => form.set({ km })}
                     onSubmitEditing={save}
                   />
-                  {!draft.point && (
-                    <ChoiceRow
-                      label={t('scouting.add.where')}
-                      options={[WHERE_I_AM, ...courses.map(({ id }) => id)]}
-                      nameOf={placeName}
-                      chosen={fields.place}
-                      onChoose={(place) => form.set({ place })}
-                    />
-                  )}
-                  {course ? (
-                    <FormField
-                      label={t('scouting.add.km')}
-                      value={fields.km}
-                      fault={faults.place}
-                      inputMode="decimal"
-                      onChangeText={(km) => form.set({ km })}
-                      onSubmitEditing={save}
-                    />
-                  ) : (
-                    !draft.point && (
-                      <HelperText
-                        type={faults.place ? 'error' : 'info'}
-                        padding="none"
-                        aria-live="polite"
-                      >
-                        {faults.place ?? t('scouting.add.whereIAmHint')}
-                      </HelperText>
-                    )
-                  )}
-                </Dialog.Content>
-              </ScrollView>
-              <Dialog.Actions style={styles.actions}>
-                <PillButton onPress={onClose}>{t('common.cancel')}</PillButton>
-                <PillButton loading={form.saving} onPress={save}>
-                  {t('common.save')}
-                </PillButton>
-              </Dialog.Actions>
-            </ModalView>
-          </Dialog>
+                ) : (
+                  !draft.point && (
+                    <HelperText
+                      type={faults.place ? 'error' : 'info'}
+                      padding="none"
+                      aria-live="polite"
+                    >
+                      {faults.place ?? t('scouting.add.whereIAmHint')}
+                    </HelperText>
+                  )
+                )}
+              </Dialog.Content>
+            </ScrollView>
+          </DialogCard>
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -118,13 +106,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dialog: {
     width: '92%',
-    maxWidth: 420,
     maxHeight: '96%',
     flexShrink: 1,
     marginBottom: space.sm,
-    alignSelf: 'center',
   },
-  title: { marginTop: 0 },
   content: { gap: space.sm, paddingBottom: space.xs },
-  actions: { flexWrap: 'wrap' },
 });
