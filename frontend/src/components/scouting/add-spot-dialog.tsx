@@ -47,7 +47,7 @@ export function AddSpotDialog({ plan, draft, onClose }: AddSpotDialogProps) {
             action={{
               children: t('common.save'),
               loading: form.saving,
-              onPress: save,
+              onPress: () => void save(),
             }}
             style={styles.dialog}
           >
