@@ -46,7 +46,7 @@ i18n.interpolate = (self, message, { count, ...options }) =>
   interpolate(self, message, {
     ...options,
     count: (typeof count === 'number'
-      ? formatCount(count, options.locale)
+      ? formatCount(count, options.locale as Locale)
       : count) as number | undefined,
   });
 

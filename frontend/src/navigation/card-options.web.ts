@@ -1,5 +1,4 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
-import type { ViewStyle } from 'react-native';
 
 /**
  * A covered screen keeps its size, unseen. Detached, it would have none: its list
@@ -15,5 +14,5 @@ export const cardOptions = ({
   cardStyle: {
     flex: 1,
     visibility: navigation.isFocused() ? 'visible' : 'hidden',
-  } as ViewStyle,
+  },
 });

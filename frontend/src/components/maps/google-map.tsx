@@ -32,11 +32,13 @@ import { MarkerDisc } from './marker-disc';
 const TILT_DEGREES = 60;
 const CENTRED = { x: 0.5, y: 0.5 };
 
+const keys = () =>
+  Constants.expoConfig?.extra?.hasGoogleMapsKey as
+    Record<string, boolean> | undefined;
+
 /** Google's view crashes the app if the build has no key for it. */
 export const googleStatus = (): 'ready' | 'noKey' | 'unsupported' =>
-  Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS]
-    ? 'ready'
-    : 'noKey';
+  keys()?.[Platform.OS] ? 'ready' : 'noKey';
 
 const toCoordinate = ([latitude, longitude]: LatLng) => ({
   latitude,

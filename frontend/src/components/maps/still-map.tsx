@@ -44,7 +44,11 @@ export function StillMap(props: StillMapProps) {
       return flatView(places, { ...frame, padding: FIT_PADDING });
   }, [frame, lines, framed]);
   const courses = useMemo(
-    () => view && lines.map((line) => `M${line.map(view.pointOf).join('L')}`),
+    () =>
+      view &&
+      lines.map(
+        (line) => `M${line.map((place) => view.pointOf(place)).join('L')}`,
+      ),
     [view, lines],
   );
 
@@ -96,7 +100,9 @@ export function StillMap(props: StillMapProps) {
               </G>
             ))}
             <Stroke
-              d={runners.map((dot) => `M${view.pointOf(dot)}h0.1`).join('')}
+              d={runners
+                .map((dot) => `M${view.pointOf(dot).join()}h0.1`)
+                .join('')}
               stroke={mapColors.runner}
               strokeWidth={2 * RUNNER_RADIUS}
             />

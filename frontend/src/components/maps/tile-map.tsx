@@ -38,7 +38,7 @@ const WEB_VIEW = {
 const useCompactJson = (places: unknown) =>
   useMemo(
     () =>
-      JSON.stringify(places, (_, value) =>
+      JSON.stringify(places, (_, value: unknown) =>
         typeof value === 'number' ? Math.round(value * 1e5) / 1e5 : value,
       ),
     [places],

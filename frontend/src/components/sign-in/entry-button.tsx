@@ -5,6 +5,7 @@ import { PillButton } from '@/components/common/pill-button';
 
 interface EntryButtonProps extends ButtonProps {
   hint: string;
+  children: string;
 }
 
 export function EntryButton({ hint, children, ...props }: EntryButtonProps) {
@@ -13,7 +14,7 @@ export function EntryButton({ hint, children, ...props }: EntryButtonProps) {
     <View style={styles.entry}>
       <PillButton
         {...props}
-        accessibilityLabel={String(children)}
+        accessibilityLabel={children}
         // Its label is one line, which must fit a small phone.
         maxFontSizeMultiplier={1.6}
         style={{ borderColor: colors.primary }}

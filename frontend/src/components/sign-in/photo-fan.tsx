@@ -19,21 +19,21 @@ const LEAST_TAGGED_SIZE = 120;
 /** Places are in sizes of the middle print, from its centre. */
 const PRINTS = [
   {
-    source: require('@assets/sign-in/left.jpg'),
+    source: require('@assets/sign-in/left.jpg') as number,
     x: -0.64,
     y: 0.1,
     turn: -10,
     scale: 0.8,
   },
   {
-    source: require('@assets/sign-in/right.jpg'),
+    source: require('@assets/sign-in/right.jpg') as number,
     x: 0.64,
     y: 0.1,
     turn: 10,
     scale: 0.8,
   },
   {
-    source: require('@assets/sign-in/middle.jpg'),
+    source: require('@assets/sign-in/middle.jpg') as number,
     x: 0,
     y: 0,
     turn: 0,

@@ -85,9 +85,9 @@ export function useDayFeed(date: Day, filter: FeedFilter): DayFeedQuery {
     !!day && !!(pages.at(-1) ?? day).nextCursor && held < feedSize(day, filter);
 
   const run = useCallback(
-    (step: typeof dropOlder) => {
+    (step: typeof dropOlder | typeof readOlder) => {
       const query = cachedDay(client, timeZone, date);
-      if (query) step(query, filter);
+      if (query) void step(query, filter);
     },
     [client, timeZone, date, filter],
   );

@@ -11,10 +11,10 @@ export interface Pace {
 }
 
 export interface Gatherer<Item> {
-  add(item: Item): void;
+  add: (item: Item) => void;
   /** Closes the batch now, unless it must rest. */
-  hurry(): void;
-  stop(): void;
+  hurry: () => void;
+  stop: () => void;
 }
 
 /** Turns a rush of items into a few batches. */

@@ -7,7 +7,12 @@ import type {
 import { http } from '@/services/http';
 
 export const fetchDay = async (query: TodayQuery): Promise<TodayView> =>
-  (await http.get('/today', { params: { ...query, fold: true } })).data;
+  (await http.get<TodayView>('/today', { params: { ...query, fold: true } }))
+    .data;
 
 export const fetchFeedPage = async (query: FeedQuery): Promise<TodayFeedPage> =>
-  (await http.get('/today/feed', { params: { ...query, fold: true } })).data;
+  (
+    await http.get<TodayFeedPage>('/today/feed', {
+      params: { ...query, fold: true },
+    })
+  ).data;

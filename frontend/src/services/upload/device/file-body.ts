@@ -17,7 +17,7 @@ export async function fileBody(
       const { status, body, headers } = await file
         .upload(http.getUri(config), {
           httpMethod: config.method === 'put' ? 'PUT' : 'POST',
-          headers: config.headers.toJSON(true) as Record<string, string>,
+          headers: config.headers.toJSON(true),
           signal: config.signal as AbortSignal,
           onProgress: ({ bytesSent, totalBytes }) =>
             onProgress(bytesSent / totalBytes),
