@@ -97,7 +97,10 @@ test('an import says what it used and left out, and a useless file wipes nothing
 
 test('a fault is one line that names it', async () => {
   const faults = [
-    ['add-user ben --email ben --name Ben', 'email must be an email address'],
+    [
+      'add-user ben --email ben --name Ben',
+      'email must be an email address of at most 254 characters, 64 before the @',
+    ],
     [
       `add-event other ${EVENT} --photographer ghost`,
       'members.userId: "ghost" is unknown',

@@ -21,7 +21,7 @@ const NOT_COUNTED = /^(name|names|amount|time|day|bib|number|race|email)$/;
 /** Words that end in s and are no plural. */
 const NOT_PLURAL = /^(is|was|has|as|\w+ss|plus|moins|dans|sans|pas|puis|px)$/;
 /** Counts of a fixed limit, which is always several. */
-const LIMITS = ['gallery.selectionFull'];
+const LIMITS = ['gallery.selectionFull', 'upload.shortfall.limit'];
 const putsPluralAfterQuantity = (text) =>
   [
     ...text.matchAll(

@@ -38,6 +38,8 @@ import { device } from './support/device';
 import { disk } from './support/map-disk';
 import { pressLabel } from './support/screen';
 
+beforeEach(() => void Object.assign(webViews, { made: 0, load: true }));
+
 jest.mock('expo-file-system', () => require('./support/map-disk'));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 

@@ -3,7 +3,6 @@ import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
 export const webViews = { made: 0, load: true };
-beforeEach(() => void Object.assign(webViews, { made: 0, load: true }));
 
 function openPage({ injectedJavaScriptObject, onMessage }) {
   const answers = new Map();
