@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { withDatabase } from '../src/backup/with-database';
 import { migrate } from '../src/database/migrate';
 import { migrations } from '../src/database/migrations';
+import { Secrets } from '../src/settings/secrets';
 import { spawnApi } from './support/api-process';
 import { aPurchase, buyersIn, METHOD_SPELLINGS } from './support/buyers';
 import { ok } from './support/clients';
@@ -142,6 +143,8 @@ test('the buyers and methods that 0.1.0 stored are corrected, and count on from 
     ...fc.sample(aPurchase, 12),
   ];
   const { env, remove } = await createSandbox();
+  // As in any folder that 0.1.0 has run on.
+  new Secrets(env as never).text('token-secret');
   await withDatabase(env as never, async (db) => {
     await migrate(db, migrations.slice(0, 10));
     await db.execute(`
