@@ -11,7 +11,8 @@ import {
 import { holdToast, releaseToast } from '@/stores/toast.store';
 
 /** Where a double-click has a meaning of its own: it selects a word, or zooms. */
-const TAKES_DOUBLE_CLICKS = '[dir=auto], input, canvas, [role=img]';
+const TAKES_DOUBLE_CLICKS =
+  '[dir=auto], input:not([type=checkbox]), canvas, [role=img]';
 const CONTROLS = 'button, [tabindex="0"]:not(input, canvas), [role=tab]';
 
 /** A browser presses on `click`, so that is what is stopped. */
